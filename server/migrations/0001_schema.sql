@@ -1,0 +1,220 @@
+CREATE TYPE "public"."access_action" AS ENUM('invited', 'invite_resent', 'invite_revoked', 'joined', 'changed', 'disabled', 'enabled');--> statement-breakpoint
+CREATE TYPE "public"."evaluation_action" AS ENUM('submitted', 'sent_back', 'reassigned', 'cancelled', 'restored');--> statement-breakpoint
+CREATE TYPE "public"."rating" AS ENUM('S', 'A', 'B', 'C', 'D');--> statement-breakpoint
+CREATE TYPE "public"."evaluation_stage" AS ENUM('goals', 'self', 'first', 'final', 'done');--> statement-breakpoint
+CREATE TYPE "public"."notification_subject_type" AS ENUM('evaluation', 'period', 'shift_preference', 'my_shifts', 'shift_board', 'hygiene_check', 'user');--> statement-breakpoint
+CREATE TYPE "public"."period_status" AS ENUM('open', 'closed');--> statement-breakpoint
+CREATE TYPE "public"."role" AS ENUM('staff', 'manager', 'admin');--> statement-breakpoint
+CREATE TYPE "public"."user_status" AS ENUM('invited', 'active', 'disabled');--> statement-breakpoint
+CREATE TABLE "access_events" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"actor_id" uuid,
+	"user_id" uuid NOT NULL,
+	"action" "access_action" NOT NULL,
+	"changes" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"token_hash" text NOT NULL,
+	"device_name" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"last_used_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sessions_tokenHash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "criteria_versions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"grade_id" uuid NOT NULL,
+	"course_id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"criteria" jsonb NOT NULL,
+	"author_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "criteria_versions_companyId_id_unique" UNIQUE("company_id","id"),
+	CONSTRAINT "criteria_versions_version_unique" UNIQUE("grade_id","course_id","version")
+);
+--> statement-breakpoint
+CREATE TABLE "evaluation_events" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "evaluation_events_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"company_id" uuid NOT NULL,
+	"evaluation_id" uuid NOT NULL,
+	"actor_id" uuid NOT NULL,
+	"action" "evaluation_action" NOT NULL,
+	"from_stage" "evaluation_stage" NOT NULL,
+	"to_stage" "evaluation_stage" NOT NULL,
+	"reason" text,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "evaluations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"period_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"evaluator_id" uuid NOT NULL,
+	"grade_id" uuid NOT NULL,
+	"course_id" uuid NOT NULL,
+	"grade_name" text NOT NULL,
+	"course_name" text NOT NULL,
+	"criteria_version_id" uuid NOT NULL,
+	"stage" "evaluation_stage" DEFAULT 'goals' NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"goals" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"self_scores" jsonb,
+	"first_scores" jsonb,
+	"final_scores" jsonb,
+	"self_weighted_score" numeric(3, 2),
+	"first_weighted_score" numeric(3, 2),
+	"final_weighted_score" numeric(3, 2),
+	"self_notes" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"comments" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"default_rating" "rating",
+	"final_rating" "rating",
+	"rating_note" text,
+	"return_reason" text,
+	"cancelled_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "evaluations_companyId_id_unique" UNIQUE("company_id","id"),
+	CONSTRAINT "evaluations_user_period_unique" UNIQUE("user_id","period_id"),
+	CONSTRAINT "evaluations_evaluator_is_another_user" CHECK ("evaluations"."evaluator_id" <> "evaluations"."user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "idempotency_records" (
+	"company_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"key_hash" text NOT NULL,
+	"request_hash" text NOT NULL,
+	"status" smallint NOT NULL,
+	"encrypted_body" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "idempotency_records_user_id_key_hash_pk" PRIMARY KEY("user_id","key_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"subject_type" "notification_subject_type" NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"read_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "companies" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"time_zone" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "courses" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"order" integer NOT NULL,
+	"archived_at" timestamp (3) with time zone,
+	CONSTRAINT "courses_companyId_id_unique" UNIQUE("company_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "grades" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"order" integer NOT NULL,
+	"archived_at" timestamp (3) with time zone,
+	CONSTRAINT "grades_companyId_id_unique" UNIQUE("company_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "stores" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"order" integer NOT NULL,
+	"archived_at" timestamp (3) with time zone,
+	"time_zone" text NOT NULL,
+	"evaluator_id" uuid,
+	CONSTRAINT "stores_companyId_id_unique" UNIQUE("company_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "periods" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"start" date NOT NULL,
+	"end" date NOT NULL,
+	"goal_deadline" date NOT NULL,
+	"self_deadline" date NOT NULL,
+	"first_deadline" date NOT NULL,
+	"status" "period_status" DEFAULT 'open' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "periods_companyId_id_unique" UNIQUE("company_id","id"),
+	CONSTRAINT "periods_dates_in_order" CHECK ("periods"."start" <= "periods"."end" and "periods"."goal_deadline" <= "periods"."self_deadline" and "periods"."self_deadline" <= "periods"."first_deadline")
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"email" text NOT NULL,
+	"display_name" text NOT NULL,
+	"role" "role" NOT NULL,
+	"status" "user_status" NOT NULL,
+	"store_id" uuid,
+	"grade_id" uuid,
+	"course_id" uuid,
+	"password_hash" text,
+	"joined_at" timestamp (3) with time zone,
+	"push_token" text,
+	"email_notifications_enabled" boolean DEFAULT true NOT NULL,
+	"search_text" text GENERATED ALWAYS AS (fold_for_search(display_name || ' ' || email)) STORED NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "users_companyId_id_unique" UNIQUE("company_id","id"),
+	CONSTRAINT "users_email_unique" UNIQUE("email","company_id")
+);
+--> statement-breakpoint
+ALTER TABLE "access_events" ADD CONSTRAINT "access_events_company_id_actor_id_users_company_id_id_fk" FOREIGN KEY ("company_id","actor_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "access_events" ADD CONSTRAINT "access_events_company_id_user_id_users_company_id_id_fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_company_id_user_id_users_company_id_id_fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "criteria_versions" ADD CONSTRAINT "criteria_versions_company_id_grade_id_grades_company_id_id_fk" FOREIGN KEY ("company_id","grade_id") REFERENCES "public"."grades"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "criteria_versions" ADD CONSTRAINT "criteria_versions_company_id_course_id_courses_company_id_id_fk" FOREIGN KEY ("company_id","course_id") REFERENCES "public"."courses"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "criteria_versions" ADD CONSTRAINT "criteria_versions_company_id_author_id_users_company_id_id_fk" FOREIGN KEY ("company_id","author_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "evaluation_events" ADD CONSTRAINT "evaluation_events_company_id_evaluation_id_evaluations_company_id_id_fk" FOREIGN KEY ("company_id","evaluation_id") REFERENCES "public"."evaluations"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "evaluation_events" ADD CONSTRAINT "evaluation_events_company_id_actor_id_users_company_id_id_fk" FOREIGN KEY ("company_id","actor_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "evaluations" ADD CONSTRAINT "evaluations_company_id_period_id_periods_company_id_id_fk" FOREIGN KEY ("company_id","period_id") REFERENCES "public"."periods"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "evaluations" ADD CONSTRAINT "evaluations_company_id_user_id_users_company_id_id_fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "evaluations" ADD CONSTRAINT "evaluations_company_id_evaluator_id_users_company_id_id_fk" FOREIGN KEY ("company_id","evaluator_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "evaluations" ADD CONSTRAINT "evaluations_company_id_grade_id_grades_company_id_id_fk" FOREIGN KEY ("company_id","grade_id") REFERENCES "public"."grades"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "evaluations" ADD CONSTRAINT "evaluations_company_id_course_id_courses_company_id_id_fk" FOREIGN KEY ("company_id","course_id") REFERENCES "public"."courses"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "evaluations" ADD CONSTRAINT "evaluations_company_id_criteria_version_id_criteria_versions_company_id_id_fk" FOREIGN KEY ("company_id","criteria_version_id") REFERENCES "public"."criteria_versions"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "idempotency_records" ADD CONSTRAINT "idempotency_records_company_id_user_id_users_company_id_id_fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_company_id_user_id_users_company_id_id_fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "courses" ADD CONSTRAINT "courses_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "grades" ADD CONSTRAINT "grades_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stores" ADD CONSTRAINT "stores_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stores" ADD CONSTRAINT "stores_company_id_evaluator_id_users_company_id_id_fk" FOREIGN KEY ("company_id","evaluator_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "periods" ADD CONSTRAINT "periods_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "users" ADD CONSTRAINT "users_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "users" ADD CONSTRAINT "users_company_id_store_id_stores_company_id_id_fk" FOREIGN KEY ("company_id","store_id") REFERENCES "public"."stores"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "users" ADD CONSTRAINT "users_company_id_grade_id_grades_company_id_id_fk" FOREIGN KEY ("company_id","grade_id") REFERENCES "public"."grades"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "users" ADD CONSTRAINT "users_company_id_course_id_courses_company_id_id_fk" FOREIGN KEY ("company_id","course_id") REFERENCES "public"."courses"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "access_events_company_id_created_at_id_index" ON "access_events" USING btree ("company_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "access_events_user_id_index" ON "access_events" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "evaluation_events_evaluation_id_index" ON "evaluation_events" USING btree ("evaluation_id");--> statement-breakpoint
+CREATE INDEX "evaluations_period_id_stage_index" ON "evaluations" USING btree ("period_id","stage");--> statement-breakpoint
+CREATE INDEX "evaluations_evaluator_id_stage_index" ON "evaluations" USING btree ("evaluator_id","stage");--> statement-breakpoint
+CREATE INDEX "idempotency_records_created_at_index" ON "idempotency_records" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id") WHERE "notifications"."read_at" is null;--> statement-breakpoint
+CREATE UNIQUE INDEX "courses_name_unique" ON "courses" USING btree ("company_id",lower("name"));--> statement-breakpoint
+CREATE UNIQUE INDEX "grades_name_unique" ON "grades" USING btree ("company_id",lower("name"));--> statement-breakpoint
+CREATE UNIQUE INDEX "stores_name_unique" ON "stores" USING btree ("company_id",lower("name"));--> statement-breakpoint
+CREATE INDEX "users_store_id_index" ON "users" USING btree ("store_id");

@@ -1,0 +1,59 @@
+import { randomUUID } from 'node:crypto';
+import { bodyLimit } from 'hono/body-limit';
+import { createMiddleware } from 'hono/factory';
+import { routePath } from 'hono/route';
+import { createContext, type Context, type Dependencies } from '../context.js';
+import { DomainError } from '../errors.js';
+import { authenticateSession } from '../modules/auth/sessions.js';
+import type { Environment } from './router.js';
+
+const MAX_JSON_BYTES = 1024 * 1024;
+
+/** Gives each request its id and service context, and logs its route pattern, which holds no user text. */
+export function createRequestMiddleware(dependencies: Dependencies) {
+  return createMiddleware<Environment<Context>>(async (c, next) => {
+    const startTime = performance.now();
+    const requestId = randomUUID();
+    c.set('requestId', requestId);
+    c.set('context', createContext(dependencies));
+    await next();
+    const durationMs = Math.round(performance.now() - startTime);
+    dependencies.logger.info({
+      requestId,
+      method: c.req.method,
+      route: routePath(c),
+      status: c.res.status,
+      durationMs,
+    });
+  });
+}
+
+export const requireSession = createMiddleware<Environment>(async (c, next) => {
+  const token = c.req.header('Authorization')?.match(/^Bearer (\S+)$/i)?.[1];
+  const actor = token ? await authenticateSession(c.var.context, token) : undefined;
+  if (!actor) {
+    throw new DomainError(
+      'unauthenticated',
+      'session_ended',
+      'Authorization must hold a valid bearer token',
+    );
+  }
+  c.set('context', { ...c.var.context, actor });
+  await next();
+});
+
+const limitBody = bodyLimit({
+  maxSize: MAX_JSON_BYTES,
+  onError: () => {
+    throw new DomainError(
+      'tooLarge',
+      'body_too_large',
+      `Request body exceeds maxBytes=${MAX_JSON_BYTES}`,
+    );
+  },
+});
+
+/** Skips GET, where touching the body would make the Node adapter build a full `Request`. */
+export const limitJsonBody = createMiddleware((c, next) =>
+  c.req.method === 'GET' ? next() : limitBody(c, next),
+);

@@ -1,0 +1,64 @@
+import { z } from '@hono/zod-openapi';
+
+export const errorSchema = z
+  .object({
+    code: z.string(),
+    message: z.string(),
+    fieldErrors: z.record(z.string(), z.string()).optional(),
+    details: z.record(z.string(), z.unknown()).optional(),
+    requestId: z.string(),
+  })
+  .openapi('ApiError');
+
+/** Trimmed text that may be empty and that PostgreSQL can store. */
+export function createTextSchema(maxLength: number) {
+  return z
+    .string()
+    .trim()
+    .max(maxLength)
+    .refine((text) => !text.includes('\0') && text.isWellFormed(), {
+      error: 'Text must not contain NUL characters or unpaired surrogates',
+    });
+}
+
+export function createRequiredTextSchema(maxLength: number) {
+  return createTextSchema(maxLength).min(1);
+}
+
+function isSupportedYear(text: string): boolean {
+  return text >= '1900' && text < '2200';
+}
+
+function isTimeZone(timeZone: string): boolean {
+  try {
+    // Offsets such as "+09:00" are refused: PostgreSQL reads their sign the other way round.
+    return /^[A-Za-z]/.test(new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone);
+  } catch {
+    return false;
+  }
+}
+
+const yearError = { error: 'Year must be from 1900 to 2199' };
+
+export const idSchema = z.uuid().toLowerCase();
+export const idParamsSchema = z.object({ id: idSchema });
+export const nameSchema = createRequiredTextSchema(100);
+export const searchSchema = createTextSchema(100).optional();
+export const emailSchema = z.string().trim().toLowerCase().max(254).check(z.email());
+export const dateSchema = z.iso.date().refine(isSupportedYear, yearError);
+export const monthSchema = z
+  .string()
+  .regex(/^\d{4}-(0[1-9]|1[0-2])$/)
+  .refine(isSupportedYear, yearError);
+export const timeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
+export const timeZoneSchema = z
+  .string()
+  .max(64)
+  .refine(isTimeZone, { error: 'Expected an IANA time zone' });
+export const versionSchema = z.int32().min(0);
+export const booleanQuerySchema = z.enum(['true', 'false']).transform((value) => value === 'true');
+
+export const instantSchema = z.iso.datetime().refine(isSupportedYear, yearError);
+export const namedReferenceSchema = z
+  .object({ id: idSchema, name: z.string() })
+  .openapi('NamedReference');

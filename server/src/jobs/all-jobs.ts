@@ -1,0 +1,18 @@
+import { authJobs } from '../modules/auth/jobs.js';
+import { deleteOldIdempotencyRecords } from '../modules/idempotency/jobs.js';
+import { inviteJobs } from '../modules/invites/jobs.js';
+import { mediaJobs } from '../modules/media/jobs.js';
+import { deliverNotification } from '../modules/notifications/jobs.js';
+import { periodJobs } from '../modules/periods/jobs.js';
+import { shiftJobs } from '../modules/shifts/jobs.js';
+import type { Job } from './job.js';
+
+export const jobs: Job[] = [
+  deleteOldIdempotencyRecords,
+  deliverNotification,
+  ...authJobs,
+  ...inviteJobs,
+  ...mediaJobs,
+  ...periodJobs,
+  ...shiftJobs,
+];

@@ -1,0 +1,3 @@
+import { createPublicRouter } from '../../http/router.js';
+
+export const publicInviteRoutes = createPublicRouter();

@@ -1,0 +1,4 @@
+import type { Context } from '../../src/context.js';
+import type { DemoCompany } from './organization.js';
+
+export const seedShifts: (context: Context, demo: DemoCompany) => Promise<void> = async () => {};

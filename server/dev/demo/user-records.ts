@@ -1,0 +1,7 @@
+import type { Context } from '../../src/context.js';
+import type { DemoCompany } from './organization.js';
+
+export const seedUserRecords: (
+  context: Context,
+  demo: DemoCompany,
+) => Promise<void> = async () => {};

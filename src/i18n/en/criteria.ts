@@ -1,0 +1,3 @@
+export const criteria = {};
+
+export const criteriaErrors = {};

@@ -1,0 +1,1 @@
+export const home = { tab: 'Home', tabWithTasks: '{{label}}, {{count}} waiting' };

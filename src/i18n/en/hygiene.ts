@@ -1,0 +1,3 @@
+export const hygiene = {};
+
+export const hygieneErrors = {};

@@ -1,0 +1,3 @@
+export const invites = {};
+
+export const invitesErrors = {};

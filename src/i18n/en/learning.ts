@@ -1,0 +1,3 @@
+export const learning = {};
+
+export const learningErrors = {};

@@ -1,0 +1,3 @@
+export const monthlyEvaluations = {};
+
+export const monthlyEvaluationsErrors = {};

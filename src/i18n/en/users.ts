@@ -1,0 +1,3 @@
+export const users = {};
+
+export const usersErrors = {};

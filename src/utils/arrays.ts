@@ -1,0 +1,10 @@
+export function moveItem<Item>(items: readonly Item[], fromIndex: number, toIndex: number): Item[] {
+  const result = [...items];
+  result.splice(toIndex, 0, ...result.splice(fromIndex, 1));
+  return result;
+}
+
+/** Removes `item` if it is present and appends it otherwise. */
+export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
+  return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
+}

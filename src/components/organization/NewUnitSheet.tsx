@@ -1,0 +1,44 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { Sheet } from '@/components/ui/Sheet';
+import { FormTextField } from '@/components/ui/TextField';
+import { useCurrentUser } from '@/contexts/SessionContext';
+import { unitFormSchema, type UnitFormValues } from '@/forms/unitForm';
+import type { UnitKind } from '@/hooks/organization/useOrganization';
+import { useUnitWrites } from '@/hooks/organization/useUnits';
+import { TimeZoneField } from './TimeZoneField';
+
+export function NewUnitSheet({ kind, onClose }: { kind: UnitKind; onClose(): void }) {
+  const { t } = useTranslation();
+  const { companyTimeZone } = useCurrentUser();
+  const { createUnit, isSending } = useUnitWrites(kind);
+  const form = useForm<UnitFormValues>({
+    resolver: zodResolver(unitFormSchema),
+    defaultValues: { name: '', timeZone: kind === 'store' ? companyTimeZone : undefined },
+  });
+
+  const submit = form.handleSubmit(async (values) => {
+    const outcome = await createUnit(values, form);
+    if (outcome.status !== 'refused') onClose();
+  });
+
+  return (
+    <Sheet
+      title={t(`organization.${kind}.add`)}
+      onClose={onClose}
+      footer={<Button label={t('common.save')} fill isLoading={isSending} onPress={submit} />}
+    >
+      <FormTextField
+        control={form.control}
+        name="name"
+        label={t('organization.name')}
+        placeholder={t(`organization.${kind}.placeholder`)}
+        autoCapitalize="words"
+        onSubmitEditing={() => submit()}
+      />
+      {kind === 'store' && <TimeZoneField control={form.control} />}
+    </Sheet>
+  );
+}

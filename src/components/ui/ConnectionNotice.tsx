@@ -1,0 +1,72 @@
+import { useRoute } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { useSession } from '@/contexts/SessionContext';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useAppNavigation } from '@/navigation/types';
+import { radius, TOUCH_TARGET } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/useColors';
+import { Icon } from './Icon';
+import { Row } from './Layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** Says when the screen shows saved data, and when a queued write was refused. */
+export function ConnectionNotice() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const isOnUnsentChanges = useRoute().name === 'UnsentChanges';
+  const { queue, connection } = useSession();
+  const isOnline = useIsOnline();
+  const isServerReachable = useStore(connection, (state) => state.isServerReachable);
+  const pendingCount = useStore(queue.state, ({ pending }) =>
+    isOnline ? 0 : pending.filter((write) => !write.isAutosave).length,
+  );
+  const refusedCount = useStore(queue.state, ({ refused }) => refused.length);
+
+  function getOfflineMessage() {
+    if (isOnline) return t('common.connection.unreachable');
+    return pendingCount > 0
+      ? t('common.connection.pending', { count: pendingCount })
+      : t('common.connection.offline');
+  }
+
+  return (
+    <>
+      {!(isOnline && isServerReachable) && (
+        <Row aria-live="polite" style={[styles.notice, styles.offline]}>
+          <Icon name="wifi-off" size={16} color="warning" />
+          <Text variant="caption" color="warning" fill>
+            {getOfflineMessage()}
+          </Text>
+        </Row>
+      )}
+      {refusedCount > 0 && !isOnUnsentChanges && (
+        <Touchable
+          style={[styles.notice, styles.refused]}
+          onPress={() => navigation.navigate('UnsentChanges')}
+        >
+          <Icon name="alert-circle" size={16} color="danger" />
+          <Text variant="caption" color="danger" fill>
+            {t('common.connection.refused', { count: refusedCount })}
+          </Text>
+          <Icon name="chevron-right" size={16} color="danger" />
+        </Touchable>
+      )}
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: 12,
+    paddingVertical: 8,
+    borderRadius: radius.inset,
+  },
+  offline: { backgroundColor: colors.tones.warning.fill },
+  refused: { minHeight: TOUCH_TARGET, backgroundColor: colors.tones.danger.fill },
+}));

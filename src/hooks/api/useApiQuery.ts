@@ -1,0 +1,89 @@
+import { useIsFocused } from '@react-navigation/native';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { useCallback, useMemo } from 'react';
+import { useSession } from '@/contexts/SessionContext';
+import type { ApiError } from '@/services/api/ApiError';
+import type { ReadEndpoint, RequestInput, ResponseBody, UntypedInput } from '@/services/api/types';
+
+interface QueryOptions {
+  enabled?: boolean;
+  /** Shows the previous result while a changed search or filter loads. */
+  keepsPreviousData?: boolean;
+  refetchInterval?: number | false;
+  staleTime?: number;
+}
+
+/** A screen that is not focused does not refetch; it catches up when the user returns to it. */
+function useSharedOptions({ keepsPreviousData, ...options }: QueryOptions) {
+  const subscribed = useIsFocused();
+  return {
+    ...options,
+    subscribed,
+    placeholderData: keepsPreviousData ? keepPreviousData : undefined,
+  };
+}
+
+/** Reads through the persisted cache. The endpoint and input are the query key. */
+export function useApiQuery<E extends ReadEndpoint>(
+  endpoint: E,
+  input: RequestInput<E>,
+  options: QueryOptions = {},
+) {
+  const { api } = useSession();
+  return useQuery<ResponseBody<E>, ApiError>({
+    ...(useSharedOptions(options) as QueryOptions),
+    queryKey: [endpoint, input],
+    queryFn: () => api.request(endpoint, input),
+  });
+}
+
+interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+type PageItem<E extends ReadEndpoint> = ResponseBody<E> extends Page<infer Item> ? Item : never;
+
+/** Reads a cursor-paginated list. `items` holds the pages loaded so far. */
+export function useApiPages<E extends ReadEndpoint>(
+  endpoint: E,
+  input: RequestInput<E>,
+  options: QueryOptions = {},
+) {
+  type TypedPage = ResponseBody<E> & Page<PageItem<E>>;
+  const { api } = useSession();
+  const query = useInfiniteQuery({
+    ...(useSharedOptions(options) as QueryOptions),
+    queryKey: [endpoint, input, 'pages'],
+    initialPageParam: '',
+    queryFn: ({ pageParam }) => {
+      const pageInput = {
+        ...input,
+        query: { ...(input as UntypedInput).query, cursor: pageParam },
+      };
+      return api.request(endpoint, pageInput) as Promise<TypedPage>;
+    },
+    getNextPageParam: (page) => page.nextCursor,
+  });
+  const items = useMemo(
+    () => query.data?.pages.flatMap((page): PageItem<E>[] => page.items),
+    [query.data],
+  );
+  return { query, items, firstPage: query.data?.pages[0] };
+}
+
+/** Returns a function that replaces a `useApiQuery` result, such as with the response to a write. */
+export function useSetApiData() {
+  const queryClient = useQueryClient();
+  return useCallback(
+    <E extends ReadEndpoint>(endpoint: E, input: RequestInput<E>, data: ResponseBody<E>) => {
+      queryClient.setQueryData<unknown>([endpoint, input], data);
+    },
+    [queryClient],
+  );
+}

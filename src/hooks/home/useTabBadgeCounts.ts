@@ -1,0 +1,3 @@
+export function useTabBadgeCounts(): Record<string, number> {
+  return {};
+}

@@ -1,0 +1,17 @@
+import { useApiQuery } from '@/hooks/api/useApiQuery';
+import type { Schemas } from '@/services/api/types';
+import { MINUTE_MS } from '@/utils/dates';
+
+export type UnitKind = 'store' | 'grade' | 'course';
+
+/** The company's stores, grades and courses, archived ones included. Every role may read it. */
+export function useOrganization() {
+  return useApiQuery('GET /organization', {}, { staleTime: 5 * MINUTE_MS });
+}
+
+/** Options for a select field or filter chip: the units that are not archived, and the one that is selected. */
+export function buildUnitOptions(units: Schemas['Unit'][] = [], selectedId?: string | null) {
+  return units
+    .filter((unit) => !unit.isArchived || unit.id === selectedId)
+    .map((unit) => ({ value: unit.id, label: unit.name }));
+}

@@ -1,0 +1,31 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useCurrentUser } from '@/contexts/SessionContext';
+import { filterByRole, screens } from './routes';
+import { SideRailLayout } from './SideRailLayout';
+import { renderStackPane } from './StackPane';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator();
+
+export function SignedInNavigator() {
+  const { role } = useCurrentUser();
+  return (
+    <Stack.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={renderStackPane}
+      layout={({ children, state, navigation }) => (
+        <SideRailLayout
+          tabsRoute={state.routes[0]}
+          onSelectTab={(screen) => navigation.navigate('Tabs', { screen }, { pop: true })}
+        >
+          {children}
+        </SideRailLayout>
+      )}
+    >
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      {filterByRole(screens, role).map(({ name, component }) => (
+        <Stack.Screen key={name} name={name} component={component} />
+      ))}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,7 @@
+import type { ScreenTable } from '../screenTable';
+
+export type SignedOutRoutes = { SignIn: undefined };
+
+export type AccountRoutes = Record<never, never>;
+
+export const accountScreens: ScreenTable<AccountRoutes> = {};

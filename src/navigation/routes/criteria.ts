@@ -1,0 +1,5 @@
+import type { ScreenTable } from '../screenTable';
+
+export type CriteriaRoutes = Record<never, never>;
+
+export const criteriaScreens: ScreenTable<CriteriaRoutes> = {};

@@ -1,0 +1,5 @@
+import type { ScreenTable } from '../screenTable';
+
+export type MonthlyEvaluationRoutes = Record<never, never>;
+
+export const monthlyEvaluationScreens: ScreenTable<MonthlyEvaluationRoutes> = {};

@@ -1,0 +1,5 @@
+import type { ScreenTable } from '../screenTable';
+
+export type PeriodRoutes = Record<never, never>;
+
+export const periodScreens: ScreenTable<PeriodRoutes> = {};

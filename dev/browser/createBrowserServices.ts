@@ -1,0 +1,19 @@
+import type { PlatformServices } from '@/services/platform/PlatformServices';
+import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { browserFiles } from './browserFiles';
+import { API_URL_KEY, SESSION_KEY } from './storageKeys';
+
+export function createBrowserServices(serverPort: number): PlatformServices {
+  return {
+    apiUrl: localStorage.getItem(API_URL_KEY) ?? `http://${location.hostname}:${serverPort}`,
+    fetch: (url, init) => fetch(url, init),
+    deviceName: 'Browser preview',
+    tokenStorage: {
+      read: async () => localStorage.getItem(SESSION_KEY),
+      write: async (value) => localStorage.setItem(SESSION_KEY, value),
+      erase: async () => localStorage.removeItem(SESSION_KEY),
+    },
+    DateTimePicker: BrowserDateTimePicker,
+    files: browserFiles,
+  };
+}

@@ -1,0 +1,14 @@
+import { onlineManager } from '@tanstack/react-query';
+import { act } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+
+const windowSizes = { phone: { width: 390, height: 844 }, tablet: { width: 1180, height: 820 } };
+
+export function setWindowSize(size: keyof typeof windowSizes): void {
+  const window = { ...windowSizes[size], scale: 2, fontScale: 1 };
+  act(() => Dimensions.set({ window, screen: window }));
+}
+
+export async function setOnline(isOnline: boolean): Promise<void> {
+  await act(async () => onlineManager.setOnline(isOnline));
+}

@@ -2,6 +2,7 @@ CREATE TYPE "public"."access_action" AS ENUM('invited', 'invite_resent', 'invite
 CREATE TYPE "public"."evaluation_action" AS ENUM('submitted', 'sent_back', 'reassigned', 'cancelled', 'restored');--> statement-breakpoint
 CREATE TYPE "public"."rating" AS ENUM('S', 'A', 'B', 'C', 'D');--> statement-breakpoint
 CREATE TYPE "public"."evaluation_stage" AS ENUM('goals', 'self', 'first', 'final', 'done');--> statement-breakpoint
+CREATE TYPE "public"."hygiene_follow_up_action" AS ENUM('reported', 'noted', 'resolved', 'reopened');--> statement-breakpoint
 CREATE TYPE "public"."notification_subject_type" AS ENUM('evaluation', 'period', 'shift_preference', 'my_shifts', 'shift_board', 'hygiene_check', 'user');--> statement-breakpoint
 CREATE TYPE "public"."period_status" AS ENUM('open', 'closed');--> statement-breakpoint
 CREATE TYPE "public"."role" AS ENUM('staff', 'manager', 'admin');--> statement-breakpoint
@@ -84,6 +85,62 @@ CREATE TABLE "evaluations" (
 	CONSTRAINT "evaluations_companyId_id_unique" UNIQUE("company_id","id"),
 	CONSTRAINT "evaluations_user_period_unique" UNIQUE("user_id","period_id"),
 	CONSTRAINT "evaluations_evaluator_is_another_user" CHECK ("evaluations"."evaluator_id" <> "evaluations"."user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "hygiene_checks" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"store_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"template_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"is_from_shared_tablet" boolean DEFAULT false NOT NULL,
+	"performer_name" text,
+	"results" jsonb NOT NULL,
+	"is_late" boolean NOT NULL,
+	"submitted_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "hygiene_checks_companyId_id_unique" UNIQUE("company_id","id"),
+	CONSTRAINT "hygiene_checks_store_date_unique" UNIQUE("store_id","date")
+);
+--> statement-breakpoint
+CREATE TABLE "hygiene_flags" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"store_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"check_id" uuid NOT NULL,
+	"item_id" uuid NOT NULL,
+	"item" jsonb NOT NULL,
+	"result" jsonb NOT NULL,
+	"resolved_at" timestamp (3) with time zone,
+	CONSTRAINT "hygiene_flags_companyId_id_unique" UNIQUE("company_id","id"),
+	CONSTRAINT "hygiene_flags_check_item_unique" UNIQUE("check_id","item_id")
+);
+--> statement-breakpoint
+CREATE TABLE "hygiene_follow_ups" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "hygiene_follow_ups_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"company_id" uuid NOT NULL,
+	"flag_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"is_from_shared_tablet" boolean DEFAULT false NOT NULL,
+	"action" "hygiene_follow_up_action" NOT NULL,
+	"note" text NOT NULL,
+	"reading" numeric(4, 1),
+	"photo_path" text,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "hygiene_templates" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"store_id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"items" jsonb NOT NULL,
+	"cutoff_time" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "hygiene_templates_companyId_id_unique" UNIQUE("company_id","id"),
+	CONSTRAINT "hygiene_templates_version_unique" UNIQUE("store_id","version"),
+	CONSTRAINT "hygiene_templates_cutoff_time_format" CHECK ("hygiene_templates"."cutoff_time" ~ '^([01][0-9]|2[0-3]):[0-5][0-9]$')
 );
 --> statement-breakpoint
 CREATE TABLE "idempotency_records" (
@@ -194,6 +251,14 @@ ALTER TABLE "evaluations" ADD CONSTRAINT "evaluations_company_id_evaluator_id_us
 ALTER TABLE "evaluations" ADD CONSTRAINT "evaluations_company_id_grade_id_grades_company_id_id_fk" FOREIGN KEY ("company_id","grade_id") REFERENCES "public"."grades"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "evaluations" ADD CONSTRAINT "evaluations_company_id_course_id_courses_company_id_id_fk" FOREIGN KEY ("company_id","course_id") REFERENCES "public"."courses"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "evaluations" ADD CONSTRAINT "evaluations_company_id_criteria_version_id_criteria_versions_company_id_id_fk" FOREIGN KEY ("company_id","criteria_version_id") REFERENCES "public"."criteria_versions"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "hygiene_checks" ADD CONSTRAINT "hygiene_checks_company_id_store_id_stores_company_id_id_fk" FOREIGN KEY ("company_id","store_id") REFERENCES "public"."stores"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "hygiene_checks" ADD CONSTRAINT "hygiene_checks_company_id_template_id_hygiene_templates_company_id_id_fk" FOREIGN KEY ("company_id","template_id") REFERENCES "public"."hygiene_templates"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "hygiene_checks" ADD CONSTRAINT "hygiene_checks_company_id_user_id_users_company_id_id_fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "hygiene_flags" ADD CONSTRAINT "hygiene_flags_company_id_store_id_stores_company_id_id_fk" FOREIGN KEY ("company_id","store_id") REFERENCES "public"."stores"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "hygiene_flags" ADD CONSTRAINT "hygiene_flags_company_id_check_id_hygiene_checks_company_id_id_fk" FOREIGN KEY ("company_id","check_id") REFERENCES "public"."hygiene_checks"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "hygiene_follow_ups" ADD CONSTRAINT "hygiene_follow_ups_company_id_flag_id_hygiene_flags_company_id_id_fk" FOREIGN KEY ("company_id","flag_id") REFERENCES "public"."hygiene_flags"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "hygiene_follow_ups" ADD CONSTRAINT "hygiene_follow_ups_company_id_author_id_users_company_id_id_fk" FOREIGN KEY ("company_id","author_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "hygiene_templates" ADD CONSTRAINT "hygiene_templates_company_id_store_id_stores_company_id_id_fk" FOREIGN KEY ("company_id","store_id") REFERENCES "public"."stores"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_records" ADD CONSTRAINT "idempotency_records_company_id_user_id_users_company_id_id_fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_company_id_user_id_users_company_id_id_fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "courses" ADD CONSTRAINT "courses_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -211,6 +276,10 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE INDEX "evaluation_events_evaluation_id_index" ON "evaluation_events" USING btree ("evaluation_id");--> statement-breakpoint
 CREATE INDEX "evaluations_period_id_stage_index" ON "evaluations" USING btree ("period_id","stage");--> statement-breakpoint
 CREATE INDEX "evaluations_evaluator_id_stage_index" ON "evaluations" USING btree ("evaluator_id","stage");--> statement-breakpoint
+CREATE INDEX "hygiene_flags_company_id_date_id_index" ON "hygiene_flags" USING btree ("company_id","date","id");--> statement-breakpoint
+CREATE INDEX "hygiene_flags_store_id_date_id_index" ON "hygiene_flags" USING btree ("store_id","date","id");--> statement-breakpoint
+CREATE INDEX "hygiene_flags_unresolved_index" ON "hygiene_flags" USING btree ("company_id","store_id") WHERE "hygiene_flags"."resolved_at" is null;--> statement-breakpoint
+CREATE INDEX "hygiene_follow_ups_flag_id_index" ON "hygiene_follow_ups" USING btree ("flag_id");--> statement-breakpoint
 CREATE INDEX "idempotency_records_created_at_index" ON "idempotency_records" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id") WHERE "notifications"."read_at" is null;--> statement-breakpoint

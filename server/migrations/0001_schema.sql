@@ -4,7 +4,9 @@ CREATE TYPE "public"."rating" AS ENUM('S', 'A', 'B', 'C', 'D');--> statement-bre
 CREATE TYPE "public"."evaluation_stage" AS ENUM('goals', 'self', 'first', 'final', 'done');--> statement-breakpoint
 CREATE TYPE "public"."hygiene_follow_up_action" AS ENUM('reported', 'noted', 'resolved', 'reopened');--> statement-breakpoint
 CREATE TYPE "public"."notification_subject_type" AS ENUM('evaluation', 'period', 'shift_preference', 'my_shifts', 'shift_board', 'hygiene_check', 'user');--> statement-breakpoint
+CREATE TYPE "public"."deadline_stage" AS ENUM('goals', 'self', 'first');--> statement-breakpoint
 CREATE TYPE "public"."period_status" AS ENUM('open', 'closed');--> statement-breakpoint
+CREATE TYPE "public"."reminder_timing" AS ENUM('before', 'after');--> statement-breakpoint
 CREATE TYPE "public"."role" AS ENUM('staff', 'manager', 'admin');--> statement-breakpoint
 CREATE TYPE "public"."user_status" AS ENUM('invited', 'active', 'disabled');--> statement-breakpoint
 CREATE TABLE "access_events" (
@@ -154,6 +156,28 @@ CREATE TABLE "idempotency_records" (
 	CONSTRAINT "idempotency_records_user_id_key_hash_pk" PRIMARY KEY("user_id","key_hash")
 );
 --> statement-breakpoint
+CREATE TABLE "monthly_evaluations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"evaluator_id" uuid NOT NULL,
+	"month" text NOT NULL,
+	"grade_id" uuid NOT NULL,
+	"course_id" uuid NOT NULL,
+	"grade_name" text NOT NULL,
+	"course_name" text NOT NULL,
+	"criteria_version_id" uuid NOT NULL,
+	"scores" jsonb NOT NULL,
+	"weighted_score" numeric(3, 2) NOT NULL,
+	"note" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "monthly_evaluations_user_month_unique" UNIQUE("user_id","month"),
+	CONSTRAINT "monthly_evaluations_month_format" CHECK ("monthly_evaluations"."month" ~ '^[0-9]{4}-(0[1-9]|1[0-2])$'),
+	CONSTRAINT "monthly_evaluations_score_range" CHECK ("monthly_evaluations"."weighted_score" between 1 and 5),
+	CONSTRAINT "monthly_evaluations_evaluator_is_another_user" CHECK ("monthly_evaluations"."evaluator_id" <> "monthly_evaluations"."user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "notifications" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"company_id" uuid NOT NULL,
@@ -200,6 +224,15 @@ CREATE TABLE "stores" (
 	"time_zone" text NOT NULL,
 	"evaluator_id" uuid,
 	CONSTRAINT "stores_companyId_id_unique" UNIQUE("company_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "deadline_reminders" (
+	"company_id" uuid NOT NULL,
+	"period_id" uuid NOT NULL,
+	"stage" "deadline_stage" NOT NULL,
+	"timing" "reminder_timing" NOT NULL,
+	"deadline" date NOT NULL,
+	CONSTRAINT "deadline_reminders_period_id_stage_timing_deadline_pk" PRIMARY KEY("period_id","stage","timing","deadline")
 );
 --> statement-breakpoint
 CREATE TABLE "periods" (
@@ -260,11 +293,17 @@ ALTER TABLE "hygiene_follow_ups" ADD CONSTRAINT "hygiene_follow_ups_company_id_f
 ALTER TABLE "hygiene_follow_ups" ADD CONSTRAINT "hygiene_follow_ups_company_id_author_id_users_company_id_id_fk" FOREIGN KEY ("company_id","author_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "hygiene_templates" ADD CONSTRAINT "hygiene_templates_company_id_store_id_stores_company_id_id_fk" FOREIGN KEY ("company_id","store_id") REFERENCES "public"."stores"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_records" ADD CONSTRAINT "idempotency_records_company_id_user_id_users_company_id_id_fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "monthly_evaluations" ADD CONSTRAINT "monthly_evaluations_company_id_user_id_users_company_id_id_fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "monthly_evaluations" ADD CONSTRAINT "monthly_evaluations_company_id_evaluator_id_users_company_id_id_fk" FOREIGN KEY ("company_id","evaluator_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "monthly_evaluations" ADD CONSTRAINT "monthly_evaluations_company_id_grade_id_grades_company_id_id_fk" FOREIGN KEY ("company_id","grade_id") REFERENCES "public"."grades"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "monthly_evaluations" ADD CONSTRAINT "monthly_evaluations_company_id_course_id_courses_company_id_id_fk" FOREIGN KEY ("company_id","course_id") REFERENCES "public"."courses"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "monthly_evaluations" ADD CONSTRAINT "monthly_evaluations_company_id_criteria_version_id_criteria_versions_company_id_id_fk" FOREIGN KEY ("company_id","criteria_version_id") REFERENCES "public"."criteria_versions"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_company_id_user_id_users_company_id_id_fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "courses" ADD CONSTRAINT "courses_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "grades" ADD CONSTRAINT "grades_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stores" ADD CONSTRAINT "stores_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stores" ADD CONSTRAINT "stores_company_id_evaluator_id_users_company_id_id_fk" FOREIGN KEY ("company_id","evaluator_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deadline_reminders" ADD CONSTRAINT "deadline_reminders_company_id_period_id_periods_company_id_id_fk" FOREIGN KEY ("company_id","period_id") REFERENCES "public"."periods"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "periods" ADD CONSTRAINT "periods_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_company_id_store_id_stores_company_id_id_fk" FOREIGN KEY ("company_id","store_id") REFERENCES "public"."stores"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -281,6 +320,7 @@ CREATE INDEX "hygiene_flags_store_id_date_id_index" ON "hygiene_flags" USING btr
 CREATE INDEX "hygiene_flags_unresolved_index" ON "hygiene_flags" USING btree ("company_id","store_id") WHERE "hygiene_flags"."resolved_at" is null;--> statement-breakpoint
 CREATE INDEX "hygiene_follow_ups_flag_id_index" ON "hygiene_follow_ups" USING btree ("flag_id");--> statement-breakpoint
 CREATE INDEX "idempotency_records_created_at_index" ON "idempotency_records" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "monthly_evaluations_company_id_month_id_index" ON "monthly_evaluations" USING btree ("company_id","month","id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id") WHERE "notifications"."read_at" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "courses_name_unique" ON "courses" USING btree ("company_id",lower("name"));--> statement-breakpoint

@@ -1,6 +1,11 @@
 import { sql } from 'drizzle-orm';
-import { check, date, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { declareCompanyKey, idColumn, instantColumn } from '../../db/columns.js';
+import { check, date, pgEnum, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  declareCompanyKey,
+  idColumn,
+  instantColumn,
+  referenceInCompany,
+} from '../../db/columns.js';
 import { companies } from '../organization/tables.js';
 
 export const periodStatusEnum = pgEnum('period_status', ['open', 'closed']);
@@ -31,3 +36,25 @@ export const periods = pgTable(
 );
 
 export type Period = typeof periods.$inferSelect;
+
+export const deadlineStageEnum = pgEnum('deadline_stage', ['goals', 'self', 'first']);
+export const reminderTimingEnum = pgEnum('reminder_timing', ['before', 'after']);
+
+export type DeadlineStage = (typeof deadlineStageEnum.enumValues)[number];
+export type ReminderTiming = (typeof reminderTimingEnum.enumValues)[number];
+
+/** The automatic reminders that have gone out. The key holds the date, so a moved deadline gets its own. */
+export const deadlineReminders = pgTable(
+  'deadline_reminders',
+  {
+    companyId: uuid().notNull(),
+    periodId: uuid().notNull(),
+    stage: deadlineStageEnum().notNull(),
+    timing: reminderTimingEnum().notNull(),
+    deadline: date().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.periodId, table.stage, table.timing, table.deadline] }),
+    referenceInCompany(table, table.periodId, periods).onDelete('cascade'),
+  ],
+);

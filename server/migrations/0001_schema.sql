@@ -250,6 +250,64 @@ CREATE TABLE "periods" (
 	CONSTRAINT "periods_dates_in_order" CHECK ("periods"."start" <= "periods"."end" and "periods"."goal_deadline" <= "periods"."self_deadline" and "periods"."self_deadline" <= "periods"."first_deadline")
 );
 --> statement-breakpoint
+CREATE TABLE "shift_changes" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "shift_changes_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"company_id" uuid NOT NULL,
+	"shift_month_id" uuid NOT NULL,
+	"actor_id" uuid NOT NULL,
+	"before_user_id" uuid,
+	"before" jsonb,
+	"after_user_id" uuid,
+	"after" jsonb,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "shift_months" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"store_id" uuid NOT NULL,
+	"month" text NOT NULL,
+	"pref_deadline" date NOT NULL,
+	"reminded_at" timestamp (3) with time zone,
+	"auto_reminded_at" timestamp (3) with time zone,
+	"confirmed_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "shift_months_companyId_id_unique" UNIQUE("company_id","id"),
+	CONSTRAINT "shift_months_store_month_unique" UNIQUE("store_id","month")
+);
+--> statement-breakpoint
+CREATE TABLE "shift_preferences" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"shift_month_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"days" jsonb NOT NULL,
+	"submitted_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "shift_preferences_month_user_unique" UNIQUE("shift_month_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "shift_setups" (
+	"store_id" uuid PRIMARY KEY NOT NULL,
+	"company_id" uuid NOT NULL,
+	"slots" jsonb NOT NULL,
+	"positions" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "shifts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"shift_month_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"start" text NOT NULL,
+	"end" text NOT NULL,
+	"position" text NOT NULL,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL,
+	"changed_at" timestamp (3) with time zone,
+	CONSTRAINT "shifts_length" CHECK ("shifts"."ends_at" > "shifts"."starts_at" and "shifts"."ends_at" - "shifts"."starts_at" <= interval '16 hours')
+);
+--> statement-breakpoint
 CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"company_id" uuid NOT NULL,
@@ -305,6 +363,16 @@ ALTER TABLE "stores" ADD CONSTRAINT "stores_company_id_companies_id_fk" FOREIGN 
 ALTER TABLE "stores" ADD CONSTRAINT "stores_company_id_evaluator_id_users_company_id_id_fk" FOREIGN KEY ("company_id","evaluator_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deadline_reminders" ADD CONSTRAINT "deadline_reminders_company_id_period_id_periods_company_id_id_fk" FOREIGN KEY ("company_id","period_id") REFERENCES "public"."periods"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "periods" ADD CONSTRAINT "periods_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shift_changes" ADD CONSTRAINT "shift_changes_company_id_shift_month_id_shift_months_company_id_id_fk" FOREIGN KEY ("company_id","shift_month_id") REFERENCES "public"."shift_months"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shift_changes" ADD CONSTRAINT "shift_changes_company_id_actor_id_users_company_id_id_fk" FOREIGN KEY ("company_id","actor_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shift_changes" ADD CONSTRAINT "shift_changes_company_id_before_user_id_users_company_id_id_fk" FOREIGN KEY ("company_id","before_user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shift_changes" ADD CONSTRAINT "shift_changes_company_id_after_user_id_users_company_id_id_fk" FOREIGN KEY ("company_id","after_user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shift_months" ADD CONSTRAINT "shift_months_company_id_store_id_stores_company_id_id_fk" FOREIGN KEY ("company_id","store_id") REFERENCES "public"."stores"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shift_preferences" ADD CONSTRAINT "shift_preferences_company_id_shift_month_id_shift_months_company_id_id_fk" FOREIGN KEY ("company_id","shift_month_id") REFERENCES "public"."shift_months"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shift_preferences" ADD CONSTRAINT "shift_preferences_company_id_user_id_users_company_id_id_fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shift_setups" ADD CONSTRAINT "shift_setups_company_id_store_id_stores_company_id_id_fk" FOREIGN KEY ("company_id","store_id") REFERENCES "public"."stores"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shifts" ADD CONSTRAINT "shifts_company_id_shift_month_id_shift_months_company_id_id_fk" FOREIGN KEY ("company_id","shift_month_id") REFERENCES "public"."shift_months"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shifts" ADD CONSTRAINT "shifts_company_id_user_id_users_company_id_id_fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_company_id_store_id_stores_company_id_id_fk" FOREIGN KEY ("company_id","store_id") REFERENCES "public"."stores"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_company_id_grade_id_grades_company_id_id_fk" FOREIGN KEY ("company_id","grade_id") REFERENCES "public"."grades"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -326,4 +394,10 @@ CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_
 CREATE UNIQUE INDEX "courses_name_unique" ON "courses" USING btree ("company_id",lower("name"));--> statement-breakpoint
 CREATE UNIQUE INDEX "grades_name_unique" ON "grades" USING btree ("company_id",lower("name"));--> statement-breakpoint
 CREATE UNIQUE INDEX "stores_name_unique" ON "stores" USING btree ("company_id",lower("name"));--> statement-breakpoint
+CREATE INDEX "shift_changes_shift_month_id_index" ON "shift_changes" USING btree ("shift_month_id");--> statement-breakpoint
+CREATE INDEX "shift_changes_before_user_id_created_at_index" ON "shift_changes" USING btree ("before_user_id","created_at");--> statement-breakpoint
+CREATE INDEX "shift_changes_after_user_id_created_at_index" ON "shift_changes" USING btree ("after_user_id","created_at");--> statement-breakpoint
+CREATE INDEX "shift_preferences_user_id_index" ON "shift_preferences" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "shifts_shift_month_id_date_index" ON "shifts" USING btree ("shift_month_id","date");--> statement-breakpoint
+CREATE INDEX "shifts_user_id_starts_at_index" ON "shifts" USING btree ("user_id","starts_at");--> statement-breakpoint
 CREATE INDEX "users_store_id_index" ON "users" USING btree ("store_id");

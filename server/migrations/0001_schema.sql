@@ -3,6 +3,7 @@ CREATE TYPE "public"."evaluation_action" AS ENUM('submitted', 'sent_back', 'reas
 CREATE TYPE "public"."rating" AS ENUM('S', 'A', 'B', 'C', 'D');--> statement-breakpoint
 CREATE TYPE "public"."evaluation_stage" AS ENUM('goals', 'self', 'first', 'final', 'done');--> statement-breakpoint
 CREATE TYPE "public"."hygiene_follow_up_action" AS ENUM('reported', 'noted', 'resolved', 'reopened');--> statement-breakpoint
+CREATE TYPE "public"."invite_mail_status" AS ENUM('sending', 'sent', 'retrying', 'rejected');--> statement-breakpoint
 CREATE TYPE "public"."notification_subject_type" AS ENUM('evaluation', 'period', 'shift_preference', 'my_shifts', 'shift_board', 'hygiene_check', 'user');--> statement-breakpoint
 CREATE TYPE "public"."deadline_stage" AS ENUM('goals', 'self', 'first');--> statement-breakpoint
 CREATE TYPE "public"."period_status" AS ENUM('open', 'closed');--> statement-breakpoint
@@ -17,6 +18,21 @@ CREATE TABLE "access_events" (
 	"action" "access_action" NOT NULL,
 	"changes" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "password_resets" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"token_hash" text,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "password_resets_tokenHash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" varchar(255) PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
 );
 --> statement-breakpoint
 CREATE TABLE "sessions" (
@@ -154,6 +170,29 @@ CREATE TABLE "idempotency_records" (
 	"encrypted_body" text NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "idempotency_records_user_id_key_hash_pk" PRIMARY KEY("user_id","key_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "invite_tokens" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"company_id" uuid NOT NULL,
+	"invite_id" uuid NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "invites" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"invited_by_id" uuid,
+	"import_id" uuid,
+	"mail_status" "invite_mail_status" DEFAULT 'sending' NOT NULL,
+	"send_count" integer DEFAULT 1 NOT NULL,
+	"sent_at" timestamp (3) with time zone,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"used_at" timestamp (3) with time zone,
+	"revoked_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "invites_userId_unique" UNIQUE("user_id"),
+	CONSTRAINT "invites_companyId_id_unique" UNIQUE("company_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "monthly_evaluations" (
@@ -330,6 +369,7 @@ CREATE TABLE "users" (
 --> statement-breakpoint
 ALTER TABLE "access_events" ADD CONSTRAINT "access_events_company_id_actor_id_users_company_id_id_fk" FOREIGN KEY ("company_id","actor_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "access_events" ADD CONSTRAINT "access_events_company_id_user_id_users_company_id_id_fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "password_resets" ADD CONSTRAINT "password_resets_company_id_user_id_users_company_id_id_fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_company_id_user_id_users_company_id_id_fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "criteria_versions" ADD CONSTRAINT "criteria_versions_company_id_grade_id_grades_company_id_id_fk" FOREIGN KEY ("company_id","grade_id") REFERENCES "public"."grades"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "criteria_versions" ADD CONSTRAINT "criteria_versions_company_id_course_id_courses_company_id_id_fk" FOREIGN KEY ("company_id","course_id") REFERENCES "public"."courses"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -351,6 +391,9 @@ ALTER TABLE "hygiene_follow_ups" ADD CONSTRAINT "hygiene_follow_ups_company_id_f
 ALTER TABLE "hygiene_follow_ups" ADD CONSTRAINT "hygiene_follow_ups_company_id_author_id_users_company_id_id_fk" FOREIGN KEY ("company_id","author_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "hygiene_templates" ADD CONSTRAINT "hygiene_templates_company_id_store_id_stores_company_id_id_fk" FOREIGN KEY ("company_id","store_id") REFERENCES "public"."stores"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_records" ADD CONSTRAINT "idempotency_records_company_id_user_id_users_company_id_id_fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invite_tokens" ADD CONSTRAINT "invite_tokens_company_id_invite_id_invites_company_id_id_fk" FOREIGN KEY ("company_id","invite_id") REFERENCES "public"."invites"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_company_id_user_id_users_company_id_id_fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_company_id_invited_by_id_users_company_id_id_fk" FOREIGN KEY ("company_id","invited_by_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "monthly_evaluations" ADD CONSTRAINT "monthly_evaluations_company_id_user_id_users_company_id_id_fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "monthly_evaluations" ADD CONSTRAINT "monthly_evaluations_company_id_evaluator_id_users_company_id_id_fk" FOREIGN KEY ("company_id","evaluator_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "monthly_evaluations" ADD CONSTRAINT "monthly_evaluations_company_id_grade_id_grades_company_id_id_fk" FOREIGN KEY ("company_id","grade_id") REFERENCES "public"."grades"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -379,6 +422,7 @@ ALTER TABLE "users" ADD CONSTRAINT "users_company_id_grade_id_grades_company_id_
 ALTER TABLE "users" ADD CONSTRAINT "users_company_id_course_id_courses_company_id_id_fk" FOREIGN KEY ("company_id","course_id") REFERENCES "public"."courses"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "access_events_company_id_created_at_id_index" ON "access_events" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "access_events_user_id_index" ON "access_events" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "password_resets_user_id_index" ON "password_resets" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "evaluation_events_evaluation_id_index" ON "evaluation_events" USING btree ("evaluation_id");--> statement-breakpoint
 CREATE INDEX "evaluations_period_id_stage_index" ON "evaluations" USING btree ("period_id","stage");--> statement-breakpoint
@@ -388,6 +432,8 @@ CREATE INDEX "hygiene_flags_store_id_date_id_index" ON "hygiene_flags" USING btr
 CREATE INDEX "hygiene_flags_unresolved_index" ON "hygiene_flags" USING btree ("company_id","store_id") WHERE "hygiene_flags"."resolved_at" is null;--> statement-breakpoint
 CREATE INDEX "hygiene_follow_ups_flag_id_index" ON "hygiene_follow_ups" USING btree ("flag_id");--> statement-breakpoint
 CREATE INDEX "idempotency_records_created_at_index" ON "idempotency_records" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "invite_tokens_invite_id_index" ON "invite_tokens" USING btree ("invite_id");--> statement-breakpoint
+CREATE INDEX "invites_company_id_created_at_index" ON "invites" USING btree ("company_id","created_at");--> statement-breakpoint
 CREATE INDEX "monthly_evaluations_company_id_month_id_index" ON "monthly_evaluations" USING btree ("company_id","month","id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id") WHERE "notifications"."read_at" is null;--> statement-breakpoint

@@ -1,0 +1,27 @@
+import type { Context } from '../../context.js';
+import { DAY_MS } from '../../dates.js';
+import { matchAnyId } from '../../db/queries.js';
+import { generateToken, hashToken } from '../auth/tokens.js';
+import { inviteTokens, type Invite } from './tables.js';
+
+export const INVITE_LIFETIME_DAYS = 7;
+
+export function getInviteExpiry(now: Date): Date {
+  return new Date(now.getTime() + INVITE_LIFETIME_DAYS * DAY_MS);
+}
+
+/** Adds a token to the invite and returns its link. The token is in the fragment, which no server logs. */
+export async function createInviteUrl(
+  { db, dependencies }: Context,
+  invite: Pick<Invite, 'id' | 'companyId'>,
+): Promise<string> {
+  const token = generateToken();
+  await db
+    .insert(inviteTokens)
+    .values({ tokenHash: hashToken(token), companyId: invite.companyId, inviteId: invite.id });
+  return `${dependencies.config.PUBLIC_URL}/invite#token=${token}`;
+}
+
+export async function deleteInviteTokens({ db }: Context, inviteIds: string[]): Promise<void> {
+  await db.delete(inviteTokens).where(matchAnyId(inviteTokens.inviteId, inviteIds));
+}

@@ -42,18 +42,21 @@ export const requireSession = createMiddleware<Environment>(async (c, next) => {
   await next();
 });
 
-const limitBody = bodyLimit({
-  maxSize: MAX_JSON_BYTES,
-  onError: () => {
-    throw new DomainError(
-      'tooLarge',
-      'body_too_large',
-      `Request body exceeds maxBytes=${MAX_JSON_BYTES}`,
-    );
-  },
-});
+function rejectOversizedBody(): never {
+  throw new DomainError(
+    'tooLarge',
+    'body_too_large',
+    `Request body exceeds maxBytes=${MAX_JSON_BYTES}`,
+  );
+}
 
-/** Skips GET, where touching the body would make the Node adapter build a full `Request`. */
-export const limitJsonBody = createMiddleware((c, next) =>
-  c.req.method === 'GET' ? next() : limitBody(c, next),
-);
+const limitChunkedBody = bodyLimit({ maxSize: MAX_JSON_BYTES, onError: rejectOversizedBody });
+
+/**
+ * `bodyLimit` opens the body as a web stream, after which the Node adapter cannot drain it and drops
+ * the connection. So it gets only the bodies that declare no length.
+ */
+export const limitJsonBody = createMiddleware((c, next) => {
+  if (c.req.header('Transfer-Encoding')) return limitChunkedBody(c, next);
+  return Number(c.req.header('Content-Length')) > MAX_JSON_BYTES ? rejectOversizedBody() : next();
+});

@@ -6,10 +6,12 @@ import { deliverNotification } from '../modules/notifications/jobs.js';
 import { periodJobs } from '../modules/periods/jobs.js';
 import { shiftJobs } from '../modules/shifts/jobs.js';
 import type { Job } from './job.js';
+import { unlockAbandonedJobs } from './unlock-abandoned-jobs.js';
 
 export const jobs: Job[] = [
   deleteOldIdempotencyRecords,
   deliverNotification,
+  unlockAbandonedJobs,
   ...authJobs,
   ...inviteJobs,
   ...mediaJobs,

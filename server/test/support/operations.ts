@@ -36,14 +36,28 @@ async function loadCases(): Promise<OperationCases> {
 
 const document = JSON.parse(await readFile(new URL('../../openapi.json', import.meta.url), 'utf8'));
 
+function listFieldNames(schema: any): string[] {
+  const resolvedSchema = schema?.$ref
+    ? document.components.schemas[schema.$ref.split('/').at(-1)]
+    : schema;
+  return Object.keys(resolvedSchema?.properties ?? {});
+}
+
 export const operationCases = await loadCases();
 
 export const documentedOperations = Object.values<any>(document.paths).flatMap((pathItem) =>
-  Object.entries<any>(pathItem).map(([method, { operationId, security }]) => ({
-    operationId: operationId as string,
-    method: method.toUpperCase(),
-    isPublic: security?.length === 0,
-  })),
+  Object.entries<any>(pathItem).map(
+    ([method, { operationId, security, parameters = [], requestBody }]) => ({
+      operationId: operationId as string,
+      method: method.toUpperCase(),
+      isPublic: security?.length === 0,
+      queryNames: parameters.flatMap((parameter: any) =>
+        parameter.in === 'query' ? parameter.name : [],
+      ) as string[],
+      bodyType: Object.keys(requestBody?.content ?? {})[0],
+      bodyFieldNames: listFieldNames(requestBody?.content['application/json']?.schema),
+    }),
+  ),
 );
 
 export const operations = documentedOperations.flatMap((operation) => {

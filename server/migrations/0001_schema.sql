@@ -8,6 +8,7 @@ CREATE TYPE "public"."notification_subject_type" AS ENUM('evaluation', 'period',
 CREATE TYPE "public"."deadline_stage" AS ENUM('goals', 'self', 'first');--> statement-breakpoint
 CREATE TYPE "public"."period_status" AS ENUM('open', 'closed');--> statement-breakpoint
 CREATE TYPE "public"."reminder_timing" AS ENUM('before', 'after');--> statement-breakpoint
+CREATE TYPE "public"."career_entry_kind" AS ENUM('joined', 'transfer', 'promotion', 'grade_change', 'course_change', 'manual');--> statement-breakpoint
 CREATE TYPE "public"."role" AS ENUM('staff', 'manager', 'admin');--> statement-breakpoint
 CREATE TYPE "public"."user_status" AS ENUM('invited', 'active', 'disabled');--> statement-breakpoint
 CREATE TABLE "access_events" (
@@ -347,6 +348,42 @@ CREATE TABLE "shifts" (
 	CONSTRAINT "shifts_length" CHECK ("shifts"."ends_at" > "shifts"."starts_at" and "shifts"."ends_at" - "shifts"."starts_at" <= interval '16 hours')
 );
 --> statement-breakpoint
+CREATE TABLE "career_entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"kind" "career_entry_kind" NOT NULL,
+	"from" date NOT NULL,
+	"to" date,
+	"store_id" uuid,
+	"text" text NOT NULL,
+	CONSTRAINT "career_entries_dates_in_order" CHECK ("career_entries"."from" <= "career_entries"."to")
+);
+--> statement-breakpoint
+CREATE TABLE "interviews" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"interviewer_id" uuid NOT NULL,
+	"editor_id" uuid,
+	"date" date NOT NULL,
+	"topic" text NOT NULL,
+	"notes" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "qualifications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"name" text NOT NULL,
+	"obtained" date NOT NULL,
+	"expires" date,
+	CONSTRAINT "qualifications_dates_in_order" CHECK ("qualifications"."obtained" <= "qualifications"."expires")
+);
+--> statement-breakpoint
 CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"company_id" uuid NOT NULL,
@@ -416,6 +453,12 @@ ALTER TABLE "shift_preferences" ADD CONSTRAINT "shift_preferences_company_id_use
 ALTER TABLE "shift_setups" ADD CONSTRAINT "shift_setups_company_id_store_id_stores_company_id_id_fk" FOREIGN KEY ("company_id","store_id") REFERENCES "public"."stores"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shifts" ADD CONSTRAINT "shifts_company_id_shift_month_id_shift_months_company_id_id_fk" FOREIGN KEY ("company_id","shift_month_id") REFERENCES "public"."shift_months"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shifts" ADD CONSTRAINT "shifts_company_id_user_id_users_company_id_id_fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "career_entries" ADD CONSTRAINT "career_entries_company_id_user_id_users_company_id_id_fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "career_entries" ADD CONSTRAINT "career_entries_company_id_store_id_stores_company_id_id_fk" FOREIGN KEY ("company_id","store_id") REFERENCES "public"."stores"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "interviews" ADD CONSTRAINT "interviews_company_id_user_id_users_company_id_id_fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "interviews" ADD CONSTRAINT "interviews_company_id_interviewer_id_users_company_id_id_fk" FOREIGN KEY ("company_id","interviewer_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "interviews" ADD CONSTRAINT "interviews_company_id_editor_id_users_company_id_id_fk" FOREIGN KEY ("company_id","editor_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "qualifications" ADD CONSTRAINT "qualifications_company_id_user_id_users_company_id_id_fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_company_id_store_id_stores_company_id_id_fk" FOREIGN KEY ("company_id","store_id") REFERENCES "public"."stores"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_company_id_grade_id_grades_company_id_id_fk" FOREIGN KEY ("company_id","grade_id") REFERENCES "public"."grades"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -446,4 +489,11 @@ CREATE INDEX "shift_changes_after_user_id_created_at_index" ON "shift_changes" U
 CREATE INDEX "shift_preferences_user_id_index" ON "shift_preferences" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "shifts_shift_month_id_date_index" ON "shifts" USING btree ("shift_month_id","date");--> statement-breakpoint
 CREATE INDEX "shifts_user_id_starts_at_index" ON "shifts" USING btree ("user_id","starts_at");--> statement-breakpoint
-CREATE INDEX "users_store_id_index" ON "users" USING btree ("store_id");
+CREATE INDEX "career_entries_user_id_index" ON "career_entries" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "career_entries_store_id_index" ON "career_entries" USING btree ("store_id");--> statement-breakpoint
+CREATE INDEX "interviews_user_id_date_index" ON "interviews" USING btree ("user_id","date");--> statement-breakpoint
+CREATE INDEX "qualifications_user_id_expires_index" ON "qualifications" USING btree ("user_id","expires");--> statement-breakpoint
+CREATE INDEX "qualifications_company_id_expires_index" ON "qualifications" USING btree ("company_id","expires");--> statement-breakpoint
+CREATE INDEX "users_company_id_search_text_id_index" ON "users" USING btree ("company_id","search_text","id");--> statement-breakpoint
+CREATE INDEX "users_store_id_search_text_id_index" ON "users" USING btree ("store_id","search_text","id");--> statement-breakpoint
+CREATE INDEX "users_search_trigram_index" ON "users" USING gin ("search_text" gin_trgm_ops) WITH (fastupdate=false);

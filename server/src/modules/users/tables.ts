@@ -1,5 +1,15 @@
 import { sql } from 'drizzle-orm';
-import { boolean, index, pgEnum, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  check,
+  date,
+  index,
+  pgEnum,
+  pgTable,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import {
   declareCompanyKey,
   idColumn,
@@ -41,7 +51,78 @@ export const users = pgTable(
     referenceInCompany(table, table.storeId, stores),
     referenceInCompany(table, table.gradeId, grades),
     referenceInCompany(table, table.courseId, courses),
+    // The first two give the list's order. The third finds a rare name without scanning the company.
+    index().on(table.companyId, table.searchText, table.id),
+    index().on(table.storeId, table.searchText, table.id),
+    index('users_search_trigram_index')
+      .using('gin', table.searchText.op('gin_trgm_ops'))
+      .with({ fastupdate: false }),
+  ],
+);
+
+const userRecordColumns = () => ({
+  id: idColumn(),
+  companyId: uuid().notNull(),
+  userId: uuid().notNull(),
+  createdAt: instantColumn().notNull(),
+});
+
+/** Every kind but `manual` is written by the server. */
+export const careerEntryKindEnum = pgEnum('career_entry_kind', [
+  'joined',
+  'transfer',
+  'promotion',
+  'grade_change',
+  'course_change',
+  'manual',
+]);
+
+export const careerEntries = pgTable(
+  'career_entries',
+  {
+    ...userRecordColumns(),
+    kind: careerEntryKindEnum().notNull(),
+    from: date().notNull(),
+    to: date(),
+    storeId: uuid(),
+    text: text().notNull(),
+  },
+  (table) => [
+    check('career_entries_dates_in_order', sql`${table.from} <= ${table.to}`),
+    referenceInCompany(table, table.userId, users),
+    referenceInCompany(table, table.storeId, stores),
+    index().on(table.userId),
     index().on(table.storeId),
+  ],
+);
+
+export const qualifications = pgTable(
+  'qualifications',
+  { ...userRecordColumns(), name: text().notNull(), obtained: date().notNull(), expires: date() },
+  (table) => [
+    check('qualifications_dates_in_order', sql`${table.obtained} <= ${table.expires}`),
+    referenceInCompany(table, table.userId, users),
+    index().on(table.userId, table.expires),
+    index().on(table.companyId, table.expires),
+  ],
+);
+
+export const interviews = pgTable(
+  'interviews',
+  {
+    ...userRecordColumns(),
+    interviewerId: uuid().notNull(),
+    /** Who edited the interview last. Null until the first edit. */
+    editorId: uuid(),
+    date: date().notNull(),
+    topic: text().notNull(),
+    notes: text().notNull(),
+  },
+  (table) => [
+    referenceInCompany(table, table.userId, users),
+    referenceInCompany(table, table.interviewerId, users),
+    referenceInCompany(table, table.editorId, users),
+    index().on(table.userId, table.date),
   ],
 );
 

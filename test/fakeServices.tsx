@@ -1,6 +1,7 @@
 import { TextInput } from 'react-native';
 import type { DateTimePickerProps, PlatformServices } from '@/services/platform/PlatformServices';
 import { FAKE_API_URL, type FakeHttpServer } from '../dev/FakeHttpServer';
+import { createFakePhotos, createFakeVideos } from './fakeMedia';
 
 function FakeDateTimePicker({ label, value, onChange }: DateTimePickerProps) {
   return <TextInput aria-label={label} value={value} onChangeText={onChange} />;
@@ -22,5 +23,7 @@ export function createFakeServices(
     },
     DateTimePicker: FakeDateTimePicker,
     files: { pickSpreadsheet: jest.fn(), share: jest.fn() },
+    photos: createFakePhotos(),
+    videos: createFakeVideos(),
   };
 }

@@ -1,6 +1,8 @@
 import type { PlatformServices } from '@/services/platform/PlatformServices';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserFiles } from './browserFiles';
+import { browserPhotos } from './browserPhotos';
+import { browserVideos } from './browserVideos';
 import { API_URL_KEY, SESSION_KEY } from './storageKeys';
 
 export function createBrowserServices(serverPort: number): PlatformServices {
@@ -15,5 +17,7 @@ export function createBrowserServices(serverPort: number): PlatformServices {
     },
     DateTimePicker: BrowserDateTimePicker,
     files: browserFiles,
+    photos: browserPhotos,
+    videos: browserVideos,
   };
 }

@@ -4,6 +4,7 @@ CREATE TYPE "public"."rating" AS ENUM('S', 'A', 'B', 'C', 'D');--> statement-bre
 CREATE TYPE "public"."evaluation_stage" AS ENUM('goals', 'self', 'first', 'final', 'done');--> statement-breakpoint
 CREATE TYPE "public"."hygiene_follow_up_action" AS ENUM('reported', 'noted', 'resolved', 'reopened');--> statement-breakpoint
 CREATE TYPE "public"."invite_mail_status" AS ENUM('sending', 'sent', 'retrying', 'rejected');--> statement-breakpoint
+CREATE TYPE "public"."media_kind" AS ENUM('photo', 'video');--> statement-breakpoint
 CREATE TYPE "public"."notification_subject_type" AS ENUM('evaluation', 'period', 'shift_preference', 'my_shifts', 'shift_board', 'hygiene_check', 'user');--> statement-breakpoint
 CREATE TYPE "public"."deadline_stage" AS ENUM('goals', 'self', 'first');--> statement-breakpoint
 CREATE TYPE "public"."period_status" AS ENUM('open', 'closed');--> statement-breakpoint
@@ -194,6 +195,57 @@ CREATE TABLE "invites" (
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "invites_userId_unique" UNIQUE("user_id"),
 	CONSTRAINT "invites_companyId_id_unique" UNIQUE("company_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "knowledge_posts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"store_id" uuid,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"photo_paths" text[] DEFAULT '{}' NOT NULL,
+	"search_text" text GENERATED ALWAYS AS (fold_for_search(title || ' ' || body)) STORED NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"edited_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "video_progress" (
+	"company_id" uuid NOT NULL,
+	"video_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"position_sec" integer NOT NULL,
+	"watched_at" timestamp (3) with time zone NOT NULL,
+	"completed_at" timestamp (3) with time zone,
+	CONSTRAINT "video_progress_video_id_user_id_pk" PRIMARY KEY("video_id","user_id"),
+	CONSTRAINT "video_progress_position" CHECK ("video_progress"."position_sec" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "videos" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"category" text NOT NULL,
+	"description" text DEFAULT '' NOT NULL,
+	"storage_path" text NOT NULL,
+	"cover_path" text,
+	"duration_sec" integer NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "videos_companyId_id_unique" UNIQUE("company_id","id"),
+	CONSTRAINT "videos_duration" CHECK ("videos"."duration_sec" > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "media_files" (
+	"company_id" uuid NOT NULL,
+	"storage_path" text NOT NULL,
+	"uploader_id" uuid NOT NULL,
+	"kind" "media_kind" NOT NULL,
+	"duration_sec" integer,
+	"holder_id" uuid,
+	"store_id" uuid,
+	"unheld_since" timestamp (3) with time zone,
+	CONSTRAINT "media_files_company_id_storage_path_pk" PRIMARY KEY("company_id","storage_path"),
+	CONSTRAINT "media_files_held" CHECK (("media_files"."holder_id" is null) <> ("media_files"."unheld_since" is null))
 );
 --> statement-breakpoint
 CREATE TABLE "monthly_evaluations" (
@@ -431,6 +483,13 @@ ALTER TABLE "idempotency_records" ADD CONSTRAINT "idempotency_records_company_id
 ALTER TABLE "invite_tokens" ADD CONSTRAINT "invite_tokens_company_id_invite_id_invites_company_id_id_fk" FOREIGN KEY ("company_id","invite_id") REFERENCES "public"."invites"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_company_id_user_id_users_company_id_id_fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_company_id_invited_by_id_users_company_id_id_fk" FOREIGN KEY ("company_id","invited_by_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "knowledge_posts" ADD CONSTRAINT "knowledge_posts_company_id_author_id_users_company_id_id_fk" FOREIGN KEY ("company_id","author_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "knowledge_posts" ADD CONSTRAINT "knowledge_posts_company_id_store_id_stores_company_id_id_fk" FOREIGN KEY ("company_id","store_id") REFERENCES "public"."stores"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "video_progress" ADD CONSTRAINT "video_progress_company_id_video_id_videos_company_id_id_fk" FOREIGN KEY ("company_id","video_id") REFERENCES "public"."videos"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "video_progress" ADD CONSTRAINT "video_progress_company_id_user_id_users_company_id_id_fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "videos" ADD CONSTRAINT "videos_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media_files" ADD CONSTRAINT "media_files_company_id_uploader_id_users_company_id_id_fk" FOREIGN KEY ("company_id","uploader_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media_files" ADD CONSTRAINT "media_files_company_id_store_id_stores_company_id_id_fk" FOREIGN KEY ("company_id","store_id") REFERENCES "public"."stores"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "monthly_evaluations" ADD CONSTRAINT "monthly_evaluations_company_id_user_id_users_company_id_id_fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "monthly_evaluations" ADD CONSTRAINT "monthly_evaluations_company_id_evaluator_id_users_company_id_id_fk" FOREIGN KEY ("company_id","evaluator_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "monthly_evaluations" ADD CONSTRAINT "monthly_evaluations_company_id_grade_id_grades_company_id_id_fk" FOREIGN KEY ("company_id","grade_id") REFERENCES "public"."grades"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -477,6 +536,11 @@ CREATE INDEX "hygiene_follow_ups_flag_id_index" ON "hygiene_follow_ups" USING bt
 CREATE INDEX "idempotency_records_created_at_index" ON "idempotency_records" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "invite_tokens_invite_id_index" ON "invite_tokens" USING btree ("invite_id");--> statement-breakpoint
 CREATE INDEX "invites_company_id_created_at_index" ON "invites" USING btree ("company_id","created_at");--> statement-breakpoint
+CREATE INDEX "knowledge_posts_company_id_created_at_id_index" ON "knowledge_posts" USING btree ("company_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "knowledge_posts_store_id_created_at_id_index" ON "knowledge_posts" USING btree ("store_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "knowledge_posts_search_text_index" ON "knowledge_posts" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "media_files_holder_id_index" ON "media_files" USING btree ("holder_id");--> statement-breakpoint
+CREATE INDEX "media_files_unheld_index" ON "media_files" USING btree ("unheld_since") WHERE "media_files"."unheld_since" is not null;--> statement-breakpoint
 CREATE INDEX "monthly_evaluations_company_id_month_id_index" ON "monthly_evaluations" USING btree ("company_id","month","id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id") WHERE "notifications"."read_at" is null;--> statement-breakpoint

@@ -3,6 +3,7 @@ import type { Config } from './config.js';
 import type { Database, DatabasePool } from './db/client.js';
 import type { Mailer } from './mail/mailer.js';
 import type { Actor } from './modules/auth/actor.js';
+import type { MediaStore } from './modules/media/media-store.js';
 import type { PushGateway } from './modules/notifications/push-gateway.js';
 
 export interface Clock {
@@ -16,6 +17,7 @@ export interface Dependencies {
   clock: Clock;
   mailer: Mailer;
   pushGateway: PushGateway;
+  mediaStore: MediaStore;
   logger: Logger;
 }
 

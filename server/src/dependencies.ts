@@ -3,6 +3,7 @@ import { systemClock, type Dependencies } from './context.js';
 import { createDatabasePool } from './db/client.js';
 import { createLogger } from './logger.js';
 import { createSmtpMailer } from './mail/mailer.js';
+import { DiskMediaStore } from './modules/media/disk-media-store.js';
 import { EmailPushGateway } from './modules/notifications/email-push-gateway.js';
 
 export function createDependencies(
@@ -17,6 +18,7 @@ export function createDependencies(
     clock: systemClock,
     mailer,
     pushGateway: new EmailPushGateway(database, mailer),
+    mediaStore: new DiskMediaStore(config.MEDIA_DIRECTORY),
     logger,
   };
 }

@@ -15,6 +15,8 @@ export interface QueuedWrite {
    * endpoint and record, refreshes no queries, and is not listed if the server refuses it.
    */
   isAutosave?: boolean;
+  /** The photos that the body names. Those still on the device are uploaded before the write is sent. */
+  photoPaths?: string[];
   /** What the user typed. It returns to the draft store if the server refuses the write. */
   draft?: { key: string; value: unknown };
   createdAt: string;

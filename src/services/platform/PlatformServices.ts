@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { PhotoServices, VideoServices } from './MediaServices';
 
 export interface TokenStorage {
   read(): Promise<string | null>;
@@ -33,4 +34,6 @@ export interface PlatformServices {
   tokenStorage: TokenStorage;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   files: FileServices;
+  photos: PhotoServices;
+  videos: VideoServices;
 }

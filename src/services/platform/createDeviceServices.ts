@@ -3,6 +3,8 @@ import * as SecureStore from 'expo-secure-store';
 import { Platform } from 'react-native';
 import { DeviceDateTimePicker } from './DeviceDateTimePicker';
 import { deviceFiles } from './deviceFiles';
+import { devicePhotos } from './devicePhotos';
+import { deviceVideos } from './deviceVideos';
 import type { PlatformServices } from './PlatformServices';
 
 const SESSION_KEY = 'noren.session';
@@ -20,5 +22,7 @@ export function createDeviceServices(apiUrl: string): PlatformServices {
     },
     DateTimePicker: DeviceDateTimePicker,
     files: deviceFiles,
+    photos: devicePhotos,
+    videos: deviceVideos,
   };
 }

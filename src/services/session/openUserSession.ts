@@ -3,9 +3,11 @@ import { createStore } from 'zustand/vanilla';
 import { ApiClient } from '@/services/api/ApiClient';
 import { NO_RESPONSE } from '@/services/api/ApiError';
 import type { Schemas } from '@/services/api/types';
+import { reportError } from '@/services/crashReporting';
+import { deleteUnreferencedPhotos } from '@/services/offline/deleteUnreferencedPhotos';
 import { DraftStore } from '@/services/offline/DraftStore';
 import { openQueryCache } from '@/services/offline/queryCache';
-import { sendQueuedWrite } from '@/services/offline/sendQueuedWrite';
+import { createWriteSender } from '@/services/offline/createWriteSender';
 import { WriteQueue } from '@/services/offline/WriteQueue';
 import type { PlatformServices } from '@/services/platform/PlatformServices';
 
@@ -35,7 +37,7 @@ export async function openUserSession(
     userId: user.id,
     drafts,
     isOnline: () => onlineManager.isOnline(),
-    sendWrite: (write) => sendQueuedWrite(api, write),
+    sendWrite: createWriteSender(api, services.photos.files),
     refreshQueries: () =>
       new Promise<void>((resolve) => {
         const timeout = setTimeout(resolve, REFRESH_TIMEOUT_MS);
@@ -49,6 +51,7 @@ export async function openUserSession(
   const drainQueue = () => void queue.drain();
   const subscriptions = [onlineManager.subscribe(drainQueue), focusManager.subscribe(drainQueue)];
   drainQueue();
+  deleteUnreferencedPhotos(services.photos.files).catch(reportError);
 
   return {
     token,
@@ -59,7 +62,7 @@ export async function openUserSession(
     queryClient: cache.queryClient,
     drafts,
     queue,
-    eraseCache: cache.erase,
+    eraseCache: () => Promise.all([cache.erase(), services.photos.clearCache()]),
     close() {
       isOpen = false;
       for (const unsubscribe of subscriptions) unsubscribe();

@@ -1,0 +1,51 @@
+import { File, UploadType } from 'expo-file-system';
+import {
+  launchImageLibraryAsync,
+  UIImagePickerPreferredAssetRepresentationMode,
+} from 'expo-image-picker';
+import { createVideoPlayer } from 'expo-video';
+import type { VideoServices } from './MediaServices';
+import { renderJpeg } from './renderJpeg';
+
+const COVER_MAX_EDGE = 1280;
+const COVER_POSITION_SEC = 1;
+
+export const deviceVideos: VideoServices = {
+  async pickFromLibrary() {
+    const { assets } = await launchImageLibraryAsync({
+      mediaTypes: 'videos',
+      shouldDownloadFromNetwork: true,
+      // Asks iOS for H.264 in place of HEVC, which some Android devices cannot play.
+      preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
+    });
+    const asset = assets?.[0];
+    if (!asset) return undefined;
+    const file = new File(asset.uri);
+    return { uri: asset.uri, name: asset.fileName ?? file.name, byteCount: file.size };
+  },
+
+  async captureFrame({ uri }) {
+    const player = createVideoPlayer(null);
+    try {
+      await player.replaceAsync(uri);
+      const [frame] = await player.generateThumbnailsAsync([COVER_POSITION_SEC]);
+      if (!frame) throw new Error(`No video frame at positionSec=${COVER_POSITION_SEC}`);
+      return await renderJpeg(frame, COVER_MAX_EDGE);
+    } finally {
+      player.release();
+    }
+  },
+
+  // Unlike `fetch`, which reads its whole body into memory, the upload task streams from disk.
+  upload: (video, { uri, headers }, { signal, onProgress }) =>
+    new File(video.uri).upload(uri, {
+      uploadType: UploadType.MULTIPART,
+      fieldName: 'file',
+      headers,
+      signal,
+      onProgress: ({ bytesSent, totalBytes }) => onProgress(bytesSent / totalBytes),
+    }),
+
+  // The native players send the headers with each range request.
+  openStream: async (source) => source,
+};

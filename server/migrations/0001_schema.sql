@@ -6,9 +6,8 @@ CREATE TYPE "public"."hygiene_follow_up_action" AS ENUM('reported', 'noted', 're
 CREATE TYPE "public"."invite_mail_status" AS ENUM('sending', 'sent', 'retrying', 'rejected');--> statement-breakpoint
 CREATE TYPE "public"."media_kind" AS ENUM('photo', 'video');--> statement-breakpoint
 CREATE TYPE "public"."notification_subject_type" AS ENUM('evaluation', 'period', 'shift_preference', 'my_shifts', 'shift_board', 'hygiene_check', 'user');--> statement-breakpoint
-CREATE TYPE "public"."deadline_stage" AS ENUM('goals', 'self', 'first');--> statement-breakpoint
-CREATE TYPE "public"."period_status" AS ENUM('open', 'closed');--> statement-breakpoint
 CREATE TYPE "public"."reminder_timing" AS ENUM('before', 'after');--> statement-breakpoint
+CREATE TYPE "public"."period_status" AS ENUM('open', 'closed');--> statement-breakpoint
 CREATE TYPE "public"."career_entry_kind" AS ENUM('joined', 'transfer', 'promotion', 'grade_change', 'course_change', 'manual');--> statement-breakpoint
 CREATE TYPE "public"."role" AS ENUM('staff', 'manager', 'admin');--> statement-breakpoint
 CREATE TYPE "public"."user_status" AS ENUM('invited', 'active', 'disabled');--> statement-breakpoint
@@ -321,10 +320,18 @@ CREATE TABLE "stores" (
 CREATE TABLE "deadline_reminders" (
 	"company_id" uuid NOT NULL,
 	"period_id" uuid NOT NULL,
-	"stage" "deadline_stage" NOT NULL,
+	"stage" "evaluation_stage" NOT NULL,
 	"timing" "reminder_timing" NOT NULL,
 	"deadline" date NOT NULL,
 	CONSTRAINT "deadline_reminders_period_id_stage_timing_deadline_pk" PRIMARY KEY("period_id","stage","timing","deadline")
+);
+--> statement-breakpoint
+CREATE TABLE "evaluation_reminders" (
+	"company_id" uuid NOT NULL,
+	"evaluation_id" uuid NOT NULL,
+	"stage" "evaluation_stage" NOT NULL,
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "evaluation_reminders_evaluation_id_stage_pk" PRIMARY KEY("evaluation_id","stage")
 );
 --> statement-breakpoint
 CREATE TABLE "periods" (
@@ -501,6 +508,7 @@ ALTER TABLE "grades" ADD CONSTRAINT "grades_company_id_companies_id_fk" FOREIGN 
 ALTER TABLE "stores" ADD CONSTRAINT "stores_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stores" ADD CONSTRAINT "stores_company_id_evaluator_id_users_company_id_id_fk" FOREIGN KEY ("company_id","evaluator_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deadline_reminders" ADD CONSTRAINT "deadline_reminders_company_id_period_id_periods_company_id_id_fk" FOREIGN KEY ("company_id","period_id") REFERENCES "public"."periods"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "evaluation_reminders" ADD CONSTRAINT "evaluation_reminders_company_id_evaluation_id_evaluations_company_id_id_fk" FOREIGN KEY ("company_id","evaluation_id") REFERENCES "public"."evaluations"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "periods" ADD CONSTRAINT "periods_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shift_changes" ADD CONSTRAINT "shift_changes_company_id_shift_month_id_shift_months_company_id_id_fk" FOREIGN KEY ("company_id","shift_month_id") REFERENCES "public"."shift_months"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shift_changes" ADD CONSTRAINT "shift_changes_company_id_actor_id_users_company_id_id_fk" FOREIGN KEY ("company_id","actor_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint

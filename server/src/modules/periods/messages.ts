@@ -1,6 +1,7 @@
 import { formatDate } from '../../dates.js';
 import type { NewNotification } from '../notifications/send-notifications.js';
-import type { DeadlineStage, Period } from './tables.js';
+import type { DeadlineStage } from './deadlines.js';
+import type { Period } from './tables.js';
 
 interface EvaluationSummary {
   id: string;
@@ -116,7 +117,7 @@ export interface DueEvaluation extends EvaluationSummary {
   dueDate: string;
 }
 
-export function getRecipientId({ stage, evaluatorId, person }: DueEvaluation): string {
+function getRecipientId({ stage, evaluatorId, person }: DueEvaluation): string {
   return stage === 'first' ? evaluatorId : person.id;
 }
 

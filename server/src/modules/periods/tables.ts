@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { check, date, pgEnum, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { check, date, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import {
   declareCompanyKey,
   idColumn,
@@ -36,25 +36,3 @@ export const periods = pgTable(
 );
 
 export type Period = typeof periods.$inferSelect;
-
-export const deadlineStageEnum = pgEnum('deadline_stage', ['goals', 'self', 'first']);
-export const reminderTimingEnum = pgEnum('reminder_timing', ['before', 'after']);
-
-export type DeadlineStage = (typeof deadlineStageEnum.enumValues)[number];
-export type ReminderTiming = (typeof reminderTimingEnum.enumValues)[number];
-
-/** The automatic reminders that have gone out. The key holds the date, so a moved deadline gets its own. */
-export const deadlineReminders = pgTable(
-  'deadline_reminders',
-  {
-    companyId: uuid().notNull(),
-    periodId: uuid().notNull(),
-    stage: deadlineStageEnum().notNull(),
-    timing: reminderTimingEnum().notNull(),
-    deadline: date().notNull(),
-  },
-  (table) => [
-    primaryKey({ columns: [table.periodId, table.stage, table.timing, table.deadline] }),
-    referenceInCompany(table, table.periodId, periods).onDelete('cascade'),
-  ],
-);

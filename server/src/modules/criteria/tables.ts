@@ -1,4 +1,4 @@
-import { integer, jsonb, pgTable, unique, uuid } from 'drizzle-orm/pg-core';
+import { integer, jsonb, pgTable, primaryKey, unique, uuid } from 'drizzle-orm/pg-core';
 import {
   declareCompanyKey,
   idColumn,
@@ -32,4 +32,28 @@ export const criteriaVersions = pgTable(
   ],
 );
 
+/** One per set and author. A draft may be incomplete, and only its author reads it. */
+export const criteriaDrafts = pgTable(
+  'criteria_drafts',
+  {
+    companyId: uuid().notNull(),
+    authorId: uuid().notNull(),
+    gradeId: uuid().notNull(),
+    courseId: uuid().notNull(),
+    baseVersion: integer().notNull(),
+    criteria: jsonb().$type<Criterion[]>().notNull(),
+    /** Regenerated at each save. */
+    revision: uuid().notNull(),
+    /** Identifies the device that saved last. Not a foreign key: the draft outlives the session. */
+    sessionId: uuid().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.authorId, table.gradeId, table.courseId] }),
+    referenceInCompany(table, table.gradeId, grades).onDelete('cascade'),
+    referenceInCompany(table, table.courseId, courses).onDelete('cascade'),
+    referenceInCompany(table, table.authorId, users),
+  ],
+);
+
 export type CriteriaVersion = typeof criteriaVersions.$inferSelect;
+export type CriteriaDraft = typeof criteriaDrafts.$inferSelect;

@@ -47,6 +47,18 @@ CREATE TABLE "sessions" (
 	CONSTRAINT "sessions_tokenHash_unique" UNIQUE("token_hash")
 );
 --> statement-breakpoint
+CREATE TABLE "criteria_drafts" (
+	"company_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"grade_id" uuid NOT NULL,
+	"course_id" uuid NOT NULL,
+	"base_version" integer NOT NULL,
+	"criteria" jsonb NOT NULL,
+	"revision" uuid NOT NULL,
+	"session_id" uuid NOT NULL,
+	CONSTRAINT "criteria_drafts_author_id_grade_id_course_id_pk" PRIMARY KEY("author_id","grade_id","course_id")
+);
+--> statement-breakpoint
 CREATE TABLE "criteria_versions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"company_id" uuid NOT NULL,
@@ -467,6 +479,9 @@ ALTER TABLE "access_events" ADD CONSTRAINT "access_events_company_id_actor_id_us
 ALTER TABLE "access_events" ADD CONSTRAINT "access_events_company_id_user_id_users_company_id_id_fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "password_resets" ADD CONSTRAINT "password_resets_company_id_user_id_users_company_id_id_fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_company_id_user_id_users_company_id_id_fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "criteria_drafts" ADD CONSTRAINT "criteria_drafts_company_id_grade_id_grades_company_id_id_fk" FOREIGN KEY ("company_id","grade_id") REFERENCES "public"."grades"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "criteria_drafts" ADD CONSTRAINT "criteria_drafts_company_id_course_id_courses_company_id_id_fk" FOREIGN KEY ("company_id","course_id") REFERENCES "public"."courses"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "criteria_drafts" ADD CONSTRAINT "criteria_drafts_company_id_author_id_users_company_id_id_fk" FOREIGN KEY ("company_id","author_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "criteria_versions" ADD CONSTRAINT "criteria_versions_company_id_grade_id_grades_company_id_id_fk" FOREIGN KEY ("company_id","grade_id") REFERENCES "public"."grades"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "criteria_versions" ADD CONSTRAINT "criteria_versions_company_id_course_id_courses_company_id_id_fk" FOREIGN KEY ("company_id","course_id") REFERENCES "public"."courses"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "criteria_versions" ADD CONSTRAINT "criteria_versions_company_id_author_id_users_company_id_id_fk" FOREIGN KEY ("company_id","author_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint

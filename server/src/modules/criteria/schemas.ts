@@ -1,6 +1,5 @@
 import { z } from '@hono/zod-openapi';
 import {
-  createRequiredTextSchema,
   createTextSchema,
   idSchema,
   instantSchema,
@@ -24,13 +23,20 @@ export const criterionSchema = z
   })
   .openapi('Criterion');
 
+/** Normalized as the spreadsheet reader normalizes cells, so that an export imports unchanged. */
+function createCriterionTextSchema(maxLength: number) {
+  return createTextSchema(maxLength).overwrite((text) =>
+    text.replace(/\r\n?/g, '\n').normalize('NFC'),
+  );
+}
+
 export const newCriterionSchema = z.object({
   id: idSchema.optional(),
-  title: createRequiredTextSchema(maxTextLengths.title),
-  description: createTextSchema(maxTextLengths.description).default(''),
+  title: createCriterionTextSchema(maxTextLengths.title).min(1),
+  description: createCriterionTextSchema(maxTextLengths.description).default(''),
   weight: z.int().min(1).max(TOTAL_WEIGHT),
   levelDescriptions: z
-    .array(createTextSchema(maxTextLengths.levelDescription))
+    .array(createCriterionTextSchema(maxTextLengths.levelDescription))
     .length(5)
     .default(['', '', '', '', '']),
 });
@@ -44,7 +50,7 @@ export const publishCriteriaSchema = z.object({
 
 const draftCriterionSchema = newCriterionSchema.extend({
   id: idSchema,
-  title: createTextSchema(maxTextLengths.title),
+  title: createCriterionTextSchema(maxTextLengths.title),
   weight: z.int().min(0).max(TOTAL_WEIGHT),
 });
 

@@ -49,7 +49,11 @@ async function createMissingGrades(context: ActorContext): Promise<void> {
     if (existing) insertionIndex = grades.indexOf(existing);
     else grades.splice(insertionIndex, 0, await createUnit(context, 'grade', { name }));
   }
-  await reorderUnits(context, 'grade', grades.map(({ id }) => id));
+  await reorderUnits(
+    context,
+    'grade',
+    grades.map(({ id }) => id),
+  );
 }
 
 /** Creates the missing grades and courses, and publishes each set that has no version yet. */

@@ -1,0 +1,72 @@
+import { createHash } from 'node:crypto';
+import type { ActorContext } from '../../../context.js';
+import { runInTransaction } from '../../../db/client.js';
+import { createFieldError, DomainError } from '../../../errors.js';
+import { readTable } from '../../../spreadsheets/read-table.js';
+import { requireRole } from '../../auth/actor.js';
+import { listActiveUnits } from '../coverage.js';
+import { insertVersions, lockCompanyCriteria } from '../publish.js';
+import { listPublishedCriteria } from '../published-criteria.js';
+import { assignCriterionIds, getSetId, hasSameContent, indexBySet } from '../rules.js';
+import { criteriaColumns, type CriteriaRow } from './columns.js';
+import { parseCriteriaRows } from './parse-rows.js';
+import type { CriteriaImport, ImportQuery } from './schemas.js';
+
+async function planImport(context: ActorContext, rows: CriteriaRow[]) {
+  const { sets, errors } = parseCriteriaRows(rows, {
+    grade: await listActiveUnits(context, 'grade'),
+    course: await listActiveUnits(context, 'course'),
+  });
+  const publishedBySet = indexBySet(await listPublishedCriteria(context, context.actor.companyId));
+
+  const plannedSets = (errors.length > 0 ? [] : sets).map((set) => {
+    const previous = publishedBySet.get(getSetId(set));
+    const previousCriteria = previous?.criteria ?? [];
+    let status: CriteriaImport['sets'][number]['status'] = 'new';
+    if (previous) status = hasSameContent(set.criteria, previousCriteria) ? 'unchanged' : 'changed';
+    const criteria = assignCriterionIds(set.criteria, previousCriteria);
+    return { ...set, criteria, previousCriteria, previous, status };
+  });
+  const fingerprint = createHash('sha256')
+    .update(plannedSets.map(({ previous }) => previous?.id).join())
+    .digest('hex');
+
+  return {
+    result: { sets: plannedSets.map(({ previous, ...set }) => set), errors, fingerprint },
+    newVersions: plannedSets.filter(({ status }) => status !== 'unchanged'),
+  };
+}
+
+/** Publishes every new or changed set of the file, or nothing. `readFile` runs only for an admin. */
+export async function importCriteria(
+  context: ActorContext,
+  readFile: () => Promise<Buffer>,
+  { dryRun, expectedFingerprint }: ImportQuery,
+): Promise<CriteriaImport> {
+  requireRole(context.actor, 'admin');
+  const rows = await readTable(await readFile(), criteriaColumns);
+  if (dryRun) return (await planImport(context, rows)).result;
+
+  return runInTransaction(context.dependencies.database, async (db) => {
+    const transactionContext = { ...context, db };
+    await lockCompanyCriteria(transactionContext);
+    const { result, newVersions } = await planImport(transactionContext, rows);
+    if (result.errors.length > 0) {
+      throw createFieldError(
+        'file',
+        'criteria_import_invalid',
+        `The file has invalid rows, errorCount=${result.errors.length}`,
+        { errors: result.errors },
+      );
+    }
+    if (expectedFingerprint !== undefined && expectedFingerprint !== result.fingerprint) {
+      throw new DomainError(
+        'conflict',
+        'criteria_import_outdated',
+        'A set was published after the preview that gave expectedFingerprint',
+      );
+    }
+    await insertVersions(transactionContext, newVersions);
+    return result;
+  });
+}

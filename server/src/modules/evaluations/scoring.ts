@@ -11,12 +11,16 @@ export function computeWeightedScore(criteria: WeightedCriterion[], scores: Scor
   return criteria.reduce((sum, { id, weight }) => sum + weight * (scores[id] ?? 0), 0) / 100;
 }
 
+export const ratingScale: { rating: Rating; minScore: number }[] = [
+  { rating: 'S', minScore: 4.5 },
+  { rating: 'A', minScore: 3.5 },
+  { rating: 'B', minScore: 2.5 },
+  { rating: 'C', minScore: 1.5 },
+  { rating: 'D', minScore: 0 },
+];
+
 export function getDefaultRating(weightedScore: number): Rating {
-  if (weightedScore >= 4.5) return 'S';
-  if (weightedScore >= 3.5) return 'A';
-  if (weightedScore >= 2.5) return 'B';
-  if (weightedScore >= 1.5) return 'C';
-  return 'D';
+  return ratingScale.find(({ minScore }) => weightedScore >= minScore)?.rating ?? 'D';
 }
 
 export function requireScoreForEachCriterion(criteria: WeightedCriterion[], scores: Scores): void {

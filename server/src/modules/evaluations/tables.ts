@@ -8,6 +8,7 @@ import {
   numeric,
   pgEnum,
   pgTable,
+  primaryKey,
   text,
   unique,
   uuid,
@@ -42,6 +43,20 @@ export interface Goal {
   text: string;
   weight: number;
 }
+
+/** The unvalidated input of one step. Each step uses some of the fields. */
+export interface DraftContent {
+  goals: Goal[];
+  scores: Scores;
+  notes: Record<string, string>;
+  comment: string;
+  /** Null keeps the default rating. */
+  finalRating: Rating | null;
+  ratingNote: string;
+}
+
+/** The number of edits that a draft contains, by the id of the writer that made them. */
+export type VersionVector = Record<string, number>;
 
 export const weightedScoreColumn = () => numeric({ precision: 3, scale: 2, mode: 'number' });
 
@@ -111,6 +126,25 @@ export const evaluationEvents = pgTable(
     referenceInCompany(table, table.evaluationId, evaluations),
     referenceInCompany(table, table.actorId, users),
     index().on(table.evaluationId),
+  ],
+);
+
+/** One author's input for one step. Only that author reads it. */
+export const evaluationDrafts = pgTable(
+  'evaluation_drafts',
+  {
+    companyId: uuid().notNull(),
+    evaluationId: uuid().notNull(),
+    authorId: uuid().notNull(),
+    stage: stageEnum().notNull(),
+    content: jsonb().$type<DraftContent>().notNull(),
+    versionVector: jsonb().$type<VersionVector>().notNull(),
+    updatedAt: instantColumn().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.evaluationId, table.authorId, table.stage] }),
+    referenceInCompany(table, table.evaluationId, evaluations),
+    referenceInCompany(table, table.authorId, users),
   ],
 );
 

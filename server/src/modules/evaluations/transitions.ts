@@ -1,0 +1,66 @@
+import { eq } from 'drizzle-orm';
+import type { ActorContext } from '../../context.js';
+import { sendNotifications } from '../notifications/send-notifications.js';
+import type { EvaluationDetail } from './detail-schemas.js';
+import { getEvaluationDetail } from './detail.js';
+import { supersedeDraft } from './drafts.js';
+import { requireAction } from './guards.js';
+import { lockEvaluationRecord, type EvaluationRecord } from './records.js';
+import type { SendBackEvaluationInput, SubmitEvaluationInput } from './schemas.js';
+import { buildSendBackNotifications, buildSubmitNotifications } from './stage-notifications.js';
+import { getAdjacentStage } from './stages.js';
+import { buildStepChanges, buildStepContent } from './submissions.js';
+import { evaluationEvents, evaluations, type Evaluation } from './tables.js';
+
+async function applyTransition(
+  { db, actor, now }: ActorContext,
+  record: EvaluationRecord,
+  action: 'submitted' | 'sent_back',
+  changes: Partial<Evaluation> & Pick<Evaluation, 'stage' | 'returnReason'>,
+): Promise<void> {
+  await db
+    .update(evaluations)
+    .set({ ...changes, version: record.version + 1, updatedAt: now })
+    .where(eq(evaluations.id, record.id));
+  await db.insert(evaluationEvents).values({
+    companyId: actor.companyId,
+    evaluationId: record.id,
+    actorId: actor.id,
+    action,
+    fromStage: record.stage,
+    toStage: changes.stage,
+    reason: changes.returnReason,
+    createdAt: now,
+  });
+}
+
+export async function submitEvaluation(
+  context: ActorContext,
+  id: string,
+  input: SubmitEvaluationInput,
+): Promise<EvaluationDetail> {
+  const record = await lockEvaluationRecord(context, id);
+  requireAction(context.actor, record, 'submit', input);
+  const content = buildStepContent(input);
+  const changes = buildStepChanges(record, content);
+  const stage = getAdjacentStage(record.stage, 1);
+
+  await applyTransition(context, record, 'submitted', { ...changes, stage, returnReason: null });
+  await supersedeDraft(context, id, record.stage, content);
+  await sendNotifications(context, await buildSubmitNotifications(context, record, stage));
+  return getEvaluationDetail(context, id);
+}
+
+export async function sendBackEvaluation(
+  context: ActorContext,
+  id: string,
+  input: SendBackEvaluationInput,
+): Promise<EvaluationDetail> {
+  const record = await lockEvaluationRecord(context, id);
+  requireAction(context.actor, record, 'sendBack', input);
+  const stage = getAdjacentStage(record.stage, -1);
+
+  await applyTransition(context, record, 'sent_back', { stage, returnReason: input.reason });
+  await sendNotifications(context, await buildSendBackNotifications(context, record, stage));
+  return getEvaluationDetail(context, id);
+}

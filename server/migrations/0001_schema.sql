@@ -72,6 +72,17 @@ CREATE TABLE "criteria_versions" (
 	CONSTRAINT "criteria_versions_version_unique" UNIQUE("grade_id","course_id","version")
 );
 --> statement-breakpoint
+CREATE TABLE "evaluation_drafts" (
+	"company_id" uuid NOT NULL,
+	"evaluation_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"stage" "evaluation_stage" NOT NULL,
+	"content" jsonb NOT NULL,
+	"version_vector" jsonb NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "evaluation_drafts_evaluation_id_author_id_stage_pk" PRIMARY KEY("evaluation_id","author_id","stage")
+);
+--> statement-breakpoint
 CREATE TABLE "evaluation_events" (
 	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "evaluation_events_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"company_id" uuid NOT NULL,
@@ -485,6 +496,8 @@ ALTER TABLE "criteria_drafts" ADD CONSTRAINT "criteria_drafts_company_id_author_
 ALTER TABLE "criteria_versions" ADD CONSTRAINT "criteria_versions_company_id_grade_id_grades_company_id_id_fk" FOREIGN KEY ("company_id","grade_id") REFERENCES "public"."grades"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "criteria_versions" ADD CONSTRAINT "criteria_versions_company_id_course_id_courses_company_id_id_fk" FOREIGN KEY ("company_id","course_id") REFERENCES "public"."courses"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "criteria_versions" ADD CONSTRAINT "criteria_versions_company_id_author_id_users_company_id_id_fk" FOREIGN KEY ("company_id","author_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "evaluation_drafts" ADD CONSTRAINT "evaluation_drafts_company_id_evaluation_id_evaluations_company_id_id_fk" FOREIGN KEY ("company_id","evaluation_id") REFERENCES "public"."evaluations"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "evaluation_drafts" ADD CONSTRAINT "evaluation_drafts_company_id_author_id_users_company_id_id_fk" FOREIGN KEY ("company_id","author_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "evaluation_events" ADD CONSTRAINT "evaluation_events_company_id_evaluation_id_evaluations_company_id_id_fk" FOREIGN KEY ("company_id","evaluation_id") REFERENCES "public"."evaluations"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "evaluation_events" ADD CONSTRAINT "evaluation_events_company_id_actor_id_users_company_id_id_fk" FOREIGN KEY ("company_id","actor_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "evaluations" ADD CONSTRAINT "evaluations_company_id_period_id_periods_company_id_id_fk" FOREIGN KEY ("company_id","period_id") REFERENCES "public"."periods"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint

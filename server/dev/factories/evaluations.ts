@@ -3,7 +3,7 @@ import type { Database } from '../../src/db/client.js';
 import { getOnlyRow } from '../../src/db/queries.js';
 import type { Criterion } from '../../src/modules/criteria/schemas.js';
 import { criteriaVersions, type CriteriaVersion } from '../../src/modules/criteria/tables.js';
-import { evaluations } from '../../src/modules/evaluations/tables.js';
+import { evaluations, type DraftContent } from '../../src/modules/evaluations/tables.js';
 import type { Company } from '../../src/modules/organization/tables.js';
 import { periods } from '../../src/modules/periods/tables.js';
 import { FACTORY_INSTANT, generateName } from './organization.js';
@@ -19,6 +19,18 @@ export function buildCriteria(weights: number[]): Criterion[] {
     weight,
     levelDescriptions: ['', '', '', '', ''],
   }));
+}
+
+export function buildDraftContent(values: Partial<DraftContent> = {}): DraftContent {
+  return {
+    goals: [],
+    scores: {},
+    notes: {},
+    comment: '',
+    finalRating: null,
+    ratingNote: '',
+    ...values,
+  };
 }
 
 export async function insertCriteriaVersion(

@@ -47,9 +47,10 @@ export function ScoreLevelList({ criterion, value, onChange }: ScoreLevelListPro
               </Text>
             </View>
             <Column gap={0} fill>
-              <Text variant="label">{t(`evaluations.levels.${score}.name`)}</Text>
+              <Text variant="label">{t(`evaluations.levels.score${score}.name`)}</Text>
               <Text variant="caption" color="secondary">
-                {criterion.levelDescriptions[index] || t(`evaluations.levels.${score}.description`)}
+                {criterion.levelDescriptions[index] ||
+                  t(`evaluations.levels.score${score}.description`)}
               </Text>
             </Column>
             <View style={!isChecked && styles.hidden}>

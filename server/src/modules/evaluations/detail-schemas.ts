@@ -1,6 +1,8 @@
 import { z } from '@hono/zod-openapi';
-import { dateSchema, idSchema, instantSchema, monthSchema } from '../../http/schemas.js';
+import { idSchema, instantSchema } from '../../http/schemas.js';
 import { criterionSchema } from '../criteria/schemas.js';
+import { monthlyScoreSchema } from '../monthly-evaluations/monthly-scores.js';
+import { interviewSchema } from '../users/record-schemas.js';
 import { evaluationDraftSchema } from './draft-schemas.js';
 import { evaluationSummarySchema, goalSchema, ratingSchema, stageSchema } from './schemas.js';
 import { evaluationActionEnum } from './tables.js';
@@ -24,11 +26,9 @@ const contextSchema = z.object({
     z.object({ periodName: z.string(), weightedScore: z.number(), finalRating: ratingSchema }),
   ),
   previousGoals: z.array(goalSchema),
-  monthlyScores: z.array(z.object({ month: monthSchema, weightedScore: z.number() })),
+  monthlyScores: z.array(monthlyScoreSchema),
   monthlyAverage: z.number().nullable(),
-  interviews: z.array(
-    z.object({ id: idSchema, date: dateSchema, topic: z.string(), notes: z.string() }),
-  ),
+  interviews: z.array(interviewSchema),
   nextGradeName: z.string().nullable(),
 });
 

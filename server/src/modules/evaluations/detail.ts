@@ -14,7 +14,10 @@ import { canReadReturnReason, matchReadableEvaluations } from './visibility.js';
 /** Enough for a client to skip the evaluations that it has already submitted offline. */
 const MAX_NEXT_EVALUATION_COUNT = 30;
 
-async function listEvents({ db, actor }: ActorContext, { id: evaluationId, userId }: EvaluationRecord) {
+async function listEvents(
+  { db, actor }: ActorContext,
+  { id: evaluationId, userId }: EvaluationRecord,
+) {
   const { id, action, fromStage, toStage, reason, createdAt } = evaluationEvents;
   const events = await db
     .select({ id, action, fromStage, toStage, reason, createdAt, actorName: users.displayName })

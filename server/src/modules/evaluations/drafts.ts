@@ -38,7 +38,13 @@ async function upsertDraft(
 ): Promise<EvaluationDraft> {
   await db
     .insert(evaluationDrafts)
-    .values({ ...draft, companyId: actor.companyId, evaluationId, authorId: actor.id, updatedAt: now })
+    .values({
+      ...draft,
+      companyId: actor.companyId,
+      evaluationId,
+      authorId: actor.id,
+      updatedAt: now,
+    })
     .onConflictDoUpdate({
       target: [evaluationDrafts.evaluationId, evaluationDrafts.authorId, evaluationDrafts.stage],
       set: { ...draft, updatedAt: now },

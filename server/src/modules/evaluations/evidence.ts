@@ -4,7 +4,7 @@ import { alias } from 'drizzle-orm/pg-core';
 import type { ActorContext } from '../../context.js';
 import { getMonth } from '../../dates.js';
 import { getOnlyRow } from '../../db/queries.js';
-import { listMonthlyScores } from '../monthly-evaluations/monthly-scores.js';
+import { computeMonthlyAverage, listMonthlyScores } from '../monthly-evaluations/monthly-scores.js';
 import { grades } from '../organization/tables.js';
 import { periods } from '../periods/tables.js';
 import { listRecentInterviews } from '../users/interviews.js';
@@ -67,11 +67,10 @@ export async function getEvidence(
 ): Promise<EvaluationDetail['context']> {
   const user = getOnlyRow(await context.db.select().from(users).where(eq(users.id, record.userId)));
   const previousEvaluations = await listPreviousEvaluations(context, record);
-  const monthly = await listMonthlyScores(context, user, {
+  const monthlyScores = await listMonthlyScores(context, user, {
     fromMonth: getMonth(record.periodStart),
     toMonth: getMonth(record.periodEnd),
   });
-  const interviews = await listRecentInterviews(context, user);
   return {
     // A result that was sent back keeps its columns, so the stage decides whether it is visible.
     previousResults: previousEvaluations
@@ -82,9 +81,9 @@ export async function getEvidence(
       )
       .reverse(),
     previousGoals: previousEvaluations[0]?.goals ?? [],
-    monthlyScores: monthly.scores,
-    monthlyAverage: monthly.average,
-    interviews: interviews.map(({ id, date, topic, notes }) => ({ id, date, topic, notes })),
+    monthlyScores,
+    monthlyAverage: computeMonthlyAverage(monthlyScores),
+    interviews: await listRecentInterviews(context, user),
     nextGradeName: await findNextGradeName(context, user),
   };
 }

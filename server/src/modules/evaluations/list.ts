@@ -52,12 +52,18 @@ async function getSortKeyPage(context: ActorContext, query: EvaluationQuery) {
     .where(
       and(
         matchFilters(context, query),
-        cursor && sql`(${priority}, ${periodOrder}, ${users.displayName}, ${evaluations.id}) > ${cursor}`,
+        cursor &&
+          sql`(${priority}, ${periodOrder}, ${users.displayName}, ${evaluations.id}) > ${cursor}`,
       ),
     )
     .orderBy(priority, periodOrder, users.displayName, evaluations.id)
     .limit(query.limit + 1);
-  return buildPage(rows, query.limit, (row) => [row.priority, row.periodOrder, row.userName, row.id]);
+  return buildPage(rows, query.limit, (row) => [
+    row.priority,
+    row.periodOrder,
+    row.userName,
+    row.id,
+  ]);
 }
 
 async function countEvaluations(context: ActorContext, query: EvaluationQuery) {

@@ -59,7 +59,10 @@ evaluationRoutes.openapi(
     responses: describeJsonResponse(200, evaluationDetailSchema),
   }),
   async (c) =>
-    c.json(await submitEvaluation(c.var.context, c.req.valid('param').id, c.req.valid('json')), 200),
+    c.json(
+      await submitEvaluation(c.var.context, c.req.valid('param').id, c.req.valid('json')),
+      200,
+    ),
 );
 
 evaluationRoutes.openapi(
@@ -71,5 +74,8 @@ evaluationRoutes.openapi(
     responses: describeJsonResponse(200, evaluationDetailSchema),
   }),
   async (c) =>
-    c.json(await sendBackEvaluation(c.var.context, c.req.valid('param').id, c.req.valid('json')), 200),
+    c.json(
+      await sendBackEvaluation(c.var.context, c.req.valid('param').id, c.req.valid('json')),
+      200,
+    ),
 );

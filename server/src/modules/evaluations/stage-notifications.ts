@@ -16,7 +16,13 @@ function buildNotifications(
   title: string,
   body: string,
 ): NewNotification[] {
-  return userIds.map((userId) => ({ userId, title, body, subjectType: 'evaluation', subjectId: id }));
+  return userIds.map((userId) => ({
+    userId,
+    title,
+    body,
+    subjectType: 'evaluation',
+    subjectId: id,
+  }));
 }
 
 /** The users who may submit `stage`. */

@@ -12,7 +12,8 @@ type EvaluationState = Pick<Evaluation, 'stage' | 'userId' | 'evaluatorId' | 'ca
 export function getAdjacentStage(stage: Stage, offset: 1 | -1): Stage {
   const stages = stageEnum.enumValues;
   const adjacentStage = stages[stages.indexOf(stage) + offset];
-  if (!adjacentStage) throw new Error(`No adjacent stage, received stage=${stage}, offset=${offset}`);
+  if (!adjacentStage)
+    throw new Error(`No adjacent stage, received stage=${stage}, offset=${offset}`);
   return adjacentStage;
 }
 

@@ -1,11 +1,12 @@
 import { eq } from 'drizzle-orm';
 import type { ActorContext } from '../../context.js';
 import { sendNotifications } from '../notifications/send-notifications.js';
+import { lockAssignments, repairAssignments } from '../periods/assignments.js';
 import type { EvaluationDetail } from './detail-schemas.js';
 import { getEvaluationDetail } from './detail.js';
 import { supersedeDraft } from './drafts.js';
 import { requireAction } from './guards.js';
-import { lockEvaluationRecord, type EvaluationRecord } from './records.js';
+import { getEvaluationRecord, lockEvaluationRecord, type EvaluationRecord } from './records.js';
 import type { SendBackEvaluationInput, SubmitEvaluationInput } from './schemas.js';
 import { buildSendBackNotifications, buildSubmitNotifications } from './stage-notifications.js';
 import { getAdjacentStage } from './stages.js';
@@ -56,11 +57,15 @@ export async function sendBackEvaluation(
   id: string,
   input: SendBackEvaluationInput,
 ): Promise<EvaluationDetail> {
+  await lockAssignments(context);
   const record = await lockEvaluationRecord(context, id);
   requireAction(context.actor, record, 'sendBack', input);
   const stage = getAdjacentStage(record.stage, -1);
 
   await applyTransition(context, record, 'sent_back', { stage, returnReason: input.reason });
-  await sendNotifications(context, await buildSendBackNotifications(context, record, stage));
+  // A finished evaluation keeps an evaluator who has since left, and a reopened one needs an active one.
+  await repairAssignments(context, eq(evaluations.id, id));
+  const returned = await getEvaluationRecord(context, id);
+  await sendNotifications(context, await buildSendBackNotifications(context, returned, stage));
   return getEvaluationDetail(context, id);
 }

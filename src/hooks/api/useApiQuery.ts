@@ -16,6 +16,8 @@ interface QueryOptions {
   keepsPreviousData?: boolean;
   refetchInterval?: number | false;
   staleTime?: number;
+  /** How long the result stays cached once unused. The default is for good. */
+  gcTime?: number;
 }
 
 /** A screen that is not focused does not refetch; it catches up when the user returns to it. */

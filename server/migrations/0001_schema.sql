@@ -12,7 +12,7 @@ CREATE TYPE "public"."career_entry_kind" AS ENUM('joined', 'transfer', 'promotio
 CREATE TYPE "public"."role" AS ENUM('staff', 'manager', 'admin');--> statement-breakpoint
 CREATE TYPE "public"."user_status" AS ENUM('invited', 'active', 'disabled');--> statement-breakpoint
 CREATE TABLE "access_events" (
-	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "access_events_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"company_id" uuid NOT NULL,
 	"actor_id" uuid,
 	"user_id" uuid NOT NULL,

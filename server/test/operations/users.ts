@@ -46,6 +46,34 @@ function buildRecordCases(kind: RecordKind): OperationCases {
 
 export const cases: OperationCases = {
   listUsers: { allowedRoles: ['manager', 'admin'], arrange: () => ({ path: '/users' }) },
+  exportUsers: { allowedRoles: ['admin'], arrange: () => ({ path: '/users/export' }) },
+  getUserProfile: {
+    allowedRoles: everyRole,
+    otherCompany: 404,
+    arrange: ({ staff }) => ({ path: `/users/${staff.id}` }),
+  },
+  updateUser: {
+    allowedRoles: ['admin'],
+    otherCompany: 404,
+    arrange: ({ staff, store }) => ({
+      path: `/users/${staff.id}`,
+      body: {
+        displayName: 'Renamed',
+        email: 'renamed@example.com',
+        role: 'manager',
+        storeId: store.id,
+      },
+    }),
+  },
+  previewUserChange: {
+    allowedRoles: ['admin'],
+    otherCompany: 404,
+    arrange: ({ staff }) => ({
+      path: `/users/${staff.id}/change-preview`,
+      body: { status: 'disabled' },
+    }),
+  },
+  listAccessEvents: { allowedRoles: ['admin'], arrange: () => ({ path: '/access-events' }) },
   ...buildRecordCases({
     noun: 'CareerEntry',
     pluralNoun: 'CareerEntries',

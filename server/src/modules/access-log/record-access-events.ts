@@ -2,7 +2,7 @@ import type { Context } from '../../context.js';
 import { splitIntoBatches } from '../../db/queries.js';
 import { accessEvents } from './tables.js';
 
-type NewAccessEvent = Omit<typeof accessEvents.$inferInsert, 'id' | 'createdAt'>;
+export type NewAccessEvent = Omit<typeof accessEvents.$inferInsert, 'id' | 'createdAt'>;
 
 export async function recordAccessEvents(
   { db, now }: Context,

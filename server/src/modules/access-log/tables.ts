@@ -1,5 +1,5 @@
-import { index, jsonb, pgEnum, pgTable, uuid } from 'drizzle-orm/pg-core';
-import { idColumn, instantColumn, referenceInCompany } from '../../db/columns.js';
+import { bigint, index, jsonb, pgEnum, pgTable, uuid } from 'drizzle-orm/pg-core';
+import { instantColumn, referenceInCompany } from '../../db/columns.js';
 import { users } from '../users/tables.js';
 
 export const accessActionEnum = pgEnum('access_action', [
@@ -12,9 +12,18 @@ export const accessActionEnum = pgEnum('access_action', [
   'enabled',
 ]);
 
+export const accessChangeFields = [
+  'email',
+  'displayName',
+  'role',
+  'store',
+  'grade',
+  'course',
+] as const;
+
 /** `from` and `to` hold display values, such as a store's name at the time of the change. */
 export interface AccessChange {
-  field: 'email' | 'displayName' | 'role' | 'store' | 'grade' | 'course';
+  field: (typeof accessChangeFields)[number];
   from: string | null;
   to: string | null;
 }
@@ -22,7 +31,8 @@ export interface AccessChange {
 export const accessEvents = pgTable(
   'access_events',
   {
-    id: idColumn(),
+    /** Orders the events of one instant. */
+    id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
     companyId: uuid().notNull(),
     /** Null for the operator's command. */
     actorId: uuid(),

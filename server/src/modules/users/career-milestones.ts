@@ -63,11 +63,14 @@ export async function recordJoining(context: Context, user: UserKey): Promise<vo
   await insertMilestones(context, user, placement, [{ kind: 'joined', text }]);
 }
 
-export function recordPlacementChange(
+/** Returns the text of each entry written. A career starts at joining, so a user who has not joined gets none. */
+export async function recordPlacementChange(
   context: Context,
-  user: UserKey,
+  user: User,
   before: Placement,
   after: Placement,
-): Promise<void> {
-  return insertMilestones(context, user, after, listMilestones(before, after));
+): Promise<string[]> {
+  const milestones = user.joinedAt ? listMilestones(before, after) : [];
+  await insertMilestones(context, user, after, milestones);
+  return milestones.map(({ text }) => text);
 }

@@ -60,6 +60,24 @@ export const updateUserSchema = z
   })
   .partial();
 
+export const userChangePreviewSchema = z
+  .object({
+    /** The status that the user would have. */
+    status: userStatusSchema,
+    endedSessionCount: z.int(),
+    revokesInvite: z.boolean(),
+    resendsInvite: z.boolean(),
+    cancelledEvaluationCount: z.int(),
+    /** The evaluations that would get another evaluator, by that evaluator. */
+    reassignments: z.array(z.object({ evaluatorName: z.string(), evaluationCount: z.int() })),
+    /** The stores whose chosen evaluator the user would stop being. */
+    clearedStoreNames: z.array(z.string()),
+    flaggedShiftCount: z.int(),
+    careerTexts: z.array(z.string()),
+  })
+  .openapi('UserChangePreview');
+
+export type UserChangePreview = z.infer<typeof userChangePreviewSchema>;
 export type UserFields = z.infer<typeof userSchema>;
 export type UserSummary = z.infer<typeof userSummarySchema>;
 export type UserFilter = z.infer<typeof userFilterSchema>;

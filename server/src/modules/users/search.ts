@@ -7,7 +7,7 @@ import { buildPage, buildSinglePage, parseCursor, type Page } from '../../http/p
 import { createTextSchema, idSchema } from '../../http/schemas.js';
 import { canManageStore, requireRole } from '../auth/actor.js';
 import { EXPIRY_WARNING_DAYS, getExpiry } from './expiry.js';
-import type { UserQuery, UserSummary } from './schemas.js';
+import type { UserFilter, UserQuery, UserSummary } from './schemas.js';
 import { users } from './tables.js';
 
 const cursorSchema = z.tuple([createTextSchema(2000), idSchema]);
@@ -61,31 +61,49 @@ const getSearchQuery = definePreparedQuery((db) =>
     .prepare('search_users'),
 );
 
-/** The users that the actor manages, in name order. */
-export async function searchUsers(
+interface RowRange {
+  after?: z.infer<typeof cursorSchema>;
+  rowLimit?: number;
+}
+
+/** The company's users that match `filter`, in name order. The caller has checked the actor's access. */
+export function selectUsers(
   { db, actor, now }: ActorContext,
+  filter: UserFilter,
+  { after, rowLimit }: RowRange = {},
+) {
+  return getSearchQuery(db).execute({
+    companyId: actor.companyId,
+    companyTimeZone: actor.companyTimeZone,
+    now,
+    search: filter.search ?? '',
+    storeId: filter.storeId ?? null,
+    gradeId: filter.gradeId ?? null,
+    courseId: filter.courseId ?? null,
+    role: filter.role ?? null,
+    status: filter.status ?? null,
+    expiring: filter.expiring ?? false,
+    afterText: after?.[0] ?? null,
+    afterId: after?.[1] ?? null,
+    rowLimit: rowLimit ?? null,
+  });
+}
+
+/** An admin searches the company, and a manager their own store. */
+export async function searchUsers(
+  context: ActorContext,
   query: UserQuery,
 ): Promise<Page<UserSummary>> {
+  const { actor } = context;
   requireRole(actor, 'manager', 'admin');
   const storeId = query.storeId ?? (actor.role === 'admin' ? null : actor.storeId);
   if (!canManageStore(actor, storeId)) return buildSinglePage([]);
 
-  const cursor = parseCursor(query.cursor, cursorSchema);
-  const rows = await getSearchQuery(db).execute({
-    companyId: actor.companyId,
-    companyTimeZone: actor.companyTimeZone,
-    now,
-    search: query.search ?? '',
-    storeId,
-    gradeId: query.gradeId ?? null,
-    courseId: query.courseId ?? null,
-    role: query.role ?? null,
-    status: query.status ?? null,
-    expiring: query.expiring ?? false,
-    afterText: cursor?.[0] ?? null,
-    afterId: cursor?.[1] ?? null,
-    rowLimit: query.limit + 1,
-  });
+  const rows = await selectUsers(
+    context,
+    { ...query, storeId: storeId ?? undefined },
+    { after: parseCursor(query.cursor, cursorSchema), rowLimit: query.limit + 1 },
+  );
   const { items, nextCursor } = buildPage(rows, query.limit, (row) => [row.searchText, row.id]);
   return {
     items: items.map(({ searchText, daysLeft, ...user }) => ({

@@ -1,0 +1,30 @@
+import { z } from '@hono/zod-openapi';
+import { dateSchema, idSchema } from '../../http/schemas.js';
+import { monthlyScoreSchema } from '../monthly-evaluations/monthly-scores.js';
+import { careerEntrySchema, interviewSchema, qualificationSchema } from './record-schemas.js';
+import { userFields } from './schemas.js';
+
+export const userProfileSchema = z
+  .object({
+    ...userFields,
+    storeName: z.string().nullable(),
+    gradeName: z.string().nullable(),
+    courseName: z.string().nullable(),
+    /** The store's zone, or the company's for a user without a store. */
+    timeZone: z.string(),
+    joinedDate: dateSchema.nullable(),
+    /** For an admin, while the user is `invited`. */
+    inviteId: idSchema.nullable(),
+    careerEntries: z.array(careerEntrySchema),
+    qualifications: z.array(qualificationSchema),
+    /** Null when the reader may not see them. */
+    interviews: z.array(interviewSchema).nullable(),
+    /** The last six months, oldest first. */
+    monthlyScores: z.array(monthlyScoreSchema),
+    monthlyAverage: z.number().nullable(),
+    /** `edit` covers the details, career entries and qualifications. */
+    allowedActions: z.array(z.enum(['addInterview', 'edit', 'viewAccessLog', 'disable', 'enable'])),
+  })
+  .openapi('UserProfile');
+
+export type UserProfile = z.infer<typeof userProfileSchema>;

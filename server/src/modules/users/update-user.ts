@@ -1,0 +1,88 @@
+import { and, eq, ne } from 'drizzle-orm';
+import type { ActorContext } from '../../context.js';
+import { mapConstraintErrors } from '../../db/constraint-errors.js';
+import { matchCompanyRow } from '../../db/queries.js';
+import { createFieldError, createNotFoundError } from '../../errors.js';
+import { recordAccessEvents } from '../access-log/record-access-events.js';
+import { requireRole } from '../auth/actor.js';
+import { endUserAccess, handleEmailChange } from '../auth/user-access.js';
+import { stores } from '../organization/tables.js';
+import { lockAssignments } from '../periods/assignments.js';
+import { applyUserChangeToEvaluations } from '../periods/user-change.js';
+import { buildAccessEvents } from './access-events.js';
+import { recordPlacementChange } from './career-milestones.js';
+import { checkUserChange, resolveStatus } from './change-rules.js';
+import { getPlacement } from './placement.js';
+import { userSchema, type UpdateUserInput, type UserFields } from './schemas.js';
+import { users, type User } from './tables.js';
+
+const constraintErrors = {
+  users_email_unique: createFieldError('email', 'email_taken', 'Another user has this email'),
+};
+
+async function lockUser({ db, actor }: ActorContext, id: string): Promise<User> {
+  const [user] = await db
+    .select()
+    .from(users)
+    .where(matchCompanyRow(users, actor, id))
+    .for('no key update');
+  if (!user) throw createNotFoundError('User', id);
+  return user;
+}
+
+/** Unsets `user` as chosen evaluator wherever they are no longer eligible. Returns those stores' names. */
+async function clearChosenEvaluator({ db }: ActorContext, user: User): Promise<string[]> {
+  const isActive = user.status === 'active';
+  if (isActive && user.role === 'admin') return [];
+  const eligibleStoreId = isActive && user.role === 'manager' ? user.storeId : null;
+  const cleared = await db
+    .update(stores)
+    .set({ evaluatorId: null })
+    .where(
+      and(
+        eq(stores.companyId, user.companyId),
+        eq(stores.evaluatorId, user.id),
+        eligibleStoreId ? ne(stores.id, eligibleStoreId) : undefined,
+      ),
+    )
+    .returning({ name: stores.name });
+  return cleared.map(({ name }) => name);
+}
+
+/** The one path by which a user's details, role or status change, with everything that follows from it. */
+export async function applyUserChange(context: ActorContext, id: string, input: UpdateUserInput) {
+  const { db, actor } = context;
+  requireRole(actor, 'admin');
+  // The lock covers the whole company, so two admins who act on each other are checked one after the other.
+  await lockAssignments(context);
+  const before = await lockUser(context, id);
+  const values = { ...input, status: resolveStatus(before, input.status) };
+  const after = { ...before, ...values };
+  await checkUserChange(context, before, after);
+
+  const oldPlacement = await getPlacement(context, id);
+  await mapConstraintErrors(db.update(users).set(values).where(eq(users.id, id)), constraintErrors);
+  const newPlacement = await getPlacement(context, id);
+
+  if (after.status === 'disabled') await endUserAccess(context, id);
+  else if (after.email !== before.email) await handleEmailChange(context, after);
+  const clearedStoreNames = await clearChosenEvaluator(context, after);
+  await applyUserChangeToEvaluations(context, before, after);
+
+  const careerTexts = await recordPlacementChange(context, after, oldPlacement, newPlacement);
+  await recordAccessEvents(
+    context,
+    buildAccessEvents(actor, { ...before, ...oldPlacement }, { ...after, ...newPlacement }),
+  );
+  return { before, after, clearedStoreNames, careerTexts };
+}
+
+export async function updateUser(
+  context: ActorContext,
+  id: string,
+  input: UpdateUserInput,
+): Promise<UserFields> {
+  const { after } = await applyUserChange(context, id, input);
+  // Parsing drops the columns that are not part of the response, such as `passwordHash`.
+  return userSchema.parse(after);
+}

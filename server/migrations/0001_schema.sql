@@ -263,7 +263,7 @@ CREATE TABLE "media_files" (
 	"uploader_id" uuid NOT NULL,
 	"kind" "media_kind" NOT NULL,
 	"duration_sec" integer,
-	"holder_id" uuid,
+	"holder_id" text,
 	"store_id" uuid,
 	"unheld_since" timestamp (3) with time zone,
 	CONSTRAINT "media_files_company_id_storage_path_pk" PRIMARY KEY("company_id","storage_path"),

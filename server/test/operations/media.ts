@@ -15,7 +15,7 @@ export const cases: OperationCases = {
     allowedRoles: everyRole,
     otherCompany: 404,
     async arrange({ server, manager }) {
-      const hold = { holderId: crypto.randomUUID() };
+      const hold = { holderId: 'post:1' };
       return {
         path: `/media/${await insertPhoto(createContext(server.dependencies), manager, hold)}`,
       };

@@ -1,3 +1,5 @@
 import { createRouter } from '../../http/router.js';
+import { postRoutes } from './post-routes.js';
+import { videoRoutes } from './video-routes.js';
 
-export const learningRoutes = createRouter();
+export const learningRoutes = createRouter().route('/', videoRoutes).route('/', postRoutes);

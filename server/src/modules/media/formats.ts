@@ -11,8 +11,11 @@ export interface MediaFormat {
   maxBytes: number;
 }
 
-const photoFormat: MediaFormat = { kind: 'photo', extension: 'jpg', maxBytes: 20 * 1024 ** 2 };
-const mp4Format: MediaFormat = { kind: 'video', extension: 'mp4', maxBytes: 2 * 1024 ** 3 };
+const MAX_PHOTO_BYTES = 20 * 1024 ** 2;
+export const MAX_VIDEO_BYTES = 2 * 1024 ** 3;
+
+const photoFormat: MediaFormat = { kind: 'photo', extension: 'jpg', maxBytes: MAX_PHOTO_BYTES };
+const mp4Format: MediaFormat = { kind: 'video', extension: 'mp4', maxBytes: MAX_VIDEO_BYTES };
 
 /** HEIC is absent because sharp cannot decode it, and WebM because iOS cannot play it. */
 const formatsByMimeType: Record<string, MediaFormat> = {

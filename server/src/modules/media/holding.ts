@@ -4,7 +4,7 @@ import { createFieldError } from '../../errors.js';
 import { mediaFiles, type MediaFile, type MediaKind } from './tables.js';
 
 interface MediaHold {
-  /** The id of the record that refers to the files. */
+  /** The record that refers to the files, as `<type>:<id>`. Clients choose ids, so two types can share one. */
   holderId: string;
   /** The store whose people may read the files, besides admins. Null opens them to the whole company. */
   storeId: string | null;

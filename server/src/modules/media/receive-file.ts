@@ -1,43 +1,13 @@
 import { open } from 'node:fs/promises';
 import type { IncomingMessage } from 'node:http';
-import type { Readable } from 'node:stream';
-import { Busboy } from '@fastify/busboy';
 import { DomainError } from '../../errors.js';
-import { identifyFormat, type MediaFormat } from './formats.js';
+import { openUploadedFile } from '../../http/upload.js';
+import { identifyFormat, MAX_VIDEO_BYTES, type MediaFormat } from './formats.js';
 
 /** Covers the signature of every supported format. */
 const SIGNATURE_BYTES = 64;
 /** Allows for the boundaries and part headers that `Content-Length` counts besides the file. */
 const MULTIPART_OVERHEAD_BYTES = 16 * 1024;
-
-function createMalformedError(): DomainError {
-  return new DomainError(
-    'invalid',
-    'malformed_body',
-    'Expected a complete multipart/form-data body with one file part',
-  );
-}
-
-/** Yields the content of the request's file part as it arrives. */
-async function* readFileChunks(request: IncomingMessage): AsyncGenerator<Buffer> {
-  try {
-    const parser = new Busboy({
-      headers: { 'content-type': '', ...request.headers },
-      limits: { files: 1, fields: 0 },
-    });
-    yield* await new Promise<Readable>((resolve, reject) => {
-      parser.on('file', (_, file) => {
-        request.on('error', (error) => file.destroy(error));
-        resolve(file.on('error', reject));
-      });
-      parser.on('finish', reject).on('error', reject);
-      if (request.destroyed) reject(request.errored);
-      request.on('error', reject).pipe(parser);
-    });
-  } catch {
-    throw createMalformedError();
-  }
-}
 
 function requireSizeWithinLimit({ kind, maxBytes }: MediaFormat, byteCount: number): void {
   if (byteCount <= maxBytes) return;
@@ -62,9 +32,10 @@ export async function receiveFile(
   let format: MediaFormat | undefined;
   let byteCount = 0;
 
+  const file = await openUploadedFile({ env: { incoming: request } }, MAX_VIDEO_BYTES);
   const output = await open(outputPath, 'wx');
   try {
-    for await (const chunk of readFileChunks(request)) {
+    for await (const chunk of file) {
       byteCount += chunk.length;
       if (!format) {
         signature = Buffer.concat([signature, chunk]);

@@ -24,8 +24,8 @@ export const mediaFiles = pgTable(
     kind: mediaKindEnum().notNull(),
     /** Null for a photo. */
     durationSec: integer(),
-    /** The post, video or hygiene check that holds the file. While null, only the uploader reads it. */
-    holderId: uuid(),
+    /** The record that holds the file, such as `post:<id>`. While null, only the uploader reads it. */
+    holderId: text(),
     /** Limits the readers of a held file to this store's people and the admins. */
     storeId: uuid(),
     /** Since when nothing has held the file. */

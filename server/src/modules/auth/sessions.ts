@@ -5,6 +5,8 @@ import { definePreparedQuery } from '../../db/queries.js';
 import { companies, stores } from '../organization/tables.js';
 import { users } from '../users/tables.js';
 import type { Actor } from './actor.js';
+import { getCurrentUser } from './current-user.js';
+import type { NewSession } from './schemas.js';
 import { sessions } from './tables.js';
 import { generateToken, hashToken } from './tokens.js';
 
@@ -67,6 +69,13 @@ export async function createSession(
   return token;
 }
 
-export async function endSession({ db }: Context, sessionId: string): Promise<void> {
-  await db.delete(sessions).where(eq(sessions.id, sessionId));
+export async function startSession(
+  context: Context,
+  user: { id: string; companyId: string },
+  deviceName: string | undefined,
+): Promise<NewSession> {
+  return {
+    token: await createSession(context, user, deviceName),
+    user: await getCurrentUser(context, user.id),
+  };
 }

@@ -1,8 +1,15 @@
 import { and, eq, isNull } from 'drizzle-orm';
 import type { Context } from '../../context.js';
+import { getOnlyRow } from '../../db/queries.js';
 import { endInvites, renewInvites } from '../invites/invite-lifecycle.js';
 import { invites } from '../invites/tables.js';
+import { users, type User } from '../users/tables.js';
 import { passwordResets, sessions } from './tables.js';
+
+/** Serializes changes to one user's access. Take it before touching their invite, sessions or resets. */
+export async function lockUser({ db }: Context, userId: string): Promise<User> {
+  return getOnlyRow(await db.select().from(users).where(eq(users.id, userId)).for('no key update'));
+}
 
 export async function endPasswordResets({ db }: Context, userId: string): Promise<void> {
   await db.delete(passwordResets).where(eq(passwordResets.userId, userId));

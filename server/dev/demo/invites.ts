@@ -34,27 +34,29 @@ function buildInvite(demo: DemoCompany, userId: string, createdAt: Date) {
 
 async function seedNewHires(context: Context, demo: DemoCompany): Promise<void> {
   const companyId = demo.company.id;
-  const hires = newHires.map(([localPart, displayName, storeName, courseName, hourCount, outcome]) => {
-    const createdAt = new Date(context.now.getTime() - hourCount * HOUR_MS);
-    const user = {
-      id: randomUUID(),
-      companyId,
-      email: `${localPart}@${demo.emailDomain}`,
-      displayName,
-      role: 'staff' as const,
-      status: 'invited' as const,
-      storeId: demo.stores.find(({ name }) => name === storeName)?.id,
-      gradeId: demo.grades[0]?.id,
-      courseId: demo.courses.find(({ name }) => name === courseName)?.id,
-      createdAt,
-    };
-    const invite = {
-      ...buildInvite(demo, user.id, createdAt),
-      ...(outcome === 'rejected' && { mailStatus: outcome, sentAt: null }),
-      ...(outcome === 'revoked' && { revokedAt: new Date(createdAt.getTime() + 2 * DAY_MS) }),
-    };
-    return { user, invite };
-  });
+  const hires = newHires.map(
+    ([localPart, displayName, storeName, courseName, hourCount, outcome]) => {
+      const createdAt = new Date(context.now.getTime() - hourCount * HOUR_MS);
+      const user = {
+        id: randomUUID(),
+        companyId,
+        email: `${localPart}@${demo.emailDomain}`,
+        displayName,
+        role: 'staff' as const,
+        status: 'invited' as const,
+        storeId: demo.stores.find(({ name }) => name === storeName)?.id,
+        gradeId: demo.grades[0]?.id,
+        courseId: demo.courses.find(({ name }) => name === courseName)?.id,
+        createdAt,
+      };
+      const invite = {
+        ...buildInvite(demo, user.id, createdAt),
+        ...(outcome === 'rejected' && { mailStatus: outcome, sentAt: null }),
+        ...(outcome === 'revoked' && { revokedAt: new Date(createdAt.getTime() + 2 * DAY_MS) }),
+      };
+      return { user, invite };
+    },
+  );
   await context.db.insert(users).values(hires.map(({ user }) => user));
   await context.db.insert(invites).values(hires.map(({ invite }) => invite));
 
@@ -62,7 +64,9 @@ async function seedNewHires(context: Context, demo: DemoCompany): Promise<void> 
     const event = { companyId, actorId: invitedById, userId };
     await recordAccessEvents({ ...context, now: createdAt }, [{ ...event, action: 'invited' }]);
     if (revokedAt) {
-      await recordAccessEvents({ ...context, now: revokedAt }, [{ ...event, action: 'invite_revoked' }]);
+      await recordAccessEvents({ ...context, now: revokedAt }, [
+        { ...event, action: 'invite_revoked' },
+      ]);
     }
   }
 }

@@ -14,13 +14,23 @@ const USAGE =
   'Usage: npm run company:create -- --name "Harbor Table" --admin-email alex@example.com --time-zone America/New_York';
 const UNDEFINED_TABLE = '42P01';
 
-const argumentsSchema = z.object({ name: nameSchema, 'admin-email': emailSchema, 'time-zone': timeZoneSchema });
+const argumentsSchema = z.object({
+  name: nameSchema,
+  'admin-email': emailSchema,
+  'time-zone': timeZoneSchema,
+});
 
 function parseArguments() {
   const text = { type: 'string' } as const;
   try {
-    const { values } = parseArgs({ options: { name: text, 'admin-email': text, 'time-zone': text } });
-    const { name, 'admin-email': adminEmail, 'time-zone': timeZone } = argumentsSchema.parse(values);
+    const { values } = parseArgs({
+      options: { name: text, 'admin-email': text, 'time-zone': text },
+    });
+    const {
+      name,
+      'admin-email': adminEmail,
+      'time-zone': timeZone,
+    } = argumentsSchema.parse(values);
     return { name, adminEmail, timeZone };
   } catch (error) {
     const problem = error instanceof z.ZodError ? z.prettifyError(error) : String(error);
@@ -36,8 +46,12 @@ await runCommand(async () => {
   const dependencies = createDependencies(config);
   try {
     const { isNew, inviteUrl } = await createCompany(createContext(dependencies), company);
-    console.log(isNew ? `Created ${company.name}.` : `${company.name} already exists; renewed its invite.`);
-    console.log(`Invite link for ${company.adminEmail}, valid for ${INVITE_LIFETIME_DAYS} days:\n${inviteUrl}`);
+    console.log(
+      isNew ? `Created ${company.name}.` : `${company.name} already exists; renewed its invite.`,
+    );
+    console.log(
+      `Invite link for ${company.adminEmail}, valid for ${INVITE_LIFETIME_DAYS} days:\n${inviteUrl}`,
+    );
   } catch (error) {
     if (getDatabaseError(error)?.code !== UNDEFINED_TABLE) throw error;
     throw new StartupError('The database has no tables. Run `npm run db:migrate` first.');

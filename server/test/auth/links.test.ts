@@ -19,7 +19,10 @@ it('associates both link paths with the iOS app', async () => {
   const { body } = await server.api.get('/.well-known/apple-app-site-association');
 
   expect(body.applinks.details).toEqual([
-    { appIDs: ['TEAM123.app.noren.mobile'], components: [{ '/': '/invite' }, { '/': '/reset-password' }] },
+    {
+      appIDs: ['TEAM123.app.noren.mobile'],
+      components: [{ '/': '/invite' }, { '/': '/reset-password' }],
+    },
   ]);
 });
 
@@ -31,6 +34,9 @@ it('associates the host with the Android app', async () => {
   ]);
 });
 
-it.each(['apple-app-site-association', 'assetlinks.json'])('gives 404 for an unconfigured %s', async (name) => {
-  expect((await unconfiguredServer.api.get(`/.well-known/${name}`)).status).toBe(404);
-});
+it.each(['apple-app-site-association', 'assetlinks.json'])(
+  'gives 404 for an unconfigured %s',
+  async (name) => {
+    expect((await unconfiguredServer.api.get(`/.well-known/${name}`)).status).toBe(404);
+  },
+);

@@ -30,7 +30,10 @@ it('signs in with an address in another case and with padding', async () => {
 });
 
 it('gives 404 for an unknown address', async () => {
-  expect(await logIn(generateEmail())).toMatchObject({ status: 404, body: { code: 'account_not_found' } });
+  expect(await logIn(generateEmail())).toMatchObject({
+    status: 404,
+    body: { code: 'account_not_found' },
+  });
 });
 
 it('gives 404 for an invite that was never accepted', async () => {
@@ -93,7 +96,10 @@ describe('throttling', () => {
     const { email } = await createThrottledUser();
     vi.advanceTimersByTime(5 * MINUTE_MS);
 
-    expect(await logIn(email)).toMatchObject({ status: 429, body: { details: { retryAfterMinutes: 10 } } });
+    expect(await logIn(email)).toMatchObject({
+      status: 429,
+      body: { details: { retryAfterMinutes: 10 } },
+    });
   });
 
   it('allows the address again after 15 minutes', async () => {
@@ -119,7 +125,9 @@ describe('throttling', () => {
   });
 
   it('throttles by the IP address that the proxy saw, whatever the client claims', async () => {
-    await repeatRequest(passwordByIp, (index) => logIn(generateEmail(), PASSWORD, `198.51.100.${index}, 192.0.2.1`));
+    await repeatRequest(passwordByIp, (index) =>
+      logIn(generateEmail(), PASSWORD, `198.51.100.${index}, 192.0.2.1`),
+    );
 
     expect((await logIn(generateEmail(), PASSWORD, '192.0.2.1')).status).toBe(429);
     expect((await logIn(generateEmail(), PASSWORD, '192.0.2.2')).status).toBe(404);

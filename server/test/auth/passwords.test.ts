@@ -2,7 +2,14 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { HOUR_MS, MINUTE_MS } from '../../src/dates.js';
 import { rateLimits } from '../../src/modules/auth/tables.js';
 import { ATTEMPT_LIMITS } from '../../src/modules/auth/throttling.js';
-import { addUserWithPassword, generateEmail, NEW_PASSWORD, PASSWORD, receiveMails, requestResetToken } from '../support/access.js';
+import {
+  addUserWithPassword,
+  generateEmail,
+  NEW_PASSWORD,
+  PASSWORD,
+  receiveMails,
+  requestResetToken,
+} from '../support/access.js';
 import { createApiClient } from '../support/api-client.js';
 import { createTestCompany } from '../support/test-company.js';
 import { startTestServer } from '../support/test-server.js';
@@ -14,8 +21,10 @@ beforeEach(async () => {
   await server.db.delete(rateLimits);
 });
 
-const logIn = (email: string, password: string) => server.api.post('/auth/login', { email, password });
-const resetPassword = (token: string, password = NEW_PASSWORD) => server.api.post('/auth/reset-password', { token, password });
+const logIn = (email: string, password: string) =>
+  server.api.post('/auth/login', { email, password });
+const resetPassword = (token: string, password = NEW_PASSWORD) =>
+  server.api.post('/auth/reset-password', { token, password });
 
 async function arrangeReset() {
   const user = await addUserWithPassword(testCompany);
@@ -111,7 +120,9 @@ describe('reset', () => {
 
   it('lifts the sign-in throttle of the address', async () => {
     const { user, token } = await arrangeReset();
-    await Promise.all(Array.from({ length: ATTEMPT_LIMITS.passwordByEmail }, () => logIn(user.email, 'wrong')));
+    await Promise.all(
+      Array.from({ length: ATTEMPT_LIMITS.passwordByEmail }, () => logIn(user.email, 'wrong')),
+    );
 
     await resetPassword(token);
 
@@ -151,14 +162,21 @@ describe('change', () => {
   it('gives 422, not 401, for a wrong current password', async () => {
     const user = await addUserWithPassword(testCompany);
 
-    const response = await user.api.post('/auth/change-password', { ...change, currentPassword: 'wrong' });
+    const response = await user.api.post('/auth/change-password', {
+      ...change,
+      currentPassword: 'wrong',
+    });
 
-    expect(response).toMatchObject({ status: 422, body: { fieldErrors: { currentPassword: expect.any(String) } } });
+    expect(response).toMatchObject({
+      status: 422,
+      body: { fieldErrors: { currentPassword: expect.any(String) } },
+    });
   });
 
   it('throttles wrong current passwords', async () => {
     const user = await addUserWithPassword(testCompany);
-    const sendWrongPassword = () => user.api.post('/auth/change-password', { ...change, currentPassword: 'wrong' });
+    const sendWrongPassword = () =>
+      user.api.post('/auth/change-password', { ...change, currentPassword: 'wrong' });
     await Promise.all(Array.from({ length: ATTEMPT_LIMITS.passwordByEmail }, sendWrongPassword));
 
     expect((await user.api.post('/auth/change-password', change)).status).toBe(429);

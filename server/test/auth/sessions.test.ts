@@ -13,7 +13,11 @@ const server = await startTestServer();
 
 async function createUserWithTablet() {
   const user = await addUserWithPassword(await createTestCompany(server));
-  const { body } = await server.api.post('/auth/login', { email: user.email, password: PASSWORD, deviceName: 'iPad' });
+  const { body } = await server.api.post('/auth/login', {
+    email: user.email,
+    password: PASSWORD,
+    deviceName: 'iPad',
+  });
   return { phone: user.api, tablet: createApiClient(server.url, body.token) };
 }
 
@@ -70,6 +74,9 @@ it('deletes only expired sessions in the cleanup', async () => {
 
   await server.runScheduledJob(deleteExpiredAuthRecords);
 
-  const remaining = await server.db.select().from(sessions).where(eq(sessions.companyId, company.id));
+  const remaining = await server.db
+    .select()
+    .from(sessions)
+    .where(eq(sessions.companyId, company.id));
   expect(remaining).toMatchObject([{ userId: staff.id }]);
 });

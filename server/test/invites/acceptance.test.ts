@@ -3,7 +3,13 @@ import { expect, it } from 'vitest';
 import { DAY_MS, MINUTE_MS } from '../../src/dates.js';
 import { companies } from '../../src/modules/organization/tables.js';
 import { users } from '../../src/modules/users/tables.js';
-import { extractToken, generateEmail, inviteStaff, PASSWORD, receiveMails } from '../support/access.js';
+import {
+  extractToken,
+  generateEmail,
+  inviteStaff,
+  PASSWORD,
+  receiveMails,
+} from '../support/access.js';
 import { documentedOperations, operations } from '../support/operations.js';
 import { createTestCompany } from '../support/test-company.js';
 import { startTestServer } from '../support/test-server.js';
@@ -21,7 +27,12 @@ it('previews the company, role and store', async () => {
 
   const { body } = await server.api.post('/invites/preview', { token });
 
-  expect(body).toMatchObject({ companyName: company.name, role: 'manager', storeName: store.name, displayName: null });
+  expect(body).toMatchObject({
+    companyName: company.name,
+    role: 'manager',
+    storeName: store.name,
+    displayName: null,
+  });
 });
 
 it('activates the user and signs them in', async () => {
@@ -29,7 +40,12 @@ it('activates the user and signs them in', async () => {
 
   const { body } = await acceptInvite(token, { displayName: 'Zoë Dubois' });
 
-  expect(body.user).toMatchObject({ id: userId, status: 'active', displayName: 'Zoë Dubois', storeName: store.name });
+  expect(body.user).toMatchObject({
+    id: userId,
+    status: 'active',
+    displayName: 'Zoë Dubois',
+    storeName: store.name,
+  });
 });
 
 it('sets the password for later sign-ins', async () => {
@@ -52,7 +68,10 @@ it('lets only one of two concurrent acceptances succeed', async () => {
   const { token, email } = await inviteStaff(testCompany);
   const [mail] = await receiveMails(server, email);
 
-  const responses = await Promise.all([acceptInvite(token), acceptInvite(extractToken(mail?.text))]);
+  const responses = await Promise.all([
+    acceptInvite(token),
+    acceptInvite(extractToken(mail?.text)),
+  ]);
 
   expect(responses.map(({ status }) => status).sort()).toEqual([200, 410]);
 });
@@ -103,7 +122,9 @@ it('keeps an earlier link working when another is shown', async () => {
 it('stores and logs no usable token', async () => {
   const { token } = await inviteStaff(testCompany);
 
-  const { rows } = await server.db.execute(sql`select database_to_xml(true, false, '')::text as content`);
+  const { rows } = await server.db.execute(
+    sql`select database_to_xml(true, false, '')::text as content`,
+  );
 
   expect(JSON.stringify([rows, server.logLines])).not.toContain(token);
 });
@@ -119,6 +140,8 @@ it('creates no user or company through any public operation', async () => {
 
   for (const { method, path, body } of requests) await server.api.sendRequest(method, path, body);
 
-  expect(publicOperations).toHaveLength(documentedOperations.filter(({ isPublic }) => isPublic).length);
+  expect(publicOperations).toHaveLength(
+    documentedOperations.filter(({ isPublic }) => isPublic).length,
+  );
   expect(await countRows()).toEqual(expectedCounts);
 });

@@ -1,6 +1,6 @@
 import readXlsxFile from 'read-excel-file/node';
 import { expect, it } from 'vitest';
-import { insertStore } from '../../dev/factories/organization.js';
+import { insertCourse, insertGrade, insertStore } from '../../dev/factories/organization.js';
 import { MAX_TABLE_BYTES } from '../../src/spreadsheets/table.js';
 import { writeWorkbook } from '../../src/spreadsheets/write-workbook.js';
 import { inviteStaff } from '../support/access.js';
@@ -14,7 +14,10 @@ const server = await startTestServer();
 async function createCompanyWithStores() {
   const testCompany = await createTestCompany(server);
   await insertStore(server.db, testCompany.company, { name: 'Old Town' });
-  await insertStore(server.db, testCompany.company, { name: 'Pier', archivedAt: server.clock.now() });
+  await insertStore(server.db, testCompany.company, {
+    name: 'Pier',
+    archivedAt: server.clock.now(),
+  });
   return testCompany;
 }
 
@@ -26,7 +29,8 @@ async function listInvites({ admin }: TestCompany, query = '') {
   return (await admin.api.get(`/invites?${query}`)).body.items;
 }
 
-const csv = 'E-mail,Name,Role,Store\na@example.com,髙橋 花子,Manager,Old Town\nb@example.com,Zoë Dubois,Staff,Old Town';
+const csv =
+  'E-mail,Name,Role,Store\na@example.com,髙橋 花子,Manager,Old Town\nb@example.com,Zoë Dubois,Staff,Old Town';
 
 it.each([
   ['the template’s headers', csv],
@@ -48,7 +52,10 @@ it.each([
       {
         name: 'People',
         columns: ['E-mail', 'Name', 'Role', 'Store'].map((header) => ({ header })),
-        rows: csv.split('\n').slice(1).map((line) => line.split(',')),
+        rows: csv
+          .split('\n')
+          .slice(1)
+          .map((line) => line.split(',')),
       },
     ]),
   ],
@@ -67,9 +74,14 @@ it('matches grades and courses by name', async () => {
   const testCompany = await createCompanyWithStores();
   const { grade, course } = testCompany;
 
-  await importFile(testCompany, `Email,Store,Grade,Course\na@example.com,Old Town,${grade.name.toUpperCase()},${course.name}`);
+  await importFile(
+    testCompany,
+    `Email,Store,Grade,Course\na@example.com,Old Town,${grade.name.toUpperCase()},${course.name}`,
+  );
 
-  expect(await listInvites(testCompany)).toMatchObject([{ gradeName: grade.name, courseName: course.name }]);
+  expect(await listInvites(testCompany)).toMatchObject([
+    { gradeName: grade.name, courseName: course.name },
+  ]);
 });
 
 it('creates nothing in a dry run', async () => {
@@ -77,15 +89,23 @@ it('creates nothing in a dry run', async () => {
 
   const { body } = await importFile(testCompany, csv, 'dryRun=true');
 
-  expect(body.rows).toMatchObject([{ rowNumber: 2, status: 'ready' }, { rowNumber: 3, status: 'ready' }]);
+  expect(body.rows).toMatchObject([
+    { rowNumber: 2, status: 'ready' },
+    { rowNumber: 3, status: 'ready' },
+  ]);
   expect(await listInvites(testCompany)).toEqual([]);
 });
 
 it('applies the defaults to empty cells only, and no store to an admin', async () => {
   const testCompany = await createCompanyWithStores();
-  const content = 'Email,Role,Store\na@example.com,,\nb@example.com,Staff,Old Town\nc@example.com,Admin,';
+  const content =
+    'Email,Role,Store\na@example.com,,\nb@example.com,Staff,Old Town\nc@example.com,Admin,';
 
-  await importFile(testCompany, content, `defaultRole=manager&defaultStoreId=${testCompany.store.id}`);
+  await importFile(
+    testCompany,
+    content,
+    `defaultRole=manager&defaultStoreId=${testCompany.store.id}`,
+  );
 
   expect(await listInvites(testCompany)).toMatchObject([
     { role: 'manager', storeName: testCompany.store.name },
@@ -108,11 +128,15 @@ it.each([
 
   const { body } = await importFile(await createCompanyWithStores(), content);
 
-  expect(body.rows).toMatchObject([{ rowNumber: 2, status: 'invalid', errors: [{ code }] }, { status: 'invited' }]);
+  expect(body.rows).toMatchObject([
+    { rowNumber: 2, status: 'invalid', errors: [{ code }] },
+    { status: 'invited' },
+  ]);
 });
 
 it('skips a repeated address and a leaver', async () => {
-  const content = 'Email,Role,Status\na@example.com,Admin,\nA@example.com,Admin,\nb@example.com,Admin,Inactive';
+  const content =
+    'Email,Role,Status\na@example.com,Admin,\nA@example.com,Admin,\nb@example.com,Admin,Inactive';
 
   const { body } = await importFile(await createCompanyWithStores(), content);
 
@@ -126,6 +150,32 @@ it('duplicates nobody when imported again', async () => {
   const { body } = await importFile(testCompany, csv);
 
   expect(body.rows.map(({ status }: any) => status)).toEqual(['existing', 'existing']);
+});
+
+it('imports an export of the people list unchanged', async () => {
+  const source = await createCompanyWithStores();
+  const person = { email: 'a@example.com', displayName: '=Zoë 髙橋', role: 'manager' } as const;
+  await source.addUser(person);
+  await source.addUser({ status: 'disabled', email: 'leaver@example.com' });
+  const target = await createTestCompany(server);
+  await insertStore(server.db, target.company, { name: source.store.name });
+  await insertGrade(server.db, target.company, { name: source.grade.name });
+  await insertCourse(server.db, target.company, { name: source.course.name });
+
+  await importFile(target, (await source.admin.api.get('/users/export')).body);
+
+  const invites = await listInvites(target);
+  expect(invites.map(({ email }: any) => email).sort()).toEqual(
+    [person, source.admin, source.manager, source.staff].map(({ email }) => email).sort(),
+  );
+  expect(invites).toContainEqual(
+    expect.objectContaining({
+      ...person,
+      storeName: source.store.name,
+      gradeName: source.grade.name,
+      courseName: source.course.name,
+    }),
+  );
 });
 
 it('invites each person once when two imports run at the same time', async () => {
@@ -167,7 +217,10 @@ it('lists the usable stores in the template', async () => {
 });
 
 it('refuses a file over 10 MB with 413', async () => {
-  const response = await importFile(await createCompanyWithStores(), Buffer.alloc(MAX_TABLE_BYTES + 1, 'a'));
+  const response = await importFile(
+    await createCompanyWithStores(),
+    Buffer.alloc(MAX_TABLE_BYTES + 1, 'a'),
+  );
 
   expect(response).toMatchObject({ status: 413, body: { code: 'upload_too_large' } });
 });

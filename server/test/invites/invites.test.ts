@@ -14,7 +14,10 @@ async function inviteEveryStatus(testCompany: TestCompany) {
   const invite = (displayName: string) => inviteStaff(testCompany, { displayName });
   await invite('expired');
   server.clock.advance(7 * DAY_MS);
-  await server.api.post('/invites/accept', { token: (await invite('accepted')).token, password: PASSWORD });
+  await server.api.post('/invites/accept', {
+    token: (await invite('accepted')).token,
+    password: PASSWORD,
+  });
   await testCompany.admin.api.post(`/invites/${(await invite('revoked')).id}/revoke`);
   await invite('sent');
   await server.runJobs();
@@ -36,7 +39,9 @@ describe('inviting', () => {
     const { userId } = await inviteStaff(testCompany, { email: ' Mina@Example.com ' });
 
     const { body } = await testCompany.admin.api.get('/users?status=invited');
-    expect(body.items).toMatchObject([{ id: userId, email: 'mina@example.com', displayName: 'mina' }]);
+    expect(body.items).toMatchObject([
+      { id: userId, email: 'mina@example.com', displayName: 'mina' },
+    ]);
   });
 
   it('returns a link with the token in its fragment', async () => {
@@ -57,14 +62,17 @@ describe('inviting', () => {
     expect(response.status).toBe(expectedStatus);
   });
 
-  it.each(['active', 'disabled'] as const)('refuses the address of a user who is %s', async (status) => {
-    const { admin, addUser } = await createTestCompany(server);
-    const { email } = await addUser({ status });
+  it.each(['active', 'disabled'] as const)(
+    'refuses the address of a user who is %s',
+    async (status) => {
+      const { admin, addUser } = await createTestCompany(server);
+      const { email } = await addUser({ status });
 
-    const { body } = await admin.api.post('/invites', { email, role: 'admin' });
+      const { body } = await admin.api.post('/invites', { email, role: 'admin' });
 
-    expect(body.code).toBe(`invite_email_${status}`);
-  });
+      expect(body.code).toBe(`invite_email_${status}`);
+    },
+  );
 
   it('creates one invite from two concurrent requests', async () => {
     const { admin } = await createTestCompany(server);
@@ -93,9 +101,17 @@ describe('inviting', () => {
       await testCompany.admin.api.post(`/invites/${id}/${action}`);
     }
 
-    const events = await server.db.select().from(accessEvents).where(eq(accessEvents.actorId, testCompany.admin.id)).orderBy(accessEvents.createdAt);
+    const events = await server.db
+      .select()
+      .from(accessEvents)
+      .where(eq(accessEvents.actorId, testCompany.admin.id))
+      .orderBy(accessEvents.createdAt);
 
-    expect(events.map(({ action }) => action)).toEqual(['invited', 'invite_resent', 'invite_revoked']);
+    expect(events.map(({ action }) => action)).toEqual([
+      'invited',
+      'invite_resent',
+      'invite_revoked',
+    ]);
   });
 });
 
@@ -106,7 +122,9 @@ describe('the list', () => {
 
     const { body } = await testCompany.admin.api.get('/invites');
 
-    expect(body.items.map(({ status }: any) => status)).toEqual(body.items.map(({ displayName }: any) => displayName));
+    expect(body.items.map(({ status }: any) => status)).toEqual(
+      body.items.map(({ displayName }: any) => displayName),
+    );
   });
 
   it('counts every status, whichever one is listed', async () => {
@@ -116,7 +134,15 @@ describe('the list', () => {
     const { body } = await testCompany.admin.api.get('/invites?status=expired');
 
     expect(body.items).toMatchObject([{ displayName: 'expired' }]);
-    expect(body.counts).toEqual({ not_joined: 4, sending: 1, sent: 1, mail_failed: 1, accepted: 1, expired: 1, revoked: 1 });
+    expect(body.counts).toEqual({
+      not_joined: 4,
+      sending: 1,
+      sent: 1,
+      mail_failed: 1,
+      accepted: 1,
+      expired: 1,
+      revoked: 1,
+    });
   });
 
   it('filters by store', async () => {
@@ -140,7 +166,8 @@ describe('the list', () => {
     const testCompany = await createTestCompany(server);
     await inviteStaff(testCompany, { email: 'a@example.com' });
     server.clock.advance(MINUTE_MS);
-    for (const name of ['d', 'b', 'c']) await inviteStaff(testCompany, { email: `${name}@example.com` });
+    for (const name of ['d', 'b', 'c'])
+      await inviteStaff(testCompany, { email: `${name}@example.com` });
 
     const { body } = await testCompany.admin.api.get('/invites?limit=2');
 
@@ -165,7 +192,12 @@ describe('resending', () => {
 
     await testCompany.admin.api.post('/invites/resend', {});
 
-    expect((await listNames(testCompany, 'status=sending')).sort()).toEqual(['expired', 'mail_failed', 'sending', 'sent']);
+    expect((await listNames(testCompany, 'status=sending')).sort()).toEqual([
+      'expired',
+      'mail_failed',
+      'sending',
+      'sent',
+    ]);
   });
 
   it('in bulk, honours the status filter', async () => {

@@ -21,7 +21,9 @@ it('names the inviter, company, role, store and expiry', async () => {
 
   const [mail] = await receiveMails(server, email);
 
-  expect(mail?.text).toContain(`${admin.displayName} has invited you to join Fish & <Chips> as a store manager at ${store.name}.`);
+  expect(mail?.text).toContain(
+    `${admin.displayName} has invited you to join Fish & <Chips> as a store manager at ${store.name}.`,
+  );
   expect(mail?.text).toContain('expires on Mar 17');
 });
 
@@ -51,7 +53,10 @@ it('sends nothing when a revoke precedes delivery', async () => {
 
 describe('over SMTP', () => {
   function routeMailToPort(port: number) {
-    const mailer = createSmtpMailer({ SMTP_URL: `smtp://127.0.0.1:${port}`, MAIL_FROM: 'noren@example.com' });
+    const mailer = createSmtpMailer({
+      SMTP_URL: `smtp://127.0.0.1:${port}`,
+      MAIL_FROM: 'noren@example.com',
+    });
     const sendSpy = vi.spyOn(server.mailer, 'send').mockImplementation(mailer.send);
     onTestFinished(() => sendSpy.mockRestore());
   }
@@ -80,14 +85,21 @@ describe('over SMTP', () => {
 
     const token = extractToken(receiver.mails.find(({ to }) => to === email)?.text);
     expect((await getInvite(id)).status).toBe('sent');
-    expect((await server.api.post('/invites/accept', { token, password: PASSWORD })).status).toBe(200);
+    expect((await server.api.post('/invites/accept', { token, password: PASSWORD })).status).toBe(
+      200,
+    );
   });
 
   it('does not retry an address that the server rejects', async () => {
     const onRcptTo = vi.fn((_address, _session, callback) =>
       callback(Object.assign(new Error('No such user'), { responseCode: 550 })),
     );
-    const smtpServer = new SMTPServer({ authOptional: true, disabledCommands: ['STARTTLS'], disableReverseLookup: true, onRcptTo });
+    const smtpServer = new SMTPServer({
+      authOptional: true,
+      disabledCommands: ['STARTTLS'],
+      disableReverseLookup: true,
+      onRcptTo,
+    });
     await once(smtpServer.listen(0, '127.0.0.1'), 'listening');
     onTestFinished(() => smtpServer.close());
     routeMailToPort((smtpServer.server.address() as AddressInfo).port);

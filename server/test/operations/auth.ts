@@ -55,13 +55,19 @@ export const cases: OperationCases = {
         .update(users)
         .set({ passwordHash: await hashPassword(PASSWORD) })
         .where(matchAnyId(users.id, [admin.id, manager.id, staff.id]));
-      return { path: '/auth/change-password', body: { currentPassword: PASSWORD, password: NEW_PASSWORD } };
+      return {
+        path: '/auth/change-password',
+        body: { currentPassword: PASSWORD, password: NEW_PASSWORD },
+      };
     },
   },
   logOut: { allowedRoles: everyRole, arrange: () => ({ path: '/auth/logout' }) },
   getCurrentUser: { allowedRoles: everyRole, arrange: () => ({ path: '/me' }) },
   listDevices: { allowedRoles: everyRole, arrange: () => ({ path: '/me/devices' }) },
-  signOutOtherDevices: { allowedRoles: everyRole, arrange: () => ({ path: '/auth/logout-others' }) },
+  signOutOtherDevices: {
+    allowedRoles: everyRole,
+    arrange: () => ({ path: '/auth/logout-others' }),
+  },
   signOutDevice: {
     // The session is the staff member's, so nobody else may end it.
     allowedRoles: ['staff'],

@@ -20,13 +20,21 @@ export function extractToken(text: string | undefined): string {
   return token;
 }
 
-export function addUserWithPassword({ addUser }: TestCompany, values: Partial<typeof users.$inferInsert> = {}) {
+export function addUserWithPassword(
+  { addUser }: TestCompany,
+  values: Partial<typeof users.$inferInsert> = {},
+) {
   return addUser({ passwordHash, ...values });
 }
 
 /** Invites a staff member through the API, and returns the invite with the token of its link. */
 export async function inviteStaff({ admin, store }: TestCompany, values: object = {}) {
-  const { body } = await admin.api.post('/invites', { email: generateEmail(), role: 'staff', storeId: store.id, ...values });
+  const { body } = await admin.api.post('/invites', {
+    email: generateEmail(),
+    role: 'staff',
+    storeId: store.id,
+    ...values,
+  });
   return { ...body, token: extractToken(body.inviteUrl) };
 }
 

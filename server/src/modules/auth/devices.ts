@@ -23,5 +23,7 @@ export async function endSession({ db, actor }: ActorContext, id: string): Promi
 }
 
 export async function endOtherSessions({ db, actor }: ActorContext): Promise<void> {
-  await db.delete(sessions).where(and(eq(sessions.userId, actor.id), ne(sessions.id, actor.sessionId)));
+  await db
+    .delete(sessions)
+    .where(and(eq(sessions.userId, actor.id), ne(sessions.id, actor.sessionId)));
 }

@@ -64,14 +64,19 @@ export function renderLandingPage(page: (typeof landingPages)[number], nonce: st
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <meta name="robots" content="noindex" />
         <title>${page.heading}</title>
-        <style nonce="${nonce}">${raw(STYLES)}</style>
+        <style nonce="${nonce}">
+          ${raw(STYLES)}
+        </style>
       </head>
       <body data-path="${page.path.slice(1)}">
         <main>
           <header>
             <svg width="72" height="72" viewBox="0 0 100 100" fill="#FFFFFF" aria-hidden="true">
-<rect x="16" y="25" width="68" height="6" rx="3" />
-<path d="M22 34h16.5v39a3 3 0 0 1-3 3H25a3 3 0 0 1-3-3zM41.75 34h16.5v39a3 3 0 0 1-3 3h-10.5a3 3 0 0 1-3-3zM61.5 34H78v39a3 3 0 0 1-3 3H64.5a3 3 0 0 1-3-3z" /></svg>
+              <rect x="16" y="25" width="68" height="6" rx="3" />
+              <path
+                d="M22 34h16.5v39a3 3 0 0 1-3 3H25a3 3 0 0 1-3-3zM41.75 34h16.5v39a3 3 0 0 1-3 3h-10.5a3 3 0 0 1-3-3zM61.5 34H78v39a3 3 0 0 1-3 3H64.5a3 3 0 0 1-3-3z"
+              />
+            </svg>
             <h1>${page.heading}</h1>
             <p>${page.introduction}</p>
           </header>
@@ -93,7 +98,9 @@ export function renderLandingPage(page: (typeof landingPages)[number], nonce: st
             <p>Tap the button in your e-mail again, on a phone that has Noren installed.</p>
           </section>
         </main>
-        <script nonce="${nonce}">${raw(SCRIPT)}</script>
+        <script nonce="${nonce}">
+          ${raw(SCRIPT)};
+        </script>
       </body>
     </html>`;
 }

@@ -11,7 +11,11 @@ import { countAttempt, refundAttempt } from './throttling.js';
 import { lockUser } from './user-access.js';
 
 function createWrongCredentialsError(): DomainError {
-  return new DomainError('unauthenticated', 'wrong_credentials', 'Wrong password or disabled account');
+  return new DomainError(
+    'unauthenticated',
+    'wrong_credentials',
+    'Wrong password or disabled account',
+  );
 }
 
 async function isLoginValid({ status, passwordHash }: User, password: string): Promise<boolean> {
@@ -33,7 +37,11 @@ async function listMatchingAccounts({ db }: Context, { email, password, companyI
   return accounts.filter((_, index) => results[index]);
 }
 
-export async function logIn(context: Context, input: LoginInput, clientAddress: string): Promise<NewSession> {
+export async function logIn(
+  context: Context,
+  input: LoginInput,
+  clientAddress: string,
+): Promise<NewSession> {
   const attemptKeys = { passwordByIp: clientAddress, passwordByEmail: input.email };
   await countAttempt(context, attemptKeys);
   const matches = await listMatchingAccounts(context, input);

@@ -12,12 +12,21 @@ import { endPasswordResets, lockUser } from './user-access.js';
 
 /** 422, not 401: the session is valid, and a 401 would sign the app out. */
 function createWrongPasswordError(): DomainError {
-  return createFieldError('currentPassword', 'wrong_current_password', 'currentPassword does not match');
+  return createFieldError(
+    'currentPassword',
+    'wrong_current_password',
+    'currentPassword does not match',
+  );
 }
 
 /** Sets a new password, and ends every other session and any reset link. */
-export async function changePassword(context: ActorContext, input: ChangePasswordInput): Promise<void> {
-  const user = getOnlyRow(await context.db.select().from(users).where(eq(users.id, context.actor.id)));
+export async function changePassword(
+  context: ActorContext,
+  input: ChangePasswordInput,
+): Promise<void> {
+  const user = getOnlyRow(
+    await context.db.select().from(users).where(eq(users.id, context.actor.id)),
+  );
   const attemptKeys = { passwordByEmail: user.email };
   await countAttempt(context, attemptKeys);
   if (!user.passwordHash || !(await verifyPassword(user.passwordHash, input.currentPassword))) {

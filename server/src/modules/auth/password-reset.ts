@@ -15,7 +15,11 @@ import { hashToken } from './tokens.js';
 import { endUserAccess, lockUser } from './user-access.js';
 
 /** Mails a link for each active account with this address. The outcome is the same when there is none. */
-export async function requestPasswordReset(context: Context, email: string, clientAddress: string): Promise<void> {
+export async function requestPasswordReset(
+  context: Context,
+  email: string,
+  clientAddress: string,
+): Promise<void> {
   await countAttempt(context, { resetByIp: clientAddress, resetByEmail: email });
   await runInTransaction(context.dependencies.database, async (db) => {
     const accounts = await db
@@ -45,7 +49,8 @@ async function getResetAccount({ db, now }: Context, token: string) {
         eq(users.status, 'active'),
       ),
     );
-  if (!account) throw new DomainError('gone', 'reset_link_gone', 'token is unknown, used or expired');
+  if (!account)
+    throw new DomainError('gone', 'reset_link_gone', 'token is unknown, used or expired');
   return account;
 }
 
@@ -55,7 +60,10 @@ export async function previewPasswordReset(context: Context, token: string) {
 }
 
 /** Sets the password, ends every session and reset link, and signs this device in. */
-export async function resetPassword(context: Context, input: SetPasswordInput): Promise<NewSession> {
+export async function resetPassword(
+  context: Context,
+  input: SetPasswordInput,
+): Promise<NewSession> {
   const { userId, email } = await getResetAccount(context, input.token);
   const passwordHash = await hashNewPassword(input.password, email);
 

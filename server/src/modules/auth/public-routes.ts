@@ -3,18 +3,33 @@ import type { Context as HonoContext } from 'hono';
 import type { Context } from '../../context.js';
 import { getClientAddress } from '../../http/client-address.js';
 import { limitJsonBody } from '../../http/middleware.js';
-import { createPublicRouter, describeEmptyResponse, describeJsonBody, describeJsonResponse, type Environment } from '../../http/router.js';
+import {
+  createPublicRouter,
+  describeEmptyResponse,
+  describeJsonBody,
+  describeJsonResponse,
+  type Environment,
+} from '../../http/router.js';
 import { linkRoutes } from './link-routes.js';
 import { logIn } from './login.js';
 import { passwordChangeRoutes } from './password-change-routes.js';
 import { previewPasswordReset, requestPasswordReset, resetPassword } from './password-reset.js';
-import { linkTokenSchema, loginSchema, newSessionSchema, resetPreviewSchema, resetRequestSchema, setPasswordSchema } from './schemas.js';
+import {
+  linkTokenSchema,
+  loginSchema,
+  newSessionSchema,
+  resetPreviewSchema,
+  resetRequestSchema,
+  setPasswordSchema,
+} from './schemas.js';
 
 function getRequestAddress(c: HonoContext<Environment<Context>>): string {
   return getClientAddress(c.env.incoming, c.var.context.dependencies.config.TRUSTED_PROXY_COUNT);
 }
 
-export const publicAuthRoutes = createPublicRouter().route('/', linkRoutes).route('/', passwordChangeRoutes);
+export const publicAuthRoutes = createPublicRouter()
+  .route('/', linkRoutes)
+  .route('/', passwordChangeRoutes);
 
 publicAuthRoutes.openapi(
   createRoute({

@@ -23,7 +23,11 @@ async function getInviteByToken(context: Context, token: string): Promise<Invite
     .where(eq(inviteTokens.tokenHash, hashToken(token)));
   const details = await findOpenInvite(context, inArray(invites.id, inviteIds));
   if (!details) {
-    throw new DomainError('gone', 'invite_gone', 'token is unknown, used, expired, revoked or replaced');
+    throw new DomainError(
+      'gone',
+      'invite_gone',
+      'token is unknown, used, expired, revoked or replaced',
+    );
   }
   return details;
 }
@@ -35,7 +39,10 @@ export async function previewInvite(context: Context, token: string): Promise<In
   return { email, displayName, role, companyName, storeName, invitedByName };
 }
 
-export async function acceptInvite(context: Context, input: AcceptInviteInput): Promise<NewSession> {
+export async function acceptInvite(
+  context: Context,
+  input: AcceptInviteInput,
+): Promise<NewSession> {
   const { invite, user } = await getInviteByToken(context, input.token);
   const passwordHash = await hashNewPassword(input.password, user.email);
 

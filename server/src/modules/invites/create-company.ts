@@ -16,12 +16,20 @@ interface NewCompany {
   timeZone: string;
 }
 
-async function insertCompanyWithAdmin(context: Context, { name, adminEmail, timeZone }: NewCompany) {
+async function insertCompanyWithAdmin(
+  context: Context,
+  { name, adminEmail, timeZone }: NewCompany,
+) {
   const { companyId } = getOnlyRow(
-    await context.db.insert(companies).values({ name, timeZone, createdAt: context.now }).returning({ companyId: companies.id }),
+    await context.db
+      .insert(companies)
+      .values({ name, timeZone, createdAt: context.now })
+      .returning({ companyId: companies.id }),
   );
   const { id } = getOnlyRow(
-    await invitePeople(context, { companyId, invitedById: null }, [{ email: adminEmail, role: 'admin' }]),
+    await invitePeople(context, { companyId, invitedById: null }, [
+      { email: adminEmail, role: 'admin' },
+    ]),
   );
   return { id, companyId };
 }
@@ -35,7 +43,9 @@ async function renewAdminInvite(context: Context, { name, adminEmail }: NewCompa
     .where(and(eq(companies.name, name), eq(users.email, adminEmail), eq(users.role, 'admin')));
   if (!admin) return undefined;
   if (admin.status !== 'invited') {
-    throw new StartupError(`The company "${name}" already exists, and ${adminEmail} is ${admin.status}.`);
+    throw new StartupError(
+      `The company "${name}" already exists, and ${adminEmail} is ${admin.status}.`,
+    );
   }
   const { id } = getOnlyRow(await renewInvites(context, eq(invites.userId, admin.id)));
   return { id, companyId: admin.companyId };

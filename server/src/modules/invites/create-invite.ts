@@ -34,16 +34,29 @@ async function reinvitePerson(context: ActorContext, input: CreateInviteInput) {
   );
   const isUsersInvite = eq(invites.userId, user.id);
   if (user.status !== 'invited' || (await findOpenInvite(context, isUsersInvite))) {
-    throw createFieldError('email', takenEmailCodes[user.status], `email belongs to a user with status=${user.status}`, {
-      name: user.displayName,
-    });
+    throw createFieldError(
+      'email',
+      takenEmailCodes[user.status],
+      `email belongs to a user with status=${user.status}`,
+      {
+        name: user.displayName,
+      },
+    );
   }
 
   const { role, storeId = null, gradeId = null, courseId = null } = input;
   const displayName = input.displayName || user.displayName;
-  await db.update(users).set({ displayName, role, storeId, gradeId, courseId }).where(eq(users.id, user.id));
-  await db.update(invites).set({ invitedById: actor.id, createdAt: context.now }).where(isUsersInvite);
-  await recordAccessEvents(context, [{ companyId, actorId: actor.id, userId: user.id, action: 'invited' }]);
+  await db
+    .update(users)
+    .set({ displayName, role, storeId, gradeId, courseId })
+    .where(eq(users.id, user.id));
+  await db
+    .update(invites)
+    .set({ invitedById: actor.id, createdAt: context.now })
+    .where(isUsersInvite);
+  await recordAccessEvents(context, [
+    { companyId, actorId: actor.id, userId: user.id, action: 'invited' },
+  ]);
   return getOnlyRow(await renewInvites(context, isUsersInvite));
 }
 
@@ -56,7 +69,11 @@ export async function createInvite(context: ActorContext, input: CreateInviteInp
     if (unitId) await getReferencedUnit(context, kind, unitId);
   }
   if (!input.storeId && isStoreRequired(input.role)) {
-    throw createFieldError('storeId', 'invite_store_required', `storeId is required for role=${input.role}`);
+    throw createFieldError(
+      'storeId',
+      'invite_store_required',
+      `storeId is required for role=${input.role}`,
+    );
   }
 
   const [newInvite] = await invitePeople(context, { companyId, invitedById: actor.id }, [input]);

@@ -14,7 +14,10 @@ import { invitePeople } from './invite-people.js';
 import type { ImportQuery, ImportResult } from './schemas.js';
 
 async function listExistingEmails({ db, actor }: ActorContext): Promise<Set<string>> {
-  const rows = await db.select({ email: users.email }).from(users).where(eq(users.companyId, actor.companyId));
+  const rows = await db
+    .select({ email: users.email })
+    .from(users)
+    .where(eq(users.companyId, actor.companyId));
   return new Set(rows.map(({ email }) => email));
 }
 
@@ -30,7 +33,9 @@ export async function importInvites(
     organization: await getOrganization(context),
     existingEmails: await listExistingEmails(context),
     defaultRole,
-    defaultStore: defaultStoreId ? await getReferencedUnit(context, 'store', defaultStoreId) : undefined,
+    defaultStore: defaultStoreId
+      ? await getReferencedUnit(context, 'store', defaultStoreId)
+      : undefined,
   });
   if (dryRun) return { importId: null, rows: plan.map(({ row }) => row) };
 

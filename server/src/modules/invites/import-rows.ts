@@ -36,7 +36,15 @@ const rolesByName = new Map<string, Role>([
   ['administrator', 'admin'],
 ]);
 
-const formerStatuses = ['disabled', 'inactive', 'deactivated', 'terminated', 'resigned', 'former', 'left'];
+const formerStatuses = [
+  'disabled',
+  'inactive',
+  'deactivated',
+  'terminated',
+  'resigned',
+  'former',
+  'left',
+];
 
 function foldName(name: string): string {
   return name.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ').replaceAll('’', "'");
@@ -62,8 +70,10 @@ function resolveAssignment(cells: PersonRow['cells'], units: UnitIndexes, option
   const resolveUnit = (kind: UnitKind) => {
     const name = cells[kind];
     const unit = units[kind].get(foldName(name));
-    if (name && !unit) errors.push(createRowError(`import_${kind}_unknown`, `Unknown ${kind}`, name));
-    if (unit?.isArchived) errors.push(createRowError('import_unit_archived', `Archived ${kind}`, name));
+    if (name && !unit)
+      errors.push(createRowError(`import_${kind}_unknown`, `Unknown ${kind}`, name));
+    if (unit?.isArchived)
+      errors.push(createRowError('import_unit_archived', `Archived ${kind}`, name));
     return unit;
   };
 
@@ -91,7 +101,11 @@ function listIdentityErrors(email: string, displayName: string): RowError[] {
 
 export function planImport(rows: PersonRow[], options: ImportOptions): PlannedRow[] {
   const { stores, grades, courses } = options.organization;
-  const units = { store: indexUnits(stores), grade: indexUnits(grades), course: indexUnits(courses) };
+  const units = {
+    store: indexUnits(stores),
+    grade: indexUnits(grades),
+    course: indexUnits(courses),
+  };
   const plannedEmails = new Set<string>();
 
   return rows.map(({ rowNumber, cells }): PlannedRow => {
@@ -99,7 +113,8 @@ export function planImport(rows: PersonRow[], options: ImportOptions): PlannedRo
     const displayName = getDisplayName(cells).replace(/\s+/g, ' ');
     const row = { rowNumber, email, displayName, errors: [] };
     if (options.existingEmails.has(email)) return { row: { ...row, status: 'existing' } };
-    if (formerStatuses.includes(foldName(cells.status))) return { row: { ...row, status: 'former' } };
+    if (formerStatuses.includes(foldName(cells.status)))
+      return { row: { ...row, status: 'former' } };
     if (plannedEmails.has(email)) return { row: { ...row, status: 'duplicate' } };
 
     const { role, store, grade, course, ...assignment } = resolveAssignment(cells, units, options);
@@ -108,8 +123,22 @@ export function planImport(rows: PersonRow[], options: ImportOptions): PlannedRo
 
     plannedEmails.add(email);
     return {
-      row: { ...row, status: 'ready', role, storeName: store?.name, gradeName: grade?.name, courseName: course?.name },
-      invitee: { email, displayName, role, storeId: store?.id, gradeId: grade?.id, courseId: course?.id },
+      row: {
+        ...row,
+        status: 'ready',
+        role,
+        storeName: store?.name,
+        gradeName: grade?.name,
+        courseName: course?.name,
+      },
+      invitee: {
+        email,
+        displayName,
+        role,
+        storeId: store?.id,
+        gradeId: grade?.id,
+        courseId: course?.id,
+      },
     };
   });
 }

@@ -19,7 +19,11 @@ async function lockInviteForAction(context: ActorContext, id: string, action: In
   await lockUser(context, (await getInvite(context, id)).userId);
   const invite = await getInvite(context, id);
   if (!invite.allowedActions.includes(action)) {
-    throw new DomainError('conflict', 'invite_changed', `action=${action} is not allowed, status=${invite.status}`);
+    throw new DomainError(
+      'conflict',
+      'invite_changed',
+      `action=${action} is not allowed, status=${invite.status}`,
+    );
   }
   return invite;
 }
@@ -30,12 +34,19 @@ function recordInviteEvents(
   changedInvites: { userId: string }[],
 ): Promise<void> {
   const { companyId, id: actorId } = context.actor;
-  return recordAccessEvents(context, changedInvites.map(({ userId }) => ({ companyId, actorId, userId, action })));
+  return recordAccessEvents(
+    context,
+    changedInvites.map(({ userId }) => ({ companyId, actorId, userId, action })),
+  );
 }
 
 export async function resendInvite(context: ActorContext, id: string) {
   await lockInviteForAction(context, id, 'resend');
-  await recordInviteEvents(context, 'invite_resent', await renewInvites(context, eq(invites.id, id)));
+  await recordInviteEvents(
+    context,
+    'invite_resent',
+    await renewInvites(context, eq(invites.id, id)),
+  );
   return getInvite(context, id);
 }
 
@@ -56,7 +67,13 @@ export async function resendInvites(context: ActorContext, filter: InviteFilter)
     )
     .orderBy(users.id)
     .for('no key update', { of: [users, invites] });
-  const renewed = await renewInvites(context, matchAnyId(invites.id, matches.map(({ id }) => id)));
+  const renewed = await renewInvites(
+    context,
+    matchAnyId(
+      invites.id,
+      matches.map(({ id }) => id),
+    ),
+  );
   await recordInviteEvents(context, 'invite_resent', renewed);
   return { resentCount: renewed.length };
 }

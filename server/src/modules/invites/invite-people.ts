@@ -58,6 +58,10 @@ export async function invitePeople(
     context,
     rows.map(({ userId }) => ({ companyId, actorId: invitedById, userId, action: 'invited' })),
   );
-  await enqueueJobs(context, sendInviteMail, rows.map(({ id }) => ({ inviteId: id, sendCount: 1 })));
+  await enqueueJobs(
+    context,
+    sendInviteMail,
+    rows.map(({ id }) => ({ inviteId: id, sendCount: 1 })),
+  );
   return rows;
 }

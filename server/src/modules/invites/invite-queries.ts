@@ -25,7 +25,10 @@ function selectStatus(now: Date) {
 }
 
 /** A condition on `invites` joined to `users`. */
-export function matchInviteFilter({ actor, now }: ActorContext, filter: InviteFilter): SQL | undefined {
+export function matchInviteFilter(
+  { actor, now }: ActorContext,
+  filter: InviteFilter,
+): SQL | undefined {
   const { status, storeId, importId, search } = filter;
   return and(
     eq(invites.companyId, actor.companyId),
@@ -81,7 +84,15 @@ async function countInvitesByStatus(context: ActorContext, filter: InviteFilter)
     .innerJoin(users, eq(users.id, invites.userId))
     .where(matchInviteFilter(context, { ...filter, status: undefined }))
     .groupBy(sql`1`);
-  const counts = { not_joined: 0, sending: 0, sent: 0, mail_failed: 0, accepted: 0, expired: 0, revoked: 0 };
+  const counts = {
+    not_joined: 0,
+    sending: 0,
+    sent: 0,
+    mail_failed: 0,
+    accepted: 0,
+    expired: 0,
+    revoked: 0,
+  };
   for (const { status, count } of rows) {
     counts[status] = count;
     if (NOT_JOINED_STATUSES.includes(status)) counts.not_joined += count;
@@ -99,7 +110,11 @@ export async function listInvites(context: ActorContext, query: InviteQuery) {
       lt(invites.createdAt, new Date(cursor[0])),
       and(eq(invites.createdAt, new Date(cursor[0])), gt(users.email, cursor[1])),
     );
-  const rows = await selectInvites(context, and(matchInviteFilter(context, query), isAfterCursor), query.limit + 1);
+  const rows = await selectInvites(
+    context,
+    and(matchInviteFilter(context, query), isAfterCursor),
+    query.limit + 1,
+  );
   return {
     ...buildPage(rows, query.limit, (row) => [row.createdAt, row.email]),
     counts: await countInvitesByStatus(context, query),

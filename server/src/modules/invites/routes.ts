@@ -6,7 +6,15 @@ import { createInvite } from './create-invite.js';
 import { buildImportTemplate } from './import-invites.js';
 import { createInviteLink, resendInvite, resendInvites, revokeInvite } from './invite-actions.js';
 import { getInvite, listInvites } from './invite-queries.js';
-import { createdInviteSchema, createInviteSchema, inviteFilterSchema, inviteLinkSchema, invitePageSchema, inviteQuerySchema, inviteSchema } from './schemas.js';
+import {
+  createdInviteSchema,
+  createInviteSchema,
+  inviteFilterSchema,
+  inviteLinkSchema,
+  invitePageSchema,
+  inviteQuerySchema,
+  inviteSchema,
+} from './schemas.js';
 
 export const inviteRoutes = createRouter();
 

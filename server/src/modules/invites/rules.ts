@@ -5,7 +5,10 @@ export type InviteAction = 'resend' | 'showLink' | 'correctAddress' | 'revoke';
 
 export const NOT_JOINED_STATUSES: InviteStatus[] = ['sending', 'sent', 'mail_failed', 'expired'];
 
-export function listAllowedActions(status: InviteStatus, userStatus: User['status']): InviteAction[] {
+export function listAllowedActions(
+  status: InviteStatus,
+  userStatus: User['status'],
+): InviteAction[] {
   if (userStatus !== 'invited') return [];
   if (status === 'revoked') return ['resend'];
   if (status === 'expired') return ['resend', 'correctAddress', 'revoke'];

@@ -1,6 +1,13 @@
 import { z } from '@hono/zod-openapi';
 import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
-import { booleanQuerySchema, createTextSchema, emailSchema, idSchema, instantSchema, searchSchema } from '../../http/schemas.js';
+import {
+  booleanQuerySchema,
+  createTextSchema,
+  emailSchema,
+  idSchema,
+  instantSchema,
+  searchSchema,
+} from '../../http/schemas.js';
 import { setPasswordSchema } from '../auth/schemas.js';
 import { roleSchema } from '../users/schemas.js';
 
@@ -9,7 +16,9 @@ export const inviteStatusSchema = z
   .openapi('InviteStatus');
 
 /** `not_joined` is every status except `accepted` and `revoked`. */
-export const statusFilterSchema = z.enum(['not_joined', ...inviteStatusSchema.options]).openapi('InviteStatusFilter');
+export const statusFilterSchema = z
+  .enum(['not_joined', ...inviteStatusSchema.options])
+  .openapi('InviteStatusFilter');
 
 const assignmentNames = {
   storeName: z.string().nullable(),
@@ -40,7 +49,9 @@ export const inviteSchema = z
   .openapi('Invite');
 
 export const inviteLinkSchema = z.object({ inviteUrl: z.string() });
-export const createdInviteSchema = z.object({ ...inviteSchema.shape, ...inviteLinkSchema.shape }).openapi('CreatedInvite');
+export const createdInviteSchema = z
+  .object({ ...inviteSchema.shape, ...inviteLinkSchema.shape })
+  .openapi('CreatedInvite');
 
 export const inviteFilterSchema = z.object({
   status: statusFilterSchema.optional(),
@@ -107,7 +118,9 @@ const importRowSchema = z
     displayName: z.string(),
     /** A dry run gives `ready` where a real one gives `invited`. `former` is a row marked as a leaver. */
     status: z.enum(['ready', 'invited', 'existing', 'duplicate', 'former', 'invalid']),
-    errors: z.array(z.object({ code: z.string(), message: z.string(), details: z.object({ value: z.string() }) })),
+    errors: z.array(
+      z.object({ code: z.string(), message: z.string(), details: z.object({ value: z.string() }) }),
+    ),
     role: roleSchema.optional(),
     storeName: z.string().optional(),
     gradeName: z.string().optional(),

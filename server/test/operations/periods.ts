@@ -51,6 +51,16 @@ export const cases: OperationCases = {
       body: { evaluationIds: [(await addEvaluation(staff)).id], evaluatorId: admin.id },
     }),
   ),
+  getPeriodCalibration: buildPeriodCase(['admin'], '/calibration'),
+  previewPeriodFinalization: buildPeriodCase(['admin'], '/finalization'),
+  finalizePeriodEvaluations: buildCase(['admin'], async (company) => {
+    const { id, version } = await company.addEvaluation(company.staff, company.buildFinalStage(4));
+    return {
+      path: `${company.periodPath}/finalization`,
+      body: { evaluations: [{ id, expectedVersion: version }] },
+    };
+  }),
+  exportPeriod: buildPeriodCase(['admin'], '/export'),
   cancelEvaluation: buildEvaluationCase('cancel'),
   restoreEvaluation: buildEvaluationCase('restore'),
 };

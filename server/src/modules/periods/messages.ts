@@ -1,6 +1,7 @@
 import { formatDate } from '../../dates.js';
 import type { NewNotification } from '../notifications/send-notifications.js';
 import type { DeadlineStage } from './deadlines.js';
+import { groupRows, type Group } from './group-rows.js';
 import type { Period } from './tables.js';
 
 interface EvaluationSummary {
@@ -8,18 +9,6 @@ interface EvaluationSummary {
   evaluatorId: string;
   person: { id: string; displayName: string };
   period: Pick<Period, 'id' | 'name'>;
-}
-
-type Group<Row> = [Row, ...Row[]];
-
-function groupRows<Row>(rows: Row[], getKey: (row: Row) => string): Group<Row>[] {
-  const groups = new Map<string, Group<Row>>();
-  for (const row of rows) {
-    const group = groups.get(getKey(row));
-    if (group) group.push(row);
-    else groups.set(getKey(row), [row]);
-  }
-  return [...groups.values()];
 }
 
 function describePeople(group: Group<EvaluationSummary>): string {

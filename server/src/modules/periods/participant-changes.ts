@@ -1,12 +1,7 @@
 import { and, count, eq } from 'drizzle-orm';
 import type { ActorContext } from '../../context.js';
 import { matchAnyId } from '../../db/queries.js';
-import {
-  createFieldError,
-  createNotFoundError,
-  createUnknownReferenceError,
-  DomainError,
-} from '../../errors.js';
+import { createFieldError, createNotFoundError, DomainError } from '../../errors.js';
 import { requireRole } from '../auth/actor.js';
 import { evaluations } from '../evaluations/tables.js';
 import { sendNotifications } from '../notifications/send-notifications.js';
@@ -26,6 +21,7 @@ import { buildCancellationNotification } from './messages.js';
 import { getParticipant } from './participants.js';
 import { getPeriod, lockOpenPeriod, requireOpenPeriod } from './period-lookup.js';
 import type { EvaluatorOption, Participant, ReassignInput } from './schemas.js';
+import { requireTeamEvaluations } from './team.js';
 
 /** The admins and the store's managers, or every store's without `storeId`, each with their open workload. */
 export async function listEvaluatorOptions(
@@ -70,14 +66,9 @@ export async function reassignEvaluations(
   { evaluationIds, evaluatorId }: ReassignInput,
 ): Promise<void> {
   await lockOpenPeriod(context, periodId);
+  await requireTeamEvaluations(context, periodId, evaluationIds, 'evaluationIds');
   const pool = await loadEvaluatorPool(context);
-  const assignments = await loadAssignments(
-    context,
-    and(eq(evaluations.periodId, periodId), matchAnyId(evaluations.id, evaluationIds)),
-  );
-  const knownIds = new Set(assignments.map(({ id }) => id));
-  const unknownId = evaluationIds.find((id) => !knownIds.has(id));
-  if (unknownId) throw createUnknownReferenceError('evaluationIds', unknownId);
+  const assignments = await loadAssignments(context, matchAnyId(evaluations.id, evaluationIds));
 
   for (const assignment of assignments) {
     if (assignment.stage === 'done' || assignment.cancelledAt) {

@@ -5,11 +5,11 @@ import type { ActorContext } from '../../context.js';
 import { getOnlyRow, matchSearch } from '../../db/queries.js';
 import { buildPage, type Page } from '../../http/pagination.js';
 import { requireRole } from '../auth/actor.js';
+import { matchOverdue, stageDueDate } from '../evaluations/conditions.js';
 import { evaluations } from '../evaluations/tables.js';
 import { stores } from '../organization/tables.js';
 import { users } from '../users/tables.js';
 import { isUnfinished } from './assignments.js';
-import { currentDeadline, matchOverdue } from './deadlines.js';
 import { getPeriod } from './period-lookup.js';
 import { matchAfterPerson } from './person-cursor.js';
 import { matchRemindable } from './reminders/reminders.js';
@@ -36,7 +36,7 @@ async function loadParticipants(
       evaluatorId: evaluations.evaluatorId,
       evaluatorName: evaluators.displayName,
       stage: evaluations.stage,
-      dueDate: currentDeadline,
+      dueDate: stageDueDate,
       isOverdue: matchOverdue(context),
       isCancelled: sql<boolean>`${isNotNull(evaluations.cancelledAt)}`,
       isRemindable: sql<boolean>`${matchRemindable(actor)}`,

@@ -1,10 +1,10 @@
 import { and, desc, eq, isNull, sql } from 'drizzle-orm';
 import type { ActorContext } from '../../context.js';
 import { requireRole, type Actor } from '../auth/actor.js';
+import { matchOverdue } from '../evaluations/conditions.js';
 import { evaluations, stageEnum } from '../evaluations/tables.js';
 import { stores } from '../organization/tables.js';
 import { users } from '../users/tables.js';
-import { matchOverdue } from './deadlines.js';
 import { countCandidates } from './enrollment.js';
 import { getPeriod } from './period-lookup.js';
 import type { PeriodDetail, PeriodSummary, StageCount } from './schemas.js';

@@ -10,6 +10,7 @@ import { idParamsSchema } from '../../http/schemas.js';
 import { participantRoutes } from './participant-routes.js';
 import { createPeriod, deletePeriod, setPeriodStatus, updatePeriod } from './period-changes.js';
 import { getPeriodDetail, listPeriods } from './progress.js';
+import { resultRoutes } from './results/routes.js';
 import {
   createPeriodSchema,
   periodDetailSchema,
@@ -20,6 +21,7 @@ import {
 export const periodRoutes = createRouter();
 
 periodRoutes.route('/', participantRoutes);
+periodRoutes.route('/', resultRoutes);
 
 periodRoutes.openapi(
   createRoute({

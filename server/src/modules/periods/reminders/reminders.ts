@@ -1,22 +1,17 @@
 import { and, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
 import type { ActorContext, Context } from '../../../context.js';
+import { getLocalDate } from '../../../dates.js';
 import { matchAnyId } from '../../../db/queries.js';
-import { createUnknownReferenceError } from '../../../errors.js';
 import { requireRole, type Actor } from '../../auth/actor.js';
+import { matchOverdue, stageDueDate } from '../../evaluations/conditions.js';
 import { evaluations } from '../../evaluations/tables.js';
 import { sendNotifications } from '../../notifications/send-notifications.js';
 import { users } from '../../users/tables.js';
-import {
-  currentDeadline,
-  deadlineStages,
-  getCompanyDate,
-  matchOverdue,
-  type DeadlineStage,
-} from '../deadlines.js';
+import { deadlineStages, type DeadlineStage } from '../deadlines.js';
 import { buildReminders } from '../messages.js';
 import { getPeriod, requireOpenPeriod } from '../period-lookup.js';
 import { periods } from '../tables.js';
-import { matchTeamEvaluations } from '../team.js';
+import { matchTeamEvaluations, requireTeamEvaluations } from '../team.js';
 import { evaluationReminders } from './tables.js';
 
 const hasDeadline = and(
@@ -45,7 +40,7 @@ export async function sendReminders(
       id: evaluations.id,
       evaluatorId: evaluations.evaluatorId,
       stage: sql<DeadlineStage>`${evaluations.stage}`,
-      dueDate: sql<string>`${currentDeadline}`,
+      dueDate: sql<string>`${stageDueDate}`,
       person: { id: users.id, displayName: users.displayName },
       period: { id: periods.id, name: periods.name },
     })
@@ -64,17 +59,6 @@ export async function sendReminders(
   return new Set(reminders.map(({ userId }) => userId)).size;
 }
 
-async function requireKnownIds({ db }: Context, scope: SQL | undefined, ids: string[]) {
-  const rows = await db
-    .select({ id: evaluations.id })
-    .from(evaluations)
-    .innerJoin(users, eq(users.id, evaluations.userId))
-    .where(and(scope, matchAnyId(evaluations.id, ids)));
-  const knownIds = new Set(rows.map(({ id }) => id));
-  const unknownId = ids.find((id) => !knownIds.has(id));
-  if (unknownId) throw createUnknownReferenceError('evaluationIds', unknownId);
-}
-
 export async function remindPeople(
   context: ActorContext,
   periodId: string,
@@ -83,13 +67,15 @@ export async function remindPeople(
   const { actor } = context;
   requireRole(actor, 'manager', 'admin');
   requireOpenPeriod(await getPeriod(context, periodId));
-  const scope = and(eq(evaluations.periodId, periodId), matchTeamEvaluations(actor));
-  if (evaluationIds) await requireKnownIds(context, scope, evaluationIds);
+  if (evaluationIds)
+    await requireTeamEvaluations(context, periodId, evaluationIds, 'evaluationIds');
 
   const condition = and(
-    scope,
+    eq(evaluations.periodId, periodId),
+    matchTeamEvaluations(actor),
     matchRemindable(actor),
     evaluationIds ? matchAnyId(evaluations.id, evaluationIds) : matchOverdue(context),
   );
-  return { recipientCount: await sendReminders(context, condition, getCompanyDate(context)) };
+  const today = getLocalDate(context.now, actor.companyTimeZone);
+  return { recipientCount: await sendReminders(context, condition, today) };
 }

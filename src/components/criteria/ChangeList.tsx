@@ -1,0 +1,78 @@
+import { useTranslation } from 'react-i18next';
+import { Hint } from '@/components/ui/Banner';
+import { IconTile } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import {
+  hasChanges,
+  listChangedScores,
+  type CriteriaDiff,
+  type CriterionChange,
+} from '@/utils/criteria';
+import { joinDetails } from '@/utils/format';
+import type { TFunction } from 'i18next';
+
+const changeIcons = {
+  added: { name: 'plus', tone: 'success' },
+  removed: { name: 'minus', tone: 'danger' },
+  edited: { name: 'edit-2', tone: 'info' },
+  reordered: { name: 'list', tone: 'neutral' },
+} as const;
+
+function describeChange(t: TFunction, change: CriterionChange): string {
+  const { criterion } = change;
+  if (change.kind !== 'edited')
+    return t(`criteria.changes.${change.kind}`, { weight: criterion.weight });
+  const { previous } = change;
+  const scores = listChangedScores(previous, criterion);
+  return joinDetails(
+    previous.title !== criterion.title && t('criteria.changes.renamed', { title: previous.title }),
+    previous.weight !== criterion.weight &&
+      t('criteria.changes.weight', { from: previous.weight, to: criterion.weight }),
+    previous.description !== criterion.description && t('criteria.changes.description'),
+    scores.length > 0 &&
+      t('criteria.changes.scores', { count: scores.length, scores: scores.join(', ') }),
+  );
+}
+
+function ChangeRow({
+  kind,
+  title,
+  detail,
+}: {
+  kind: keyof typeof changeIcons;
+  title: string;
+  detail?: string;
+}) {
+  return (
+    <Row gap={12}>
+      <IconTile {...changeIcons[kind]} size={28} isRound />
+      <Column gap={0} fill>
+        <Text variant="label">{title}</Text>
+        {detail ? (
+          <Text variant="caption" color="secondary">
+            {detail}
+          </Text>
+        ) : null}
+      </Column>
+    </Row>
+  );
+}
+
+export function ChangeList({ diff }: { diff: CriteriaDiff }) {
+  const { t } = useTranslation();
+  if (!hasChanges(diff)) return <Hint message={t('criteria.changes.none')} />;
+  return (
+    <Column gap={10}>
+      {diff.changes.map((change) => (
+        <ChangeRow
+          key={change.criterion.id}
+          kind={change.kind}
+          title={change.criterion.title || t('criteria.untitled')}
+          detail={describeChange(t, change)}
+        />
+      ))}
+      {diff.isReordered && <ChangeRow kind="reordered" title={t('criteria.changes.reordered')} />}
+    </Column>
+  );
+}

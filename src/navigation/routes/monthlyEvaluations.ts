@@ -1,5 +1,14 @@
+import { MonthlyEvaluationsScreen } from '@/screens/monthly-evaluations/MonthlyEvaluationsScreen';
 import type { ScreenTable } from '../screenTable';
 
-export type MonthlyEvaluationRoutes = Record<never, never>;
+export type MonthlyEvaluationRoutes = {
+  /** `selectedId` is `<userId>_<month>`. "Save and next" stays within `storeId`. */
+  MonthlyEvaluations: { selectedId?: string; storeId?: string } | undefined;
+};
 
-export const monthlyEvaluationScreens: ScreenTable<MonthlyEvaluationRoutes> = {};
+export const monthlyEvaluationScreens: ScreenTable<MonthlyEvaluationRoutes> = {
+  MonthlyEvaluations: {
+    component: MonthlyEvaluationsScreen,
+    path: 'monthly-evaluations/:selectedId?',
+  },
+};

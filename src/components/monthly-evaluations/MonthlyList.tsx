@@ -1,0 +1,35 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chip } from '@/components/ui/Chip';
+import { Row } from '@/components/ui/Layout';
+import { useCurrentUser } from '@/contexts/SessionContext';
+import { OwnMonthlyList } from './OwnMonthlyList';
+import { MonthlyRoster, type MonthlyRosterProps } from './MonthlyRoster';
+
+/** Staff get their own evaluations. Managers and admins get their team, and their own if they have a grade. */
+export function MonthlyList(props: Omit<MonthlyRosterProps, 'viewSwitch'>) {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  const [showsOwn, setShowsOwn] = useState(props.selectedId?.startsWith(user.id) ?? false);
+  if (user.role === 'staff') return <OwnMonthlyList {...props} />;
+
+  const viewSwitch = user.gradeId !== null && (
+    <Row wrap>
+      <Chip
+        label={t('monthlyEvaluations.roster.team')}
+        isSelected={!showsOwn}
+        onPress={() => setShowsOwn(false)}
+      />
+      <Chip
+        label={t('monthlyEvaluations.roster.mine')}
+        isSelected={showsOwn}
+        onPress={() => setShowsOwn(true)}
+      />
+    </Row>
+  );
+  return showsOwn ? (
+    <OwnMonthlyList {...props} viewSwitch={viewSwitch} />
+  ) : (
+    <MonthlyRoster {...props} viewSwitch={viewSwitch} />
+  );
+}

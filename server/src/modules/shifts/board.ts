@@ -1,10 +1,10 @@
 import { and, eq, sql } from 'drizzle-orm';
 import type { ActorContext } from '../../context.js';
+import { selectJsonObject, selectJsonRows } from '../../db/json-sql.js';
 import { definePreparedQuery } from '../../db/queries.js';
 import { createNotFoundError } from '../../errors.js';
 import { requireRole } from '../auth/actor.js';
 import { stores } from '../organization/tables.js';
-import { selectJsonObject, selectJsonRows } from './json-sql.js';
 import { selectMonthFields } from './month-queries.js';
 import {
   matchFlaggedShift,

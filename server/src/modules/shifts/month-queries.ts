@@ -1,13 +1,13 @@
 import { and, desc, eq, lt, or, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { ActorContext } from '../../context.js';
+import { selectIsoInstant } from '../../db/json-sql.js';
 import { matchCompanyRow } from '../../db/queries.js';
 import { createNotFoundError, createUnknownReferenceError } from '../../errors.js';
 import { buildPage, parseCursor, type Page } from '../../http/pagination.js';
 import { idSchema, monthSchema } from '../../http/schemas.js';
 import { canManageStore, requireRole } from '../auth/actor.js';
 import { stores } from '../organization/tables.js';
-import { selectIsoInstant } from './json-sql.js';
 import { selectMonthStatus, type InstantParameter } from './month-status.js';
 import type { ShiftMonth, ShiftMonthQuery } from './schemas.js';
 import { shiftMonths } from './tables.js';

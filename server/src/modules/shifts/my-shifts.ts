@@ -1,9 +1,9 @@
 import { eq, sql } from 'drizzle-orm';
 import type { ActorContext } from '../../context.js';
+import { selectIsoInstant, selectJsonObject, selectJsonRows } from '../../db/json-sql.js';
 import { definePreparedQuery, getOnlyRow } from '../../db/queries.js';
 import { stores } from '../organization/tables.js';
 import { users } from '../users/tables.js';
-import { selectIsoInstant, selectJsonObject, selectJsonRows } from './json-sql.js';
 import { selectMonthStatus, selectStoreTime } from './month-status.js';
 import { selectShiftMinutes } from './rule-sql.js';
 import { shiftMonths } from './tables.js';

@@ -1,6 +1,6 @@
 /** The rules that the board applies to a whole month. Writes and previews use the same fragments. */
 import { sql, type SQL } from 'drizzle-orm';
-import { selectJsonRows } from './json-sql.js';
+import { selectJsonRows } from '../../db/json-sql.js';
 import type { InstantParameter } from './month-status.js';
 import type { BoardDay } from './schedule-schemas.js';
 import { MAX_SHIFT_HOURS } from './shift-times.js';

@@ -1,0 +1,36 @@
+import type { Option } from '@/components/ui/OptionSheet';
+import { i18n } from '@/i18n';
+import { joinDetails } from '@/utils/format';
+import { getPreference, listShiftsOn, type BoardPerson } from '@/utils/shiftBoard';
+import { describePreference, formatHours, formatTimeRange } from '@/utils/shifts';
+
+const rankByKind = { available: 0, blank: 1, off: 2, unavailable: 3 };
+
+export function describeAvailability(person: BoardPerson, date: string): string {
+  return person.isSubmitted
+    ? describePreference(getPreference(person, date))
+    : i18n.t('shifts.board.unsubmitted');
+}
+
+/** The store's members and the person `selectedId`, those who are available on `date` first. */
+export function buildPersonOptions(
+  people: BoardPerson[],
+  date: string,
+  selectedId?: string,
+): Option<string>[] {
+  const getRank = (person: BoardPerson) => rankByKind[getPreference(person, date)?.kind ?? 'blank'];
+  return people
+    .filter(({ id, membership }) => membership === 'member' || id === selectedId)
+    .sort((a, b) => getRank(a) - getRank(b))
+    .map((person) => ({
+      value: person.id,
+      label: person.displayName,
+      description: joinDetails(
+        describeAvailability(person, date),
+        ...listShiftsOn(person, date).map((shift) =>
+          i18n.t('shifts.board.works', { range: formatTimeRange(shift) }),
+        ),
+        formatHours(person.minuteCount),
+      ),
+    }));
+}

@@ -1,0 +1,74 @@
+import { useTranslation } from 'react-i18next';
+import { Badge, DueBadge, PendingBadge } from '@/components/ui/Badge';
+import { ItemCard } from '@/components/ui/Card';
+import { IconTile } from '@/components/ui/Icon';
+import { Column } from '@/components/ui/Layout';
+import { useIsPending } from '@/hooks/api/usePendingWrites';
+import { getPreferenceKey } from '@/hooks/shifts/useShiftPreference';
+import { useToday } from '@/hooks/useNow';
+import { useAppNavigation } from '@/navigation/types';
+import type { Schemas } from '@/services/api/types';
+import { formatDate, formatMonth } from '@/utils/format';
+
+type PreferenceMonth = Schemas['ShiftPreferenceMonth'];
+
+function PreferenceMonthCard({ id, month, status, prefDeadline, submittedAt }: PreferenceMonth) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const today = useToday();
+  const isPending = useIsPending(getPreferenceKey(id));
+  const monthName = formatMonth(month, 'month');
+  const cardProps = {
+    title: t('shifts.mine.preferences', { month: monthName }),
+    leading: <IconTile name="calendar" tone="violet" />,
+    onPress: () => navigation.navigate('ShiftPreferences', { shiftMonthId: id }),
+  };
+
+  if (status !== 'collecting') {
+    return (
+      <ItemCard
+        {...cardProps}
+        description={t('shifts.mine.closedMessage')}
+        trailing={<Badge label={t('shifts.mine.closed')} icon="lock" />}
+      />
+    );
+  }
+  if (submittedAt || isPending) {
+    return (
+      <ItemCard
+        {...cardProps}
+        description={t('shifts.mine.editableUntil', { date: formatDate(prefDeadline) })}
+        trailing={
+          isPending ? <PendingBadge /> : <Badge label={t('shifts.mine.submitted')} tone="success" />
+        }
+      />
+    );
+  }
+  return (
+    <ItemCard
+      {...cardProps}
+      edge="violet"
+      title={t('shifts.mine.sendPreferences', { month: monthName })}
+      description={t('shifts.mine.notSubmitted')}
+      trailing={<DueBadge dueDate={prefDeadline} today={today} />}
+    />
+  );
+}
+
+export function PreferenceMonthCards({ months }: { months: PreferenceMonth[] }) {
+  const { t } = useTranslation();
+  return (
+    <Column gap={8}>
+      {months.map((month) => (
+        <PreferenceMonthCard key={month.id} {...month} />
+      ))}
+      {months.length === 0 && (
+        <ItemCard
+          title={t('shifts.notOpened')}
+          description={t('shifts.mine.notOpenedMessage')}
+          leading={<IconTile name="calendar" tone="neutral" />}
+        />
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,167 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge, DueBadge, PendingBadge } from '@/components/ui/Badge';
+import { Banner, Hint } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
+import { Column } from '@/components/ui/Layout';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Screen } from '@/components/ui/Screen';
+import { useToast } from '@/contexts/FeedbackContext';
+import { usePreferenceEditor } from '@/hooks/shifts/useShiftPreference';
+import { useToday } from '@/hooks/useNow';
+import type { Schemas } from '@/services/api/types';
+import { getWeekday, listDatesOfMonth } from '@/utils/dates';
+import { formatDate, formatMonth, joinDetails } from '@/utils/format';
+import { playTapHaptic } from '@/utils/haptics';
+import { getAvailableRange, type DayPreference } from '@/utils/shifts';
+import { ChipGroup } from '../ChipGroup';
+import { AnswerBar } from './AnswerBar';
+import { AvailableHoursSheet } from './AvailableHoursSheet';
+import { PreferenceCalendar } from './PreferenceCalendar';
+
+interface PreferenceEditorProps {
+  preference: Schemas['ShiftPreference'];
+  onRefresh(): Promise<unknown>;
+}
+
+export function PreferenceEditor({ preference, onRefresh }: PreferenceEditorProps) {
+  const { month, status, prefDeadline, submittedAt, weeklyPattern } = preference;
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const today = useToday();
+  const { days, isEditable, hasDraft, isPending, isSending, setAnswers, submit } =
+    usePreferenceEditor(preference);
+  const [selectedDates, setSelectedDates] = useState<string[]>([]);
+  const [isChoosingHours, setIsChoosingHours] = useState(false);
+
+  const dates = listDatesOfMonth(month);
+  const blankDates = dates.filter((date) => !days[date]);
+  const answeredCount = dates.length - blankDates.length;
+  const getUsualAnswer = (date: string) => weeklyPattern[getWeekday(date)] ?? undefined;
+
+  /** Deselects `toggledDates` if all of them are selected, and selects them otherwise. */
+  function toggleDates(toggledDates: string[]) {
+    const otherDates = selectedDates.filter((date) => !toggledDates.includes(date));
+    const isAllSelected = toggledDates.every((date) => selectedDates.includes(date));
+    setSelectedDates(isAllSelected ? otherDates : [...otherDates, ...toggledDates]);
+  }
+
+  function answerSelectedDates(answer: DayPreference | undefined) {
+    playTapHaptic();
+    setAnswers(selectedDates, () => answer);
+    setSelectedDates([]);
+    setIsChoosingHours(false);
+  }
+
+  function applyPattern() {
+    setAnswers(blankDates, getUsualAnswer);
+    showToast(t('shifts.preferences.patternApplied'));
+  }
+
+  function renderStatus() {
+    if (!isEditable) return <Badge label={t('shifts.mine.closed')} icon="lock" />;
+    if (hasDraft) return <Badge label={t('shifts.preferences.unsentChanges')} tone="warning" />;
+    if (isPending) return <PendingBadge />;
+    if (submittedAt)
+      return <Badge label={t('shifts.mine.submitted')} tone="success" icon="check" />;
+    return <DueBadge dueDate={prefDeadline} today={today} />;
+  }
+
+  const footer =
+    selectedDates.length > 0 ? (
+      <AnswerBar
+        selectedCount={selectedDates.length}
+        onChoose={(kind) =>
+          kind === 'available' ? setIsChoosingHours(true) : answerSelectedDates({ kind })
+        }
+        onClear={
+          selectedDates.some((date) => days[date])
+            ? () => answerSelectedDates(undefined)
+            : undefined
+        }
+        onDeselect={() => setSelectedDates([])}
+      />
+    ) : (
+      <Button
+        label={t(submittedAt ? 'shifts.preferences.resubmit' : 'shifts.preferences.submit')}
+        fill
+        isDisabled={!hasDraft}
+        isLoading={isSending}
+        onPress={() => {
+          playTapHaptic();
+          void submit();
+        }}
+      />
+    );
+
+  return (
+    <Screen
+      title={formatMonth(month)}
+      subtitle={joinDetails(
+        t('shifts.preferences.title'),
+        t('shifts.preferences.due', { date: formatDate(prefDeadline) }),
+      )}
+      actions={renderStatus()}
+      footer={isEditable && footer}
+      onRefresh={onRefresh}
+    >
+      {status !== 'collecting' && (
+        <Banner
+          icon="lock"
+          title={t('shifts.preferences.closedTitle')}
+          message={t(`shifts.preferences.closed.${status}`, { date: formatDate(prefDeadline) })}
+        />
+      )}
+      {!isEditable && hasDraft && (
+        <Banner tone="warning" message={t('shifts.preferences.unsentAtClose')} />
+      )}
+      {isEditable && (
+        <Column gap={8}>
+          <ProgressBar
+            showsLabel
+            label={t('shifts.preferences.answered', { part: answeredCount, total: dates.length })}
+            fraction={answeredCount / dates.length}
+          />
+          <Hint icon="edit-3" message={t('shifts.preferences.instructions')} />
+        </Column>
+      )}
+      <PreferenceCalendar
+        month={month}
+        days={days}
+        selectedDates={isEditable ? selectedDates : []}
+        isEditable={isEditable}
+        onToggleDates={toggleDates}
+      />
+      {isEditable && blankDates.length > 0 && (
+        <Column gap={8}>
+          <ChipGroup>
+            {blankDates.some(getUsualAnswer) && (
+              <Chip
+                label={t('shifts.preferences.usePattern')}
+                icon="repeat"
+                onPress={applyPattern}
+              />
+            )}
+            <Chip
+              label={t('shifts.preferences.selectBlank')}
+              onPress={() => setSelectedDates(blankDates)}
+            />
+          </ChipGroup>
+          <Hint message={t('shifts.preferences.blankHint')} />
+        </Column>
+      )}
+      {isChoosingHours && (
+        <AvailableHoursSheet
+          selectedCount={selectedDates.length}
+          slots={preference.slots}
+          initialRange={[...selectedDates, ...dates]
+            .map((date) => getAvailableRange(days[date]))
+            .find(Boolean)}
+          onChoose={(range) => answerSelectedDates({ kind: 'available', ...range })}
+          onClose={() => setIsChoosingHours(false)}
+        />
+      )}
+    </Screen>
+  );
+}

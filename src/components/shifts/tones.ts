@@ -1,0 +1,18 @@
+import type { IconName } from '@/components/ui/Icon';
+import type { Schemas } from '@/services/api/types';
+import type { Tone } from '@/theme/colors';
+import type { DayPreference } from '@/utils/shifts';
+
+export const preferenceKinds = ['available', 'off', 'unavailable'] as const;
+
+export const preferenceStyles: Record<DayPreference['kind'], { tone: Tone; icon: IconName }> = {
+  available: { tone: 'success', icon: 'check' },
+  off: { tone: 'warning', icon: 'coffee' },
+  unavailable: { tone: 'danger', icon: 'x' },
+};
+
+export const statusTones: Record<Schemas['ShiftMonth']['status'], Tone> = {
+  collecting: 'violet',
+  drafting: 'info',
+  confirmed: 'success',
+};

@@ -46,6 +46,23 @@ describe('ranges', () => {
     expect(response.headers.get('Content-Range')).toBe('bytes */10');
   });
 
+  it('gives the range when If-Range equals Last-Modified', async () => {
+    const path = await insertDigitsFile();
+    const validator = (await admin.api.get(path)).headers.get('Last-Modified') ?? '';
+
+    const response = await admin.api.get(path, { Range: 'bytes=4-', 'If-Range': validator });
+
+    expect(response.status).toBe(206);
+  });
+
+  it('gives the whole file when If-Range differs', async () => {
+    const headers = { Range: 'bytes=4-', 'If-Range': '"other"' };
+
+    const response = await admin.api.get(await insertDigitsFile(), headers);
+
+    expect(response.body.toString()).toBe('0123456789');
+  });
+
   it('gives the size and range support for HEAD', async () => {
     const { headers } = await admin.api.sendRequest('HEAD', await insertDigitsFile());
 

@@ -50,9 +50,15 @@ export class DiskMediaStore implements MediaStore {
     return rm(resolve(this.directory, key), { force: true });
   }
 
-  /** `serveStatic` ignores `If-Range`, which is safe because a key's content never changes. */
   async serveFile(key: string, c: HttpContext): Promise<Response | undefined> {
-    const response = await serveStatic({ path: resolve(this.directory, key) })(c, async () => {});
+    const path = resolve(this.directory, key);
+    const validator = c.req.header('If-Range');
+    // `serveStatic` ignores `If-Range`, which asks for the whole file unless it equals `Last-Modified`.
+    if (validator) {
+      const stats = await stat(path).catch(() => undefined);
+      if (validator !== stats?.mtime.toUTCString()) c.req.raw.headers.delete('Range');
+    }
+    const response = await serveStatic({ path })(c, async () => {});
     return response ?? undefined;
   }
 }

@@ -1,0 +1,75 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { Column } from '@/components/ui/Layout';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import type { Schemas } from '@/services/api/types';
+import { joinDetails } from '@/utils/format';
+import { formatPlaybackTime, listVideosInProgress } from '@/utils/videos';
+import { PlayMark, VideoCover } from './VideoCover';
+
+const MAX_VIDEO_COUNT = 10;
+
+interface ContinueWatchingProps {
+  videos: Schemas['Video'][];
+  onOpen(id: string): void;
+}
+
+export function ContinueWatching({ videos, onOpen }: ContinueWatchingProps) {
+  const { t } = useTranslation();
+  const startedVideos = listVideosInProgress(videos).slice(0, MAX_VIDEO_COUNT);
+  if (startedVideos.length === 0) return null;
+
+  const hasSeveral = startedVideos.length > 1;
+  const cards = startedVideos.map((video) => {
+    const time = formatPlaybackTime(video.durationSec - video.progress.positionSec);
+    return (
+      <Card
+        key={video.id}
+        accessibilityLabel={`${t('learning.videos.continueWatching')}: ${video.title}`}
+        style={[styles.card, hasSeveral && styles.narrowCard]}
+        onPress={() => onOpen(video.id)}
+      >
+        <VideoCover video={video} size="full" style={styles.cover}>
+          <PlayMark size={44} />
+        </VideoCover>
+        <Column gap={2} style={styles.text}>
+          <Text variant="label" numberOfLines={2}>
+            {video.title}
+          </Text>
+          <Text variant="caption" color="secondary">
+            {joinDetails(video.category, t('learning.videos.timeLeft', { time }))}
+          </Text>
+        </Column>
+      </Card>
+    );
+  });
+
+  return (
+    <Section title={t('learning.videos.continueWatching')}>
+      {hasSeveral ? (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          style={styles.shelf}
+          contentContainerStyle={styles.shelfContent}
+        >
+          {cards}
+        </ScrollView>
+      ) : (
+        cards
+      )}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Reaches into the gutters, so that cards scroll out at the pane's edge.
+  shelf: { marginHorizontal: -16 },
+  shelfContent: { gap: 12, paddingHorizontal: 16 },
+  card: { gap: 0, padding: 0, maxWidth: 400 },
+  narrowCard: { width: 240 },
+  cover: { borderRadius: 0 },
+  text: { padding: 12 },
+});

@@ -1,0 +1,105 @@
+import { Controller, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { PhotoField } from '@/components/media/PhotoField';
+import { Button } from '@/components/ui/Button';
+import { Screen } from '@/components/ui/Screen';
+import { FormSelectField } from '@/components/ui/SelectField';
+import { FormTextField } from '@/components/ui/TextField';
+import { useToast } from '@/contexts/FeedbackContext';
+import { MAX_POST_PHOTO_COUNT, postFormSchema, type PostFormValues } from '@/forms/postForm';
+import { useDraft, useDraftForm } from '@/hooks/api/useDraft';
+import { buildUnitOptions, useOrganization } from '@/hooks/organization/useOrganization';
+import { useAppNavigation } from '@/navigation/types';
+import type { WriteOutcome } from '@/services/offline/writeTypes';
+import { DiscardDraftButton } from './DiscardDraftButton';
+
+interface PostFormProps {
+  title: string;
+  submitLabel: string;
+  draftKey: string;
+  defaultValues: PostFormValues;
+  isSending: boolean;
+  onSubmit(values: PostFormValues, form: UseFormReturn<PostFormValues>): Promise<WriteOutcome>;
+}
+
+export function PostForm(props: PostFormProps) {
+  const { title, submitLabel, draftKey, defaultValues, isSending, onSubmit } = props;
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const showToast = useToast();
+  const stores = useOrganization().data?.stores;
+  const hasDraft = useDraft(draftKey) !== undefined;
+  const form = useDraftForm({ draftKey, schema: postFormSchema, defaultValues });
+
+  const submit = form.handleSubmit(async (values) => {
+    const { status } = await onSubmit(values, form);
+    // The user may have left while the photos were uploading.
+    if (status !== 'refused' && navigation.isFocused()) navigation.goBack();
+  });
+
+  function leaveWithDraft() {
+    showToast(t('learning.posts.draftSaved'));
+    navigation.goBack();
+  }
+
+  return (
+    <Screen
+      title={title}
+      actions={<DiscardDraftButton draftKey={draftKey} />}
+      footer={
+        <>
+          <Button
+            fill
+            variant="secondary"
+            label={t('common.saveDraft')}
+            isDisabled={!hasDraft || isSending}
+            onPress={leaveWithDraft}
+          />
+          <Button fill label={submitLabel} isLoading={isSending} onPress={submit} />
+        </>
+      }
+    >
+      <FormTextField
+        control={form.control}
+        name="title"
+        label={t('learning.title')}
+        placeholder={t('learning.posts.titlePlaceholder')}
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('body')}
+      />
+      <FormTextField
+        control={form.control}
+        name="body"
+        label={t('learning.posts.body')}
+        placeholder={t('learning.posts.bodyPlaceholder')}
+        multiline
+        minHeight={200}
+      />
+      <Controller
+        control={form.control}
+        name="photoPaths"
+        render={({ field, fieldState }) => (
+          <PhotoField
+            label={t('common.optionalLabel', { label: t('learning.posts.photos') })}
+            hint={t('learning.posts.photosHint', { count: MAX_POST_PHOTO_COUNT })}
+            error={fieldState.error?.message}
+            maxCount={MAX_POST_PHOTO_COUNT}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <FormSelectField
+        control={form.control}
+        name="storeId"
+        icon="tag"
+        label={t('learning.posts.storeTag')}
+        hint={t('learning.posts.storeTagHint')}
+        options={[
+          { value: null, label: t('learning.posts.companyWide') },
+          ...buildUnitOptions(stores, defaultValues.storeId),
+        ]}
+      />
+    </Screen>
+  );
+}

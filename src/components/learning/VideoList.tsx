@@ -1,0 +1,120 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PendingBadge } from '@/components/ui/Badge';
+import { ItemCard } from '@/components/ui/Card';
+import { Chip, ChipRow } from '@/components/ui/Chip';
+import { IconTile } from '@/components/ui/Icon';
+import { QueryList } from '@/components/ui/QueryList';
+import { SectionHeader } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { usePendingVideos, useVideos } from '@/hooks/learning/useVideos';
+import type { Selection } from '@/navigation/ListDetail';
+import type { Schemas } from '@/services/api/types';
+import { listCategories } from '@/utils/videos';
+import { ContinueWatching } from './ContinueWatching';
+import { VideoCard } from './VideoCard';
+
+type Video = Schemas['Video'];
+type ListEntry = Video | { heading: string; videos: Video[] };
+
+function groupByCategory(videos: Video[]): ListEntry[] {
+  return listCategories(videos).flatMap((heading) => {
+    const members = videos.filter((video) => video.category === heading);
+    return [{ heading, videos: members }, ...members];
+  });
+}
+
+function matchesSearch({ title, category, description }: Video, search: string): boolean {
+  const foldText = (text: string) => text.normalize('NFKC').toLowerCase();
+  const text = foldText(`${title} ${category} ${description}`);
+  return foldText(search)
+    .split(/\s+/)
+    .every((word) => text.includes(word));
+}
+
+interface VideoListProps extends Selection {
+  search: string;
+  /** Undefined for people who cannot upload. */
+  onAdd?(): void;
+}
+
+export function VideoList({ search, selectedId, onSelect, onAdd }: VideoListProps) {
+  const { t } = useTranslation();
+  const query = useVideos();
+  const videos = query.data?.items ?? [];
+  const pendingVideos = usePendingVideos(videos);
+  const categories = listCategories(videos);
+  const [chosenCategory, setChosenCategory] = useState<string>();
+  // The chosen category disappears with its last video.
+  const category = categories.find((name) => name === chosenCategory);
+  const isFiltered = search !== '' || category !== undefined;
+  const shownVideos = videos.filter(
+    (video) => (!category || video.category === category) && matchesSearch(video, search),
+  );
+
+  function renderEntry(entry: ListEntry) {
+    if (!('heading' in entry)) {
+      const isSelected = entry.id === selectedId;
+      return <VideoCard video={entry} isSelected={isSelected} onPress={() => onSelect(entry.id)} />;
+    }
+    const completedCount = entry.videos.filter((video) => video.progress.completed).length;
+    return (
+      <SectionHeader
+        title={entry.heading}
+        trailing={
+          <Text variant="caption" color="secondary">
+            {t('learning.videos.completedOf', { completedCount, totalCount: entry.videos.length })}
+          </Text>
+        }
+      />
+    );
+  }
+
+  return (
+    <QueryList
+      query={query}
+      items={groupByCategory(shownVideos)}
+      getKey={(entry) => ('heading' in entry ? `category:${entry.heading}` : entry.id)}
+      getItemType={(entry) => ('heading' in entry ? 'heading' : 'video')}
+      renderItem={renderEntry}
+      header={
+        <>
+          {categories.length > 1 && (
+            <ChipRow>
+              {[undefined, ...categories].map((name) => (
+                <Chip
+                  key={name ?? ''}
+                  label={name ?? t('common.all')}
+                  isSelected={name === category}
+                  onPress={() => setChosenCategory(name)}
+                />
+              ))}
+            </ChipRow>
+          )}
+          {pendingVideos.map((video) => (
+            <ItemCard
+              key={video.id}
+              title={video.title}
+              description={video.category}
+              leading={<IconTile name="film" />}
+              trailing={<PendingBadge />}
+            />
+          ))}
+          {!isFiltered && <ContinueWatching videos={videos} onOpen={onSelect} />}
+        </>
+      }
+      empty={
+        videos.length > 0
+          ? { icon: 'search', title: t('common.noMatches'), message: t('common.noMatchesHint') }
+          : {
+              icon: 'play-circle',
+              title: t('learning.videos.emptyTitle'),
+              message: t(
+                onAdd ? 'learning.videos.emptyAdminMessage' : 'learning.videos.emptyMessage',
+              ),
+              action: onAdd && { label: t('learning.videos.add'), icon: 'upload', onPress: onAdd },
+            }
+      }
+    />
+  );
+}

@@ -1,0 +1,108 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { DiscardDraftButton } from '@/components/learning/DiscardDraftButton';
+import { VideoFields } from '@/components/learning/VideoFields';
+import { VideoQueryScreen } from '@/components/learning/VideoQueryScreen';
+import { VideoUploadField } from '@/components/learning/VideoUploadField';
+import { Button } from '@/components/ui/Button';
+import { Screen } from '@/components/ui/Screen';
+import { videoFormSchema } from '@/forms/videoForm';
+import { useDraftForm } from '@/hooks/api/useDraft';
+import { getVideoDraftKey, useVideoWrites } from '@/hooks/learning/useVideos';
+import { useVideoUpload } from '@/hooks/media/useVideoUpload';
+import { useAppNavigation, useRouteParams } from '@/navigation/types';
+import type { Schemas } from '@/services/api/types';
+import type { WriteOutcome } from '@/services/offline/writeTypes';
+
+function useLeaveAfterWrite() {
+  const navigation = useAppNavigation();
+  return ({ status }: WriteOutcome) => {
+    if (status !== 'refused' && navigation.isFocused()) navigation.goBack();
+  };
+}
+
+export function NewVideoScreen() {
+  const { t } = useTranslation();
+  const leaveAfterWrite = useLeaveAfterWrite();
+  const { createVideo, isSending } = useVideoWrites();
+  const draftKey = getVideoDraftKey();
+  const form = useDraftForm({
+    draftKey,
+    schema: videoFormSchema,
+    defaultValues: {
+      storagePath: '',
+      fileName: '',
+      title: '',
+      category: '',
+      description: '',
+      coverPath: null,
+    },
+  });
+  const { field, fieldState } = useController({ control: form.control, name: 'storagePath' });
+  const upload = useVideoUpload({
+    onUploaded(storagePath, fileName) {
+      form.setValue('fileName', fileName);
+      field.onChange(storagePath);
+    },
+    onCover: (path) => form.setValue('coverPath', form.getValues('coverPath') ?? path),
+  });
+  const isUploading = upload.state.status === 'uploading';
+  const publish = form.handleSubmit((values) => createVideo(values, form).then(leaveAfterWrite));
+
+  return (
+    <Screen
+      title={t('learning.videos.add')}
+      actions={!isUploading && <DiscardDraftButton draftKey={draftKey} />}
+      footer={
+        <Button
+          fill
+          label={t('learning.publish')}
+          isDisabled={isUploading}
+          isLoading={isSending}
+          onPress={publish}
+        />
+      }
+    >
+      <VideoUploadField
+        upload={upload}
+        uploadedFileName={field.value ? form.getValues('fileName') : undefined}
+        error={fieldState.error?.message}
+        onRemove={() => field.onChange('')}
+      />
+      <VideoFields control={form.control} />
+    </Screen>
+  );
+}
+
+function EditVideoForm({ video }: { video: Schemas['Video'] }) {
+  const { t } = useTranslation();
+  const leaveAfterWrite = useLeaveAfterWrite();
+  const { updateVideo, isSending } = useVideoWrites();
+  const { id, storagePath, title, category, description, coverPath } = video;
+  const draftKey = getVideoDraftKey(id);
+  const form = useDraftForm({
+    draftKey,
+    schema: videoFormSchema,
+    defaultValues: { storagePath, fileName: '', title, category, description, coverPath },
+  });
+  const save = form.handleSubmit((values) => updateVideo(id, values, form).then(leaveAfterWrite));
+
+  return (
+    <Screen
+      title={t('learning.videos.edit')}
+      actions={<DiscardDraftButton draftKey={draftKey} />}
+      footer={<Button fill label={t('common.save')} isLoading={isSending} onPress={save} />}
+    >
+      <VideoFields control={form.control} />
+    </Screen>
+  );
+}
+
+export function EditVideoScreen() {
+  const { videoId } = useRouteParams<'EditVideo'>();
+  return (
+    <VideoQueryScreen id={videoId}>
+      {(video) => <EditVideoForm key={video.id} video={video} />}
+    </VideoQueryScreen>
+  );
+}

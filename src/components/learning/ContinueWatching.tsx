@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Layout';
+import { useContentStyle } from '@/components/ui/screenContent';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import type { Schemas } from '@/services/api/types';
@@ -18,6 +19,7 @@ interface ContinueWatchingProps {
 
 export function ContinueWatching({ videos, onOpen }: ContinueWatchingProps) {
   const { t } = useTranslation();
+  const { paddingHorizontal } = useContentStyle();
   const startedVideos = listVideosInProgress(videos).slice(0, MAX_VIDEO_COUNT);
   if (startedVideos.length === 0) return null;
 
@@ -31,7 +33,7 @@ export function ContinueWatching({ videos, onOpen }: ContinueWatchingProps) {
         style={[styles.card, hasSeveral && styles.narrowCard]}
         onPress={() => onOpen(video.id)}
       >
-        <VideoCover video={video} size="full" style={styles.cover}>
+        <VideoCover video={video} style={styles.cover}>
           <PlayMark size={44} />
         </VideoCover>
         <Column gap={2} style={styles.text}>
@@ -52,8 +54,9 @@ export function ContinueWatching({ videos, onOpen }: ContinueWatchingProps) {
         <ScrollView
           horizontal
           showsHorizontalScrollIndicator={false}
-          style={styles.shelf}
-          contentContainerStyle={styles.shelfContent}
+          // Reaches into the gutters, so that cards scroll out at the pane's edge.
+          style={{ marginHorizontal: -paddingHorizontal }}
+          contentContainerStyle={[styles.shelf, { paddingHorizontal }]}
         >
           {cards}
         </ScrollView>
@@ -65,9 +68,7 @@ export function ContinueWatching({ videos, onOpen }: ContinueWatchingProps) {
 }
 
 const styles = StyleSheet.create({
-  // Reaches into the gutters, so that cards scroll out at the pane's edge.
-  shelf: { marginHorizontal: -16 },
-  shelfContent: { gap: 12, paddingHorizontal: 16 },
+  shelf: { gap: 12 },
   card: { gap: 0, padding: 0, maxWidth: 400 },
   narrowCard: { width: 240 },
   cover: { borderRadius: 0 },

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/Badge';
 import { ItemCard } from '@/components/ui/Card';
-import { ChipRow, FilterChip } from '@/components/ui/Chip';
 import { IconTile } from '@/components/ui/Icon';
 import { QueryList } from '@/components/ui/QueryList';
 import { useSetApiData } from '@/hooks/api/useApiQuery';
@@ -12,6 +11,7 @@ import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import type { Selection } from '@/navigation/ListDetail';
 import { useAppNavigation } from '@/navigation/types';
 import type { Schemas } from '@/services/api/types';
+import { ChoiceChips } from './ChoiceChips';
 import { PostCard } from './PostCard';
 
 interface PostListProps extends Selection {
@@ -46,14 +46,12 @@ export function PostList({ search, selectedId, onSelect, onAdd }: PostListProps)
       header={
         <>
           {storeOptions.length > 0 && (
-            <ChipRow>
-              <FilterChip
-                label={t('learning.posts.storeTag')}
-                options={storeOptions}
-                value={storeId}
-                onChange={setStoreId}
-              />
-            </ChipRow>
+            <ChoiceChips
+              label={t('learning.posts.storeTag')}
+              options={storeOptions}
+              value={storeId}
+              onChange={setStoreId}
+            />
           )}
           {onAdd &&
             !isFiltered &&

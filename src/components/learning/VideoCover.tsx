@@ -3,6 +3,7 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { Photo } from '@/components/media/Photo';
+import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import type { PhotoSize } from '@/hooks/media/usePhotoSource';
 import type { Schemas } from '@/services/api/types';
@@ -14,10 +15,12 @@ import { formatPlaybackTime, isInProgress } from '@/utils/videos';
 export function PlayMark({ size }: { size: number }) {
   const colors = useColors();
   return (
-    <Svg aria-hidden width={size} height={size} viewBox="0 0 48 48" style={useStyles().playMark}>
-      <Circle cx={24} cy={24} r={24} fill={colors.scrim} />
-      <Path d="M19 15v18l15-9z" fill={colors.mediaLight} />
-    </Svg>
+    <View>
+      <Svg aria-hidden width={size} height={size} viewBox="0 0 48 48">
+        <Circle cx={24} cy={24} r={24} fill={colors.scrim} />
+        <Path d="M19 15v18l15-9z" fill={colors.mediaLight} />
+      </Svg>
+    </View>
   );
 }
 
@@ -34,29 +37,35 @@ export function VideoCover({ video, size, style, children }: PropsWithChildren<V
   const { coverPath, durationSec, progress } = video;
   return (
     <View style={[styles.cover, style]}>
-      {coverPath ? (
-        <Photo path={coverPath} size={size} style={[StyleSheet.absoluteFill, styles.photo]} />
-      ) : (
-        <LinearGradient
-          colors={[colors.tones[pickDecorativeTone(video.title)].edge, colors.primaryDeep]}
-          start={{ x: 0, y: 0 }}
-          end={{ x: 1, y: 1 }}
-          style={StyleSheet.absoluteFill}
+      <LinearGradient
+        colors={[colors.tones[pickDecorativeTone(video.title)].edge, colors.primaryDeep]}
+        start={{ x: 0, y: 0 }}
+        end={{ x: 1, y: 1 }}
+        style={StyleSheet.absoluteFill}
+      />
+      {coverPath && (
+        <Photo
+          isTransparent
+          path={coverPath}
+          size={size}
+          style={[StyleSheet.absoluteFill, styles.photo]}
         />
       )}
       {children ?? (!coverPath && <PlayMark size={32} />)}
-      <View style={styles.duration}>
-        <Text variant="caption" color="onPrimary" maxFontSizeMultiplier={1.3}>
-          {formatPlaybackTime(durationSec)}
-        </Text>
-      </View>
-      {isInProgress(video) && (
-        <View style={styles.track}>
-          <View
-            style={[styles.watched, { width: `${(100 * progress.positionSec) / durationSec}%` }]}
-          />
+      <Row gap={6} justify="flex-end" style={styles.footer}>
+        {isInProgress(video) && (
+          <View style={styles.track}>
+            <View
+              style={[styles.watched, { width: `${(100 * progress.positionSec) / durationSec}%` }]}
+            />
+          </View>
+        )}
+        <View style={styles.duration}>
+          <Text variant="caption" color="onPrimary" maxFontSizeMultiplier={1.3}>
+            {formatPlaybackTime(durationSec)}
+          </Text>
         </View>
-      )}
+      </Row>
     </View>
   );
 }
@@ -69,16 +78,9 @@ const useStyles = createThemedStyles((colors) => ({
     overflow: 'hidden',
     borderRadius: radius.inset,
   },
-  playMark: { zIndex: 1 },
   photo: { borderRadius: 0 },
-  duration: {
-    position: 'absolute',
-    right: 6,
-    bottom: 8,
-    paddingHorizontal: 5,
-    borderRadius: radius.badge,
-    backgroundColor: colors.scrim,
-  },
-  track: { position: 'absolute', left: 0, right: 0, bottom: 0, backgroundColor: colors.scrim },
+  footer: { position: 'absolute', left: 8, right: 6, bottom: 6 },
+  duration: { paddingHorizontal: 5, borderRadius: radius.badge, backgroundColor: colors.scrim },
+  track: { flex: 1, overflow: 'hidden', borderRadius: radius.round, backgroundColor: colors.scrim },
   watched: { height: 4, backgroundColor: colors.mediaLight },
 }));

@@ -8,34 +8,41 @@ import type { VideoFormValues } from '@/forms/videoForm';
 import { useVideos } from '@/hooks/learning/useVideos';
 import { listCategories } from '@/utils/videos';
 
+function CategoryField({ control }: { control: Control<VideoFormValues> }) {
+  const { t } = useTranslation();
+  const categories = listCategories(useVideos().data?.items ?? []);
+  const { field } = useController({ control, name: 'category' });
+  return (
+    <Column gap={10}>
+      <FormTextField
+        control={control}
+        name="category"
+        label={t('learning.videos.category')}
+        placeholder={t('learning.videos.categoryPlaceholder')}
+      />
+      {categories.length > 0 && (
+        <ChipRow>
+          {categories.map((name) => (
+            <Chip
+              key={name}
+              label={name}
+              isSelected={name === field.value}
+              onPress={() => field.onChange(name)}
+            />
+          ))}
+        </ChipRow>
+      )}
+    </Column>
+  );
+}
+
 /** The fields that a new and an existing video share. */
 export function VideoFields({ control }: { control: Control<VideoFormValues> }) {
   const { t } = useTranslation();
-  const categories = listCategories(useVideos().data?.items ?? []);
-  const { field: categoryField } = useController({ control, name: 'category' });
   return (
     <>
       <FormTextField control={control} name="title" label={t('learning.title')} />
-      <Column gap={10}>
-        <FormTextField
-          control={control}
-          name="category"
-          label={t('learning.videos.category')}
-          placeholder={t('learning.videos.categoryPlaceholder')}
-        />
-        {categories.length > 0 && (
-          <ChipRow>
-            {categories.map((name) => (
-              <Chip
-                key={name}
-                label={name}
-                isSelected={name === categoryField.value}
-                onPress={() => categoryField.onChange(name)}
-              />
-            ))}
-          </ChipRow>
-        )}
-      </Column>
+      <CategoryField control={control} />
       <FormTextField
         control={control}
         name="description"

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PendingBadge } from '@/components/ui/Badge';
 import { ItemCard } from '@/components/ui/Card';
-import { Chip, ChipRow } from '@/components/ui/Chip';
 import { IconTile } from '@/components/ui/Icon';
 import { QueryList } from '@/components/ui/QueryList';
 import { SectionHeader } from '@/components/ui/Section';
@@ -11,6 +10,7 @@ import { usePendingVideos, useVideos } from '@/hooks/learning/useVideos';
 import type { Selection } from '@/navigation/ListDetail';
 import type { Schemas } from '@/services/api/types';
 import { listCategories } from '@/utils/videos';
+import { ChoiceChips } from './ChoiceChips';
 import { ContinueWatching } from './ContinueWatching';
 import { VideoCard } from './VideoCard';
 
@@ -80,16 +80,12 @@ export function VideoList({ search, selectedId, onSelect, onAdd }: VideoListProp
       header={
         <>
           {categories.length > 1 && (
-            <ChipRow>
-              {[undefined, ...categories].map((name) => (
-                <Chip
-                  key={name ?? ''}
-                  label={name ?? t('common.all')}
-                  isSelected={name === category}
-                  onPress={() => setChosenCategory(name)}
-                />
-              ))}
-            </ChipRow>
+            <ChoiceChips
+              label={t('learning.videos.category')}
+              options={categories.map((name) => ({ value: name, label: name }))}
+              value={category}
+              onChange={setChosenCategory}
+            />
           )}
           {pendingVideos.map((video) => (
             <ItemCard

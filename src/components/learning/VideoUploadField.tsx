@@ -17,7 +17,7 @@ import { radius } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
 import { formatNumber } from '@/utils/format';
 
-const formatMegabytes = (byteCount: number) => formatNumber(Math.max(0.1, byteCount / 1024 ** 2));
+const formatMegabytes = (byteCount: number) => formatNumber(byteCount / 1024 ** 2);
 
 interface VideoUploadFieldProps {
   upload: ReturnType<typeof useVideoUpload>;

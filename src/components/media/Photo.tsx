@@ -13,6 +13,8 @@ interface PhotoProps {
   label?: string;
   size?: PhotoSize;
   contentFit?: 'cover' | 'contain';
+  /** For a photo that is drawn over a placeholder of the caller's own. */
+  isTransparent?: boolean;
   /** Must give the photo its dimensions. */
   style: StyleProp<ViewStyle>;
 }
@@ -22,6 +24,7 @@ export function Photo({
   label,
   size = 'thumbnail',
   contentFit = 'cover',
+  isTransparent,
   style,
 }: PhotoProps) {
   const styles = useStyles();
@@ -32,7 +35,7 @@ export function Photo({
   const [failedAttemptKey, setFailedAttemptKey] = useState<string>();
 
   return (
-    <View style={[styles.frame, style]}>
+    <View style={[styles.frame, !isTransparent && styles.placeholder, style]}>
       {source && failedAttemptKey !== attemptKey ? (
         <Image
           source={source}
@@ -44,7 +47,7 @@ export function Photo({
           onError={() => setFailedAttemptKey(attemptKey)}
         />
       ) : (
-        <Icon name={isOnline ? 'image' : 'wifi-off'} size={24} />
+        !isTransparent && <Icon name={isOnline ? 'image' : 'wifi-off'} size={24} />
       )}
     </View>
   );
@@ -56,6 +59,6 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: radius.inset,
-    backgroundColor: colors.inset,
   },
+  placeholder: { backgroundColor: colors.inset },
 }));

@@ -1,11 +1,12 @@
 import '@/i18n';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { PlatformContext } from '@/contexts/PlatformContext';
 import type { PhotoServices } from '@/services/platform/MediaServices';
 import { FakeHttpServer } from '../../../dev/FakeHttpServer';
 import { createFakePhotos } from '../../../test/fakeMedia';
 import { createFakeServices } from '../../../test/fakeServices';
+import { pressButton } from '../../../test/pressButton';
 import { PhotoField } from './PhotoField';
 
 function StatefulField({ maxCount }: { maxCount: number }) {
@@ -21,11 +22,6 @@ function renderField(overrides: Partial<PhotoServices> = {}, maxCount = 3) {
     </PlatformContext>,
   );
   return photos;
-}
-
-async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
 }
 
 it('asks for no permission until a photo is attached', () => {

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ChoiceChips } from '@/components/learning/ChoiceChips';
 import { CompletionCard } from '@/components/learning/CompletionCard';
 import { VideoQueryScreen } from '@/components/learning/VideoQueryScreen';
 import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
 import { ItemCard } from '@/components/ui/Card';
-import { ChipRow, FilterChip } from '@/components/ui/Chip';
 import { QueryList } from '@/components/ui/QueryList';
 import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -60,14 +60,12 @@ function ViewerList({ video }: { video: Schemas['Video'] }) {
         header={
           <>
             {isAdmin && storeOptions.length > 1 && (
-              <ChipRow>
-                <FilterChip
-                  label={t('common.store')}
-                  options={storeOptions}
-                  value={storeId}
-                  onChange={setStoreId}
-                />
-              </ChipRow>
+              <ChoiceChips
+                label={t('common.store')}
+                options={storeOptions}
+                value={storeId}
+                onChange={setStoreId}
+              />
             )}
             <CompletionCard title={scopeName ?? user.companyName} counts={firstPage} />
             <SegmentedControl

@@ -20,7 +20,7 @@ const STYLES = `
   }
   * { box-sizing: border-box; margin: 0; }
   [hidden] { display: none !important; }
-  body { display: grid; place-items: center; min-height: 100vh; padding: 32px 20px; background: var(--ground); color: var(--text); font: 16px/1.5 system-ui, Roboto, sans-serif; }
+  body { display: grid; place-items: center; min-height: 100vh; padding: 32px 20px; background: var(--ground); color: var(--text); font: 16px/1.5 -apple-system, Roboto, 'Segoe UI', sans-serif; }
   main, section, #actions { display: grid; gap: 16px; width: 100%; max-width: 400px; }
   header { display: grid; gap: 6px; justify-items: center; margin-bottom: 8px; text-align: center; }
   svg { margin-bottom: 12px; border-radius: 18px; background: #2563EB; }

@@ -1,0 +1,162 @@
+import { StackActions } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '@/components/ui/Avatar';
+import { Badge } from '@/components/ui/Badge';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Column, Row } from '@/components/ui/Layout';
+import { ListGroup, ListRow } from '@/components/ui/ListGroup';
+import { QueryScreen } from '@/components/ui/QueryScreen';
+import { Screen } from '@/components/ui/Screen';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { useInvite, useIsInvitePending } from '@/hooks/invites/useInvites';
+import { useInviteLinkRequests, useInviteWrites } from '@/hooks/invites/useInviteWrites';
+import { useAppNavigation } from '@/navigation/types';
+import type { Schemas } from '@/services/api/types';
+import { joinDetails } from '@/utils/format';
+import { CorrectAddressSheet } from './CorrectAddressSheet';
+import { InviteLinkPanel } from './InviteLinkPanel';
+import { InviteStatusBadge } from './InviteStatusBadge';
+import { InviteTimeline } from './InviteTimeline';
+
+type Invite = Schemas['Invite'];
+
+function getNotice({ status, isAddressRejected, allowedActions }: Invite) {
+  if (status === 'mail_failed')
+    return { key: isAddressRejected ? 'rejected' : 'retrying', tone: 'danger' } as const;
+  if (status === 'expired') return { key: 'expired', tone: 'warning' } as const;
+  if (status === 'revoked')
+    return {
+      key: allowedActions.includes('resend') ? 'revoked' : 'disabled',
+      tone: 'info',
+    } as const;
+  return undefined;
+}
+
+function InviteeCard({ invite }: { invite: Invite }) {
+  const { t } = useTranslation();
+  const career = joinDetails(invite.gradeName, invite.courseName);
+  return (
+    <Card>
+      <Row gap={14}>
+        <Avatar name={invite.displayName} size={56} />
+        <Column gap={2} fill>
+          <Text variant="section">{invite.displayName}</Text>
+          <Text color="secondary" selectable>
+            {invite.email}
+          </Text>
+        </Column>
+      </Row>
+      <Row wrap>
+        <Badge icon="user" label={t(`common.roles.${invite.role}`)} />
+        {invite.storeName !== null && <Badge icon="map-pin" label={invite.storeName} />}
+        {career !== '' && <Badge icon="award" label={career} />}
+      </Row>
+    </Card>
+  );
+}
+
+function LoadedInvite({ invite, onRefresh }: { invite: Invite; onRefresh(): Promise<unknown> }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const isPending = useIsInvitePending()(invite);
+  const { resendInvite, revokeInvite } = useInviteWrites();
+  const { createLink, isRunning } = useInviteLinkRequests();
+  const [link, setLink] = useState<{ inviteUrl: string }>();
+  const [isCorrecting, setIsCorrecting] = useState(false);
+  const isAllowed = (action: Invite['allowedActions'][number]) =>
+    invite.allowedActions.includes(action);
+  const notice = getNotice(invite);
+
+  const footer = isAllowed('resend') && (
+    <>
+      {isAllowed('showLink') && (
+        <Button
+          label={t('invites.detail.showLink')}
+          variant="secondary"
+          fill
+          needsConnection
+          isDisabled={isPending}
+          isLoading={isRunning}
+          onPress={async () => setLink(await createLink(invite.id))}
+        />
+      )}
+      <Button
+        label={t('invites.detail.resend')}
+        icon="send"
+        fill
+        isDisabled={isPending}
+        onPress={() => resendInvite(invite)}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('invites.detail.title')}
+      actions={<InviteStatusBadge status={invite.status} isPending={isPending} />}
+      footer={footer}
+      onRefresh={onRefresh}
+    >
+      <InviteeCard invite={invite} />
+      {notice && <Banner tone={notice.tone} message={t(`invites.detail.notices.${notice.key}`)} />}
+      <InviteTimeline invite={invite} />
+      <ListGroup>
+        {isAllowed('correctAddress') && (
+          <ListRow
+            icon="edit-2"
+            title={t('invites.detail.correctAddress')}
+            description={t('invites.detail.correctAddressDescription')}
+            isDisabled={isPending}
+            onPress={() => setIsCorrecting(true)}
+          />
+        )}
+        <ListRow
+          icon="user"
+          tone="violet"
+          title={t('invites.detail.profile')}
+          description={t('invites.detail.profileDescription')}
+          onPress={() =>
+            navigation.dispatch(StackActions.push('People', { selectedId: invite.userId }))
+          }
+        />
+        {isAllowed('revoke') && (
+          <ListRow
+            icon="slash"
+            tone="danger"
+            title={t('invites.detail.revoke')}
+            description={t('invites.detail.revokeDescription')}
+            hidesChevron
+            isDisabled={isPending}
+            onPress={() => revokeInvite(invite)}
+          />
+        )}
+      </ListGroup>
+      {isCorrecting && (
+        <CorrectAddressSheet invite={invite} onClose={() => setIsCorrecting(false)} />
+      )}
+      {link && (
+        <Sheet
+          title={t('invites.link.title')}
+          subtitle={invite.displayName}
+          onClose={() => setLink(undefined)}
+        >
+          <InviteLinkPanel inviteUrl={link.inviteUrl} name={invite.displayName} />
+        </Sheet>
+      )}
+    </Screen>
+  );
+}
+
+export function InviteDetail({ id }: { id: string }) {
+  const { t } = useTranslation();
+  const query = useInvite(id);
+  return (
+    <QueryScreen title={t('invites.detail.title')} query={query}>
+      {(invite) => <LoadedInvite invite={invite} onRefresh={query.refetch} />}
+    </QueryScreen>
+  );
+}

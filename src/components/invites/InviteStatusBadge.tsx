@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { Badge, PendingBadge } from '@/components/ui/Badge';
+import type { Schemas } from '@/services/api/types';
+import type { Tone } from '@/theme/colors';
+
+const statusTones: Record<Schemas['InviteStatus'], Tone> = {
+  sending: 'neutral',
+  sent: 'info',
+  mail_failed: 'danger',
+  accepted: 'success',
+  expired: 'warning',
+  revoked: 'neutral',
+};
+
+export function InviteStatusBadge({
+  status,
+  isPending,
+}: {
+  status: Schemas['InviteStatus'];
+  isPending: boolean;
+}) {
+  const { t } = useTranslation();
+  return isPending ? (
+    <PendingBadge />
+  ) : (
+    <Badge label={t(`invites.statuses.${status}`)} tone={statusTones[status]} />
+  );
+}

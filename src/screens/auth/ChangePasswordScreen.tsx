@@ -1,0 +1,83 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { NewPasswordField, PasswordField } from '@/components/auth/CredentialFields';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Screen } from '@/components/ui/Screen';
+import { useToast } from '@/contexts/FeedbackContext';
+import { useCurrentUser, useSession } from '@/contexts/SessionContext';
+import { changePasswordFormSchema } from '@/forms/authForms';
+import { useOnlineAction } from '@/hooks/api/useOnlineAction';
+import { useAuthAction } from '@/hooks/auth/useAuthAction';
+import { useAppNavigation } from '@/navigation/types';
+
+export function ChangePasswordScreen() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const showToast = useToast();
+  const { api } = useSession();
+  const { email } = useCurrentUser();
+  const form = useForm({
+    resolver: zodResolver(changePasswordFormSchema),
+    defaultValues: { currentPassword: '', password: '' },
+  });
+  const { runAction, isRunning, errorMessage } = useAuthAction(form);
+  const resetRequest = useOnlineAction();
+
+  const submit = form.handleSubmit((body) =>
+    runAction(async () => {
+      await api.request('POST /auth/change-password', { body });
+      showToast(t('auth.changePassword.done'));
+      navigation.goBack();
+    }),
+  );
+
+  async function requestResetLink() {
+    await api.request('POST /auth/forgot-password', { body: { email } });
+    showToast(t('auth.changePassword.linkSent', { email }));
+  }
+
+  return (
+    <Screen
+      title={t('auth.changePassword.title')}
+      subtitle={email}
+      maxWidth={560}
+      footer={
+        <Button
+          label={t('auth.changePassword.submit')}
+          fill
+          needsConnection
+          isLoading={isRunning}
+          onPress={submit}
+        />
+      }
+    >
+      {errorMessage && <Banner tone="danger" message={errorMessage} />}
+      <Card>
+        <PasswordField
+          control={form.control}
+          name="currentPassword"
+          label={t('auth.changePassword.current')}
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('password')}
+        />
+        <NewPasswordField
+          control={form.control}
+          name="password"
+          icon="key"
+          onSubmitEditing={() => submit()}
+        />
+      </Card>
+      <Banner icon="shield" message={t('auth.changePassword.hint')} />
+      <Button
+        label={t('auth.changePassword.forgot')}
+        variant="link"
+        isLoading={resetRequest.isRunning}
+        onPress={() => resetRequest.run(requestResetLink, { isReadOnly: true })}
+      />
+    </Screen>
+  );
+}

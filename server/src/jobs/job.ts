@@ -6,6 +6,8 @@ export interface Job<Payload = unknown> {
   name: string;
   /** A cron pattern in UTC, for a job that the worker starts by itself. */
   schedule?: string;
+  /** Lower numbers run first. The default is 0. */
+  priority?: number;
   /** Parses a stored payload and runs the job. */
   run(context: Context, payload: Payload): Promise<void>;
 }
@@ -36,7 +38,7 @@ export async function enqueueJobs<Payload>(
   if (payloads.length === 0) return;
   await db.execute(sql`
     select count(*) from graphile_worker.add_jobs(array(
-      select (${job.name}, payload, null, null, null, null, null, null)::graphile_worker.job_spec
+      select (${job.name}, payload, null, null, null, null, ${job.priority ?? 0}, null)::graphile_worker.job_spec
       from json_array_elements(${JSON.stringify(payloads)}::json) as payload
     ))`);
 }

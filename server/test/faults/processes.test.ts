@@ -38,7 +38,10 @@ async function arrangeScenario() {
   }
 
   /** Inviting writes a user, an invite, an access event and a mail job, so it exercises the whole transaction. */
-  const writes = Array.from({ length: 40 }, () => ({ key: randomUUID(), email: `${randomUUID()}@example.com` }));
+  const writes = Array.from({ length: 40 }, () => ({
+    key: randomUUID(),
+    email: `${randomUUID()}@example.com`,
+  }));
 
   /** Resolves with undefined when no response arrives. */
   function sendInvite({ url }: ServerProcess, { key, email }: (typeof writes)[number]) {
@@ -65,8 +68,12 @@ async function arrangeScenario() {
     startProcess,
     sendInvite,
     sendAllWithFault,
-    sendAll: (process: ServerProcess) => Promise.all(writes.map((write) => sendInvite(process, write))),
-    listInviteIds: async () => (await server.db.select().from(invites).where(eq(invites.companyId, company.id))).map(({ id }) => id),
+    sendAll: (process: ServerProcess) =>
+      Promise.all(writes.map((write) => sendInvite(process, write))),
+    listInviteIds: async () =>
+      (await server.db.select().from(invites).where(eq(invites.companyId, company.id))).map(
+        ({ id }) => id,
+      ),
   };
 }
 
@@ -74,13 +81,17 @@ async function arrangeScenario() {
 async function makeJobsDue() {
   server.clock.advance(HOUR_MS);
   await server.runScheduledJob(unlockAbandonedJobs);
-  await server.db.execute(sql`select graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), now())`);
+  await server.db.execute(
+    sql`select graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), now())`,
+  );
 }
 
 function waitForMails(receiver: { mails: { to: string }[] }, writes: { email: string }[]) {
   return vi.waitFor(async () => {
     await makeJobsDue();
-    expect(receiver.mails.map(({ to }) => to)).toEqual(expect.arrayContaining(writes.map(({ email }) => email)));
+    expect(receiver.mails.map(({ to }) => to)).toEqual(
+      expect.arrayContaining(writes.map(({ email }) => email)),
+    );
   }, waitOptions);
 }
 
@@ -90,7 +101,9 @@ const listAcknowledgedIds = (responses: ({ status: number; body: any } | undefin
 it('keeps each write exactly once, and its job, when the process is killed mid-stream', async () => {
   const scenario = await arrangeScenario();
   const process = await scenario.startProcess();
-  const firstIds = listAcknowledgedIds(await scenario.sendAllWithFault(process, () => process.stop('SIGKILL')));
+  const firstIds = listAcknowledgedIds(
+    await scenario.sendAllWithFault(process, () => process.stop('SIGKILL')),
+  );
 
   const retryIds = listAcknowledgedIds(await scenario.sendAll(await scenario.startProcess()));
 
@@ -111,7 +124,11 @@ it('recovers without a restart when its database connections are cut mid-stream'
 
   const retryIds = listAcknowledgedIds(await scenario.sendAll(process));
 
-  expect(responses.map((response) => response?.status).filter((status) => status !== 201 && status !== 503)).toEqual([]);
+  expect(
+    responses
+      .map((response) => response?.status)
+      .filter((status) => status !== 201 && status !== 503),
+  ).toEqual([]);
   expect(retryIds).toHaveLength(scenario.writes.length);
   expect((await scenario.listInviteIds()).sort()).toEqual(retryIds.sort());
   await waitForMails(scenario.smtpReceiver, scenario.writes);
@@ -134,18 +151,26 @@ it('applies and mails a write once when two processes both receive it', async ()
   const scenario = await arrangeScenario();
   const [first, second] = await Promise.all([scenario.startProcess(), scenario.startProcess()]);
 
-  const [firstResponses, secondResponses] = await Promise.all([scenario.sendAll(first), scenario.sendAll(second)]);
+  const [firstResponses, secondResponses] = await Promise.all([
+    scenario.sendAll(first),
+    scenario.sendAll(second),
+  ]);
 
   expect(listAcknowledgedIds(firstResponses)).toEqual(listAcknowledgedIds(secondResponses));
   expect(await scenario.listInviteIds()).toHaveLength(scenario.writes.length);
-  await vi.waitFor(() => expect(scenario.smtpReceiver.mails).toHaveLength(scenario.writes.length), waitOptions);
+  await vi.waitFor(
+    () => expect(scenario.smtpReceiver.mails).toHaveLength(scenario.writes.length),
+    waitOptions,
+  );
 });
 
 it('exits with code 0 on SIGTERM, having committed only what it acknowledged', async () => {
   const scenario = await arrangeScenario();
   const process = await scenario.startProcess();
 
-  const ids = listAcknowledgedIds(await scenario.sendAllWithFault(process, () => process.stop('SIGTERM')));
+  const ids = listAcknowledgedIds(
+    await scenario.sendAllWithFault(process, () => process.stop('SIGTERM')),
+  );
 
   expect(await process.stop()).toBe(0);
   expect((await scenario.listInviteIds()).sort()).toEqual(ids.sort());

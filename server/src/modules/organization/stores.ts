@@ -4,6 +4,7 @@ import { mapConstraintErrors } from '../../db/constraint-errors.js';
 import { getOnlyRow, matchCompanyRow } from '../../db/queries.js';
 import { createFieldError, createNotFoundError } from '../../errors.js';
 import { requireRole } from '../auth/actor.js';
+import { moveShiftsToTimeZone } from '../shifts/time-zone-change.js';
 import { users } from '../users/tables.js';
 import type { CreateStoreInput, StoreDetail, StoreSummary, UpdateStoreInput } from './schemas.js';
 import { stores } from './tables.js';
@@ -84,6 +85,7 @@ export async function updateStore(
       );
     }
   }
+  if (timeZone !== undefined) await moveShiftsToTimeZone(context, id, timeZone);
   if (timeZone !== undefined || evaluatorId !== undefined) {
     await context.db.update(stores).set({ timeZone, evaluatorId }).where(eq(stores.id, id));
   }

@@ -1,5 +1,15 @@
+import type { EvaluationListView } from '@/components/evaluations/list/EvaluationList';
+import { EvaluationsScreen } from '@/screens/evaluations/EvaluationsScreen';
 import type { ScreenTable } from '../screenTable';
 
-export type EvaluationRoutes = Record<never, never>;
+export type EvaluationRoutes = {
+  Evaluations: { selectedId?: string; view?: EvaluationListView } | undefined;
+};
 
-export const evaluationScreens: ScreenTable<EvaluationRoutes> = {};
+export const evaluationScreens: ScreenTable<EvaluationRoutes> = {
+  Evaluations: {
+    component: EvaluationsScreen,
+    path: 'evaluations/:selectedId?',
+    tab: { icon: 'award', labelKey: 'evaluations.title' },
+  },
+};

@@ -60,7 +60,9 @@ export function getSubmittedContent(evaluation: Evaluation, step: Step): StepCon
     case 'goals':
       return goals.length > 0 ? { ...content, goals } : undefined;
     case 'self':
-      return selfScores ? { ...content, scores: selfScores, notes: evaluation.selfNotes } : undefined;
+      return selfScores
+        ? { ...content, scores: selfScores, notes: evaluation.selfNotes }
+        : undefined;
     case 'first':
       return firstScores ? { ...content, scores: firstScores } : undefined;
     case 'final':

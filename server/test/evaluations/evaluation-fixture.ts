@@ -90,3 +90,14 @@ export async function createEvaluationFixture(server: TestServer, options?: Eval
   const testCompany = await createTestCompany(server);
   return { ...testCompany, evaluation: await addEvaluation(testCompany, options) };
 }
+
+/** What the evaluated person's responses hold before `done`. */
+export const hiddenFromSubject = {
+  firstScores: null,
+  firstWeightedScore: null,
+  finalScores: null,
+  weightedScore: null,
+  defaultRating: null,
+  finalRating: null,
+  ratingNote: null,
+};

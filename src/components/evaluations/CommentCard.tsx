@@ -25,7 +25,9 @@ export function CommentCard({ evaluation, step }: CommentCardProps) {
   const label =
     isOwn && step === 'self'
       ? t('evaluations.comments.own')
-      : t(`evaluations.comments.${step}`, { name: submission?.actorName ?? evaluation.evaluatorName });
+      : t(`evaluations.comments.${step}`, {
+          name: submission?.actorName ?? evaluation.evaluatorName,
+        });
   return (
     <Card edge={stageTones[step]}>
       <Column gap={4}>

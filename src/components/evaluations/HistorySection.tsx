@@ -24,8 +24,10 @@ export const eventIcons: Record<EvaluationEvent['action'], { name: IconName; ton
 };
 
 export function formatEventTitle({ action, fromStage, toStage }: EvaluationEvent): string {
-  if (action === 'submitted') return i18n.t(`evaluations.history.submitted.${getPreviousStep(toStage)}`);
-  if (action === 'sent_back') return i18n.t(`evaluations.history.sentBack.${getPreviousStep(fromStage)}`);
+  if (action === 'submitted')
+    return i18n.t(`evaluations.history.submitted.${getPreviousStep(toStage)}`);
+  if (action === 'sent_back')
+    return i18n.t(`evaluations.history.sentBack.${getPreviousStep(fromStage)}`);
   return i18n.t(`evaluations.history.${action}`);
 }
 

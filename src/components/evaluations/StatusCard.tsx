@@ -22,7 +22,9 @@ interface Status {
 
 export function formatWaitingTitle({ stage, userName, evaluatorName }: EvaluationSummary): string {
   if (stage === 'final') return i18n.t('evaluations.status.waitingForAdmin');
-  return i18n.t('evaluations.status.waitingFor', { name: stage === 'first' ? evaluatorName : userName });
+  return i18n.t('evaluations.status.waitingFor', {
+    name: stage === 'first' ? evaluatorName : userName,
+  });
 }
 
 /** Who acts next, and by when. */
@@ -41,9 +43,11 @@ function getStatus(evaluation: Evaluation, transitions: Transitions, isOwn: bool
     title: i18n.t(`evaluations.status.${key}Title`),
     message: i18n.t(`evaluations.status.${key}Message`),
   });
-  if (transitions.pendingWrite) return describe('pending', { name: 'upload-cloud', tone: 'warning' });
+  if (transitions.pendingWrite)
+    return describe('pending', { name: 'upload-cloud', tone: 'warning' });
   if (evaluation.isCancelled) return describe('cancelled', eventIcons.cancelled);
-  if (evaluation.periodStatus === 'closed') return describe('closed', { name: 'lock', tone: 'neutral' });
+  if (evaluation.periodStatus === 'closed')
+    return describe('closed', { name: 'lock', tone: 'neutral' });
 
   const sentences = [formatNextAction(evaluation)];
   const isWaiting = getEditableStep(evaluation) === undefined;

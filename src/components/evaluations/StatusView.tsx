@@ -27,7 +27,13 @@ function StepSection(props: { evaluation: Evaluation; step: Step; content?: Step
   );
 }
 
-function ReceiptActions({ evaluation, transitions, isWide, onSelect, onClose }: EvaluationViewProps) {
+function ReceiptActions({
+  evaluation,
+  transitions,
+  isWide,
+  onSelect,
+  onClose,
+}: EvaluationViewProps) {
   const { t } = useTranslation();
   const nextId = useNextEvaluationId(evaluation);
 
@@ -36,7 +42,8 @@ function ReceiptActions({ evaluation, transitions, isWide, onSelect, onClose }: 
     if (transitions.hasReceipt && getEditableStep(evaluation)) {
       return { label: t('evaluations.status.continue'), onPress };
     }
-    if (nextId) return { label: t('evaluations.status.nextPerson'), onPress: () => onSelect(nextId) };
+    if (nextId)
+      return { label: t('evaluations.status.nextPerson'), onPress: () => onSelect(nextId) };
     if (transitions.hasReceipt && evaluation.stage === 'done') {
       return { label: t('evaluations.status.viewResult'), onPress };
     }
@@ -67,7 +74,10 @@ export function StatusView(props: EvaluationViewProps) {
       : undefined;
 
   return (
-    <EvaluationFrame {...props} footer={(pendingWrite || hasReceipt) && <ReceiptActions {...props} />}>
+    <EvaluationFrame
+      {...props}
+      footer={(pendingWrite || hasReceipt) && <ReceiptActions {...props} />}
+    >
       <StatusCard evaluation={evaluation} transitions={transitions} />
       {editableStep && (
         <StepSection evaluation={evaluation} step={editableStep} content={queuedDraft?.content} />

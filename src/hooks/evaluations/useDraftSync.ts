@@ -33,7 +33,8 @@ function useDraftResponses(evaluationId: string): void {
   useEffect(
     () =>
       queue.addResponseListener((write, outcome) => {
-        if (write.endpoint !== DRAFT_ENDPOINT || write.recordKey !== getRecordKey(evaluationId)) return;
+        if (write.endpoint !== DRAFT_ENDPOINT || write.recordKey !== getRecordKey(evaluationId))
+          return;
         const queryKey = getEvaluationQueryKey(evaluationId);
         if (outcome.status !== 'sent') return void queryClient.invalidateQueries({ queryKey });
         const saved = outcome.data as Schemas['EvaluationDraft'];

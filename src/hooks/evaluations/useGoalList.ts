@@ -1,23 +1,25 @@
 import { useFieldArray, useWatch, type UseFormReturn } from 'react-hook-form';
 import type { StepContent } from '@/utils/evaluationSteps';
-import { distributeEvenly, sumWeights } from '@/utils/weights';
+import { applyWeights, distributeEvenly, sumWeights, TOTAL_WEIGHT } from '@/utils/weights';
 
 type Goals = StepContent['goals'];
 
 function applyEvenWeights(goals: Goals): Goals {
-  const weights = distributeEvenly(goals.length);
-  return goals.map(({ text }, index) => ({ text, weight: weights[index] ?? 0 }));
+  return applyWeights(goals, distributeEvenly(goals.length));
 }
 
 /** Adds and removes goals. Weights stay even until the user has changed one. */
 export function useGoalList(form: UseFormReturn<StepContent, unknown, StepContent>) {
   const { fields, replace } = useFieldArray({ control: form.control, name: 'goals' });
   const goals = useWatch({ control: form.control, name: 'goals' });
-  const isEven = applyEvenWeights(goals).every(({ weight }, index) => weight === goals[index]?.weight);
-  const replaceGoals = (nextGoals: Goals) => replace(isEven ? applyEvenWeights(nextGoals) : nextGoals);
+  const isEven = applyEvenWeights(goals).every(
+    ({ weight }, index) => weight === goals[index]?.weight,
+  );
+  const replaceGoals = (nextGoals: Goals) =>
+    replace(isEven ? applyEvenWeights(nextGoals) : nextGoals);
 
   function addGoal(text: string) {
-    replaceGoals([...goals, { text, weight: Math.max(0, 100 - sumWeights(goals)) }]);
+    replaceGoals([...goals, { text, weight: Math.max(0, TOTAL_WEIGHT - sumWeights(goals)) }]);
   }
 
   /** Fills the first blank goal, or adds one. */
@@ -32,7 +34,8 @@ export function useGoalList(form: UseFormReturn<StepContent, unknown, StepConten
     isEven,
     addGoal,
     applyIdea,
-    removeGoal: (removedIndex: number) => replaceGoals(goals.filter((_, index) => index !== removedIndex)),
+    removeGoal: (removedIndex: number) =>
+      replaceGoals(goals.filter((_, index) => index !== removedIndex)),
     splitEvenly: () => replace(applyEvenWeights(goals)),
   };
 }

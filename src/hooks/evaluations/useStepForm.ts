@@ -73,7 +73,10 @@ export function useStepForm(evaluation: Evaluation, step: Step) {
 
   useEffect(
     () =>
-      form.subscribe({ formState: { values: true }, callback: ({ values }) => handleValues(values) }),
+      form.subscribe({
+        formState: { values: true },
+        callback: ({ values }) => handleValues(values),
+      }),
     [form],
   );
   useEffect(() => loadStoredContent(), [contentJson]);

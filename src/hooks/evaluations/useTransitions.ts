@@ -51,7 +51,10 @@ export function useTransitions(evaluation: Evaluation) {
       { path: { id }, body: { ...expectedState, ...buildSubmitFields(step, content) } },
       {
         recordKey,
-        label: t('evaluations.writeLabel', { step: t(`evaluations.titles.${step}`), name: userName }),
+        label: t('evaluations.writeLabel', {
+          step: t(`evaluations.titles.${step}`),
+          name: userName,
+        }),
         draftKey: getDraftKey(id, step),
         successMessage,
       },
@@ -67,7 +70,10 @@ export function useTransitions(evaluation: Evaluation) {
       { path: { id }, body: { ...expectedState, reason } },
       {
         recordKey,
-        label: t('evaluations.writeLabel', { step: t('evaluations.sendBack.action'), name: userName }),
+        label: t('evaluations.writeLabel', {
+          step: t('evaluations.sendBack.action'),
+          name: userName,
+        }),
         draftKey: getDraftKey(id, 'send-back'),
       },
     );

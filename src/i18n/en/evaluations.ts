@@ -163,7 +163,8 @@ export const evaluations = {
     intro_one: '{{count}} question, about five minutes.',
     intro_other: '{{count}} questions, about five minutes.',
     tips: {
-      choose: 'For each one, pick the line that is closest to how you worked. 3 meets the standard.',
+      choose:
+        'For each one, pick the line that is closest to how you worked. 3 meets the standard.',
       saved: 'Every tap is saved, even offline. Stop whenever you need to.',
       reader: '{{evaluator}} reads your answers after you submit, and then adds their own scores.',
     },
@@ -208,7 +209,12 @@ export const evaluations = {
     interviewCount_one: '{{count}} recent interview',
     interviewCount_other: '{{count}} recent interviews',
   },
-  comments: { own: 'Your comment', self: 'From {{name}}', first: 'From {{name}}, evaluator', final: 'From {{name}}, administrator' },
+  comments: {
+    own: 'Your comment',
+    self: 'From {{name}}',
+    first: 'From {{name}}, evaluator',
+    final: 'From {{name}}, administrator',
+  },
   sendBack: {
     action: 'Send back',
     to: {
@@ -237,7 +243,8 @@ export const evaluations = {
     up: 'Up {{difference}} on last period',
     down: 'Down {{difference}} on last period',
     same: 'Same as last period',
-    overridden: 'The score gives {{defaultRating}}. The administrator set the rating to {{finalRating}}.',
+    overridden:
+      'The score gives {{defaultRating}}. The administrator set the rating to {{finalRating}}.',
     byCriterion: 'By criterion',
     you: 'You',
     final: 'Final',

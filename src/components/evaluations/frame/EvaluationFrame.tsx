@@ -37,7 +37,8 @@ function useHeading(evaluation: Evaluation) {
   const isOwn = useCurrentUser().id === evaluation.userId;
   const stageTitle = t(`evaluations.titles.${stage}`);
   const due =
-    dueDate && t(isOverdue ? 'evaluations.wasDue' : 'evaluations.due', { date: formatDate(dueDate) });
+    dueDate &&
+    t(isOverdue ? 'evaluations.wasDue' : 'evaluations.due', { date: formatDate(dueDate) });
 
   if (stage === 'done') {
     return {

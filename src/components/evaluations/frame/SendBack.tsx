@@ -85,7 +85,11 @@ export function SendBackMenu(props: SendBackProps) {
   } as const;
   return (
     <>
-      <IconButton icon="more-vertical" label={t('common.more')} onPress={() => setOpenSheet('menu')} />
+      <IconButton
+        icon="more-vertical"
+        label={t('common.more')}
+        onPress={() => setOpenSheet('menu')}
+      />
       {openSheet === 'menu' && (
         <ActionSheet title={props.evaluation.userName} actions={[action]} onClose={closeSheet} />
       )}

@@ -75,7 +75,12 @@ export function StageStepper({ stage, onOpenStep }: StageStepperProps) {
         const label = t(`evaluations.stepper.${state}`, { step: t(`evaluations.stages.${step}`) });
         const marker = <StepMarker step={step} state={state} />;
         return state === 'finished' && onOpenStep ? (
-          <Touchable key={step} aria-label={label} style={styles.step} onPress={() => onOpenStep(step)}>
+          <Touchable
+            key={step}
+            aria-label={label}
+            style={styles.step}
+            onPress={() => onOpenStep(step)}
+          >
             {marker}
           </Touchable>
         ) : (

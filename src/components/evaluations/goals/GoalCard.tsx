@@ -62,7 +62,11 @@ export function GoalCard({ form, index, onRemove }: GoalCardProps) {
           />
         </Row>
         {onRemove && (
-          <IconButton icon="trash-2" label={t('evaluations.goals.remove', { number })} onPress={remove} />
+          <IconButton
+            icon="trash-2"
+            label={t('evaluations.goals.remove', { number })}
+            onPress={remove}
+          />
         )}
       </Row>
       <FieldError message={weight.fieldState.error?.message} />

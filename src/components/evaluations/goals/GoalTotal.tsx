@@ -7,14 +7,23 @@ import type { Schemas } from '@/services/api/types';
 import { sumWeights } from '@/utils/weights';
 
 /** The live total of the weights. `showsError` turns its advice into the reason that a submit was blocked. */
-export function GoalTotal({ goals, showsError }: { goals: Schemas['Goal'][]; showsError: boolean }) {
+export function GoalTotal({
+  goals,
+  showsError,
+}: {
+  goals: Schemas['Goal'][];
+  showsError: boolean;
+}) {
   const { t } = useTranslation();
   const total = sumWeights(goals);
   const isValid = total === 100;
-  const advice = t(total < 100 ? 'evaluations.goals.totalTooLow' : 'evaluations.goals.totalTooHigh', {
-    total,
-    difference: Math.abs(100 - total),
-  });
+  const advice = t(
+    total < 100 ? 'evaluations.goals.totalTooLow' : 'evaluations.goals.totalTooHigh',
+    {
+      total,
+      difference: Math.abs(100 - total),
+    },
+  );
   return (
     <Column gap={4}>
       <ProgressBar

@@ -11,7 +11,8 @@ function StatusBadge({ evaluation }: { evaluation: EvaluationSummary }) {
   const { stage, finalRating, weightedScore, isOverdue, returnReason } = evaluation;
   if (usePendingTransition(evaluation)) return <PendingBadge />;
   if (evaluation.isCancelled) return null;
-  if (stage === 'done' && finalRating) return <RatingBadge rating={finalRating} score={weightedScore} />;
+  if (stage === 'done' && finalRating)
+    return <RatingBadge rating={finalRating} score={weightedScore} />;
   if (isOverdue) return <Badge label={t('common.overdue')} tone="danger" />;
   if (returnReason) return <Badge label={t('evaluations.sendBack.sentBack')} tone="danger" />;
   return null;

@@ -56,7 +56,9 @@ function InProgressCard({ evaluation, ...cardProps }: OwnCardProps) {
         <Column gap={4} align="flex-end">
           {isPending && <PendingBadge />}
           {isOwnTurn && dueDate && <DueBadge dueDate={dueDate} today={today} />}
-          {isOwnTurn && returnReason && <Badge label={t('evaluations.sendBack.sentBack')} tone="danger" />}
+          {isOwnTurn && returnReason && (
+            <Badge label={t('evaluations.sendBack.sentBack')} tone="danger" />
+          )}
         </Column>
       </Row>
       <StageStepper stage={stage} />
@@ -75,17 +77,26 @@ export function OwnEvaluations({ selectedId, onSelect }: Selection) {
   const { query, items = [], firstPage } = useEvaluationPages({ userId: useCurrentUser().id });
   const hasOpenPeriod = firstPage?.periods.some(({ status }) => status === 'open');
   const absence = hasOpenPeriod
-    ? { title: t('evaluations.list.notEnrolled'), message: t('evaluations.list.notEnrolledMessage') }
+    ? {
+        title: t('evaluations.list.notEnrolled'),
+        message: t('evaluations.list.notEnrolledMessage'),
+      }
     : { title: t('evaluations.list.noPeriod'), message: t('evaluations.list.noPeriodMessage') };
-  const hasOnlyClosed = items.length > 0 && items.every(({ periodStatus }) => periodStatus === 'closed');
+  const hasOnlyClosed =
+    items.length > 0 && items.every(({ periodStatus }) => periodStatus === 'closed');
   const firstFinished = items.find((evaluation) => !isInProgress(evaluation));
 
   function renderEvaluation(evaluation: EvaluationSummary) {
-    const cardProps = { isSelected: evaluation.id === selectedId, onPress: () => onSelect(evaluation.id) };
+    const cardProps = {
+      isSelected: evaluation.id === selectedId,
+      onPress: () => onSelect(evaluation.id),
+    };
     if (isInProgress(evaluation)) return <InProgressCard evaluation={evaluation} {...cardProps} />;
     return (
       <Column gap={8}>
-        {evaluation === firstFinished && <GroupHeading title={t('evaluations.list.groups.finished')} />}
+        {evaluation === firstFinished && (
+          <GroupHeading title={t('evaluations.list.groups.finished')} />
+        )}
         <ItemCard
           {...cardProps}
           title={evaluation.periodName}

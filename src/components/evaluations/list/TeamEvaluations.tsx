@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Avatar } from '@/components/ui/Avatar';
-import { Button } from '@/components/ui/Button';
 import { ItemCard } from '@/components/ui/Card';
 import type { EmptyStateProps } from '@/components/ui/EmptyState';
 import { Column, Row } from '@/components/ui/Layout';
@@ -12,7 +11,6 @@ import { useCurrentUser } from '@/contexts/SessionContext';
 import { useEvaluationPages } from '@/hooks/evaluations/useEvaluations';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import type { Selection } from '@/navigation/ListDetail';
-import { useAppNavigation } from '@/navigation/types';
 import type { EvaluationSummary } from '@/utils/evaluationSteps';
 import { joinDetails } from '@/utils/format';
 import { EvaluationBadges } from './EvaluationBadges';
@@ -27,7 +25,6 @@ function getGroup({ allowedActions, stage, isCancelled, periodStatus }: Evaluati
 
 export function TeamEvaluations({ selectedId, onSelect }: Selection) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const isAdmin = useCurrentUser().role === 'admin';
   const [filters, setFilters] = useState<TeamFilters>({ search: '' });
   const search = useDebouncedValue(filters.search.trim());
@@ -43,9 +40,10 @@ export function TeamEvaluations({ selectedId, onSelect }: Selection) {
     search: search || undefined,
   });
   const periods = firstPage?.periods ?? [];
-  const listedPeriods = periods.filter(({ id, status }) => (periodId ? id === periodId : status === 'open'));
+  const listedPeriods = periods.filter(({ id, status }) =>
+    periodId ? id === periodId : status === 'open',
+  );
   const onlyPeriod = listedPeriods.length === 1 ? listedPeriods[0] : undefined;
-  const openPeriods = () => navigation.navigate('Periods', { selectedId: onlyPeriod?.id });
 
   function getEmptyState(): EmptyStateProps {
     const icon = 'award';
@@ -53,8 +51,9 @@ export function TeamEvaluations({ selectedId, onSelect }: Selection) {
       return {
         icon,
         title: t('evaluations.list.noPeriod'),
-        message: t(isAdmin ? 'evaluations.list.noPeriodAdminMessage' : 'evaluations.list.noPeriodMessage'),
-        action: isAdmin ? { label: t('evaluations.list.managePeriods'), onPress: openPeriods } : undefined,
+        message: t(
+          isAdmin ? 'evaluations.list.noPeriodAdminMessage' : 'evaluations.list.noPeriodMessage',
+        ),
       };
     }
     if (search || stage || storeId || isOverdue) {
@@ -64,7 +63,6 @@ export function TeamEvaluations({ selectedId, onSelect }: Selection) {
       icon,
       title: t('evaluations.list.noTeam'),
       message: t('evaluations.list.noTeamMessage'),
-      action: isAdmin ? { label: t('evaluations.list.addPeople'), onPress: openPeriods } : undefined,
     };
   }
 
@@ -75,11 +73,18 @@ export function TeamEvaluations({ selectedId, onSelect }: Selection) {
     return (
       <Column gap={8}>
         {(!previous || getGroup(previous) !== group) && (
-          <GroupHeading title={t(`evaluations.list.groups.${group}`, { count: firstPage?.counts.actorTurn })} />
+          <GroupHeading
+            title={t(`evaluations.list.groups.${group}`, { count: firstPage?.counts.actorTurn })}
+          />
         )}
         <ItemCard
           title={userName}
-          description={joinDetails(gradeName, courseName, isAdmin && storeName, !onlyPeriod && periodName)}
+          description={joinDetails(
+            gradeName,
+            courseName,
+            isAdmin && storeName,
+            !onlyPeriod && periodName,
+          )}
           leading={<Avatar name={userName} />}
           trailing={<EvaluationBadges evaluation={evaluation} />}
           edge={group === 'turn' ? 'info' : undefined}
@@ -117,7 +122,6 @@ export function TeamEvaluations({ selectedId, onSelect }: Selection) {
                   showsLabel
                 />
               </Column>
-              <Button label={t('evaluations.list.periodProgress')} variant="link" onPress={openPeriods} />
             </Row>
           )
         }

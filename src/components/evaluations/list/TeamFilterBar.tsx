@@ -30,7 +30,9 @@ interface TeamFilterBarProps {
 function StoreFilter({ value, onChange }: { value?: string; onChange(storeId?: string): void }) {
   const { t } = useTranslation();
   const options = buildUnitOptions(useOrganization().data?.stores, value);
-  return <FilterChip label={t('common.store')} options={options} value={value} onChange={onChange} />;
+  return (
+    <FilterChip label={t('common.store')} options={options} value={value} onChange={onChange} />
+  );
 }
 
 export function TeamFilterBar({ filters, periods, periodLabel, onChange }: TeamFilterBarProps) {
@@ -69,7 +71,9 @@ export function TeamFilterBar({ filters, periods, periodLabel, onChange }: TeamF
           value={filters.stage}
           onChange={(stage) => update({ stage })}
         />
-        {isAdmin && <StoreFilter value={filters.storeId} onChange={(storeId) => update({ storeId })} />}
+        {isAdmin && (
+          <StoreFilter value={filters.storeId} onChange={(storeId) => update({ storeId })} />
+        )}
         <Chip
           label={t('common.overdue')}
           isSelected={filters.isOverdue === true}
@@ -79,7 +83,10 @@ export function TeamFilterBar({ filters, periods, periodLabel, onChange }: TeamF
       {isChoosingPeriod && (
         <OptionSheet<string | undefined>
           title={t('evaluations.list.period')}
-          options={[{ value: undefined, label: t('evaluations.list.openPeriods') }, ...periodOptions]}
+          options={[
+            { value: undefined, label: t('evaluations.list.openPeriods') },
+            ...periodOptions,
+          ]}
           value={filters.periodId}
           onChange={(periodId) => update({ periodId })}
           onClose={() => setIsChoosingPeriod(false)}

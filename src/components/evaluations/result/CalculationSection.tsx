@@ -42,7 +42,11 @@ export function CalculationSection({ evaluation }: { evaluation: Evaluation }) {
           {ratingScale.map(({ rating, minScore }) => {
             const color = rating === defaultRating ? 'info' : 'secondary';
             return (
-              <View key={rating} accessible style={[styles.level, rating === defaultRating && styles.reached]}>
+              <View
+                key={rating}
+                accessible
+                style={[styles.level, rating === defaultRating && styles.reached]}
+              >
                 <Text variant="label" color={color}>
                   {rating}
                 </Text>

@@ -38,7 +38,12 @@ export function CriterionChart({ evaluation, isOwn }: { evaluation: Evaluation; 
         {evaluation.criteria.map(({ id, title, weight }) => {
           const selfScore = evaluation.selfScores?.[id] ?? 0;
           const finalScore = evaluation.finalScores?.[id] ?? 0;
-          const label = t('evaluations.result.criterionLabel', { title, weight, selfScore, finalScore });
+          const label = t('evaluations.result.criterionLabel', {
+            title,
+            weight,
+            selfScore,
+            finalScore,
+          });
           return (
             <Column key={id} accessible role="img" aria-label={label} gap={2}>
               <Row align="baseline" gap={6}>
@@ -52,7 +57,9 @@ export function CriterionChart({ evaluation, isOwn }: { evaluation: Evaluation; 
                 <View style={styles.track}>
                   <View style={[styles.bar, { width: formatShare(finalScore) }]} />
                 </View>
-                <View style={[styles.marker, styles.plottedMarker, { left: formatShare(selfScore) }]} />
+                <View
+                  style={[styles.marker, styles.plottedMarker, { left: formatShare(selfScore) }]}
+                />
               </View>
             </Column>
           );

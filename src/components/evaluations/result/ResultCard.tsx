@@ -22,7 +22,12 @@ function RatingRing({ rating, score }: { rating: string; score: number }) {
   const colors = useColors();
   const circle = { cx: RING_CENTER, cy: RING_CENTER, r: RING_RADIUS, strokeWidth: RING_WIDTH };
   return (
-    <View accessible role="img" aria-label={t('evaluations.result.ratingLabel', { rating })} style={styles.ring}>
+    <View
+      accessible
+      role="img"
+      aria-label={t('evaluations.result.ratingLabel', { rating })}
+      style={styles.ring}
+    >
       <View style={styles.arc}>
         <Svg width={RING_SIZE} height={RING_SIZE}>
           <Circle {...circle} fill="none" stroke={colors.tones.info.fill} />

@@ -41,7 +41,9 @@ function PerformanceCard({ context, fill }: { context: Evaluation['context']; fi
         />
         <Figure
           label={t('evaluations.evidence.lastPeriod')}
-          value={lastResult && joinDetails(lastResult.finalRating, formatScore(lastResult.weightedScore))}
+          value={
+            lastResult && joinDetails(lastResult.finalRating, formatScore(lastResult.weightedScore))
+          }
         />
       </Row>
       {monthlyAverage !== null && (

@@ -12,7 +12,13 @@ import { findDefaultRating, type Evaluation } from '@/utils/evaluationSteps';
 import { formatScore } from '@/utils/format';
 import { computeRunningScore } from '@/utils/scores';
 
-export function RatingCard({ evaluation, stepForm }: { evaluation: Evaluation; stepForm: StepForm }) {
+export function RatingCard({
+  evaluation,
+  stepForm,
+}: {
+  evaluation: Evaluation;
+  stepForm: StepForm;
+}) {
   const { t } = useTranslation();
   const { control } = stepForm.form;
   const { field: override } = useController({ control, name: 'finalRating' });
@@ -43,15 +49,21 @@ export function RatingCard({ evaluation, stepForm }: { evaluation: Evaluation; s
       <Row justify="space-between" wrap>
         <Text variant="label">{t('evaluations.scoring.rating')}</Text>
         <Badge
-          label={t(isOverridden ? 'evaluations.scoring.overridden' : 'evaluations.scoring.defaultRating', {
-            rating: defaultRating,
-          })}
+          label={t(
+            isOverridden ? 'evaluations.scoring.overridden' : 'evaluations.scoring.defaultRating',
+            {
+              rating: defaultRating,
+            },
+          )}
           tone={isOverridden ? 'warning' : 'neutral'}
         />
       </Row>
       <SegmentedControl
         label={t('evaluations.scoring.rating')}
-        options={evaluation.ratingScale.map((level) => ({ value: level.rating, label: level.rating }))}
+        options={evaluation.ratingScale.map((level) => ({
+          value: level.rating,
+          label: level.rating,
+        }))}
         value={rating}
         onChange={(value) => override.onChange(value === defaultRating ? null : value)}
       />

@@ -8,7 +8,13 @@ import { formatScore } from '@/utils/format';
 import { computeRunningScore, countScored } from '@/utils/scores';
 import { RatingBadge } from '../RatingBadge';
 
-export function RunningScore({ evaluation, stepForm }: { evaluation: Evaluation; stepForm: StepForm }) {
+export function RunningScore({
+  evaluation,
+  stepForm,
+}: {
+  evaluation: Evaluation;
+  stepForm: StepForm;
+}) {
   const { t } = useTranslation();
   const { criteria } = evaluation;
   const { scores, finalRating } = stepForm.content;
@@ -25,7 +31,10 @@ export function RunningScore({ evaluation, stepForm }: { evaluation: Evaluation;
           showsLabel
         />
       </Column>
-      <Text variant="section" aria-label={t('evaluations.scoring.runningScore', { score: scoreText })}>
+      <Text
+        variant="section"
+        aria-label={t('evaluations.scoring.runningScore', { score: scoreText })}
+      >
         {scoreText}
       </Text>
       {rating && <RatingBadge rating={rating} />}

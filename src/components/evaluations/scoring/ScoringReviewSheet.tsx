@@ -24,10 +24,15 @@ export function ScoringReviewSheet(props: ScoringReviewSheetProps) {
   const { evaluation, stepForm, isSending, onSubmit, onSubmitAndNext } = props;
   const { t } = useTranslation();
   const { step, content } = stepForm;
-  const missingCount = evaluation.criteria.length - countScored(evaluation.criteria, content.scores);
+  const missingCount =
+    evaluation.criteria.length - countScored(evaluation.criteria, content.scores);
   const buttonState = { isDisabled: missingCount > 0, isLoading: isSending };
   return (
-    <Sheet title={t('evaluations.review.title')} subtitle={evaluation.userName} onClose={props.onClose}>
+    <Sheet
+      title={t('evaluations.review.title')}
+      subtitle={evaluation.userName}
+      onClose={props.onClose}
+    >
       {missingCount > 0 && (
         <Banner tone="danger" message={t('evaluations.review.missing', { count: missingCount })} />
       )}

@@ -35,7 +35,8 @@ export function ScoringStep({ step, ...props }: EvaluationViewProps & { step: 'f
 
   const submitAndOpen = (openedId?: string) =>
     stepForm.form.handleSubmit(async (content) => {
-      const message = openedId && t('evaluations.scoring.submittedFor', { name: evaluation.userName });
+      const message =
+        openedId && t('evaluations.scoring.submittedFor', { name: evaluation.userName });
       const isAccepted = await transitions.submit(step, content, message);
       setIsReviewing(false);
       if (isAccepted && openedId) onSelect(openedId);

@@ -19,12 +19,16 @@ export function SelfIntro({ evaluation }: { evaluation: Evaluation }) {
         <Text role="heading" variant="section">
           {t('evaluations.self.introTitle')}
         </Text>
-        <Text color="secondary">{t('evaluations.self.intro', { count: evaluation.criteria.length })}</Text>
+        <Text color="secondary">
+          {t('evaluations.self.intro', { count: evaluation.criteria.length })}
+        </Text>
       </Column>
       {tips.map(({ key, icon, tone }) => (
         <Row key={key} gap={12}>
           <IconTile name={icon} tone={tone} />
-          <Text fill>{t(`evaluations.self.tips.${key}`, { evaluator: evaluation.evaluatorName })}</Text>
+          <Text fill>
+            {t(`evaluations.self.tips.${key}`, { evaluator: evaluation.evaluatorName })}
+          </Text>
         </Row>
       ))}
     </Card>

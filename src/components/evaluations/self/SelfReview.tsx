@@ -11,7 +11,8 @@ import type { SelfPageProps } from './SelfCriterionPage';
 export function SelfReview({ evaluation, stepForm, onOpenPage }: SelfPageProps) {
   const { t } = useTranslation();
   const { content, form } = stepForm;
-  const missingCount = evaluation.criteria.length - countScored(evaluation.criteria, content.scores);
+  const missingCount =
+    evaluation.criteria.length - countScored(evaluation.criteria, content.scores);
   return (
     <Section title={t('evaluations.review.title')}>
       {missingCount > 0 ? (

@@ -36,7 +36,8 @@ export function SelfStep(props: EvaluationViewProps) {
       return { label: t('evaluations.self.start'), trailingIcon, onPress: () => openPage(0) };
     }
     // With everything scored, the user came here from the review to change one answer.
-    const isLast = page === criteria.length - 1 || countScored(criteria, scores) === criteria.length;
+    const isLast =
+      page === criteria.length - 1 || countScored(criteria, scores) === criteria.length;
     return isLast
       ? { label: t('evaluations.self.review'), trailingIcon, onPress: () => openPage('review') }
       : { label: t('common.next'), trailingIcon, onPress: () => openPage(page + 1) };

@@ -1,5 +1,6 @@
 import { and, desc, eq, isNull, sql } from 'drizzle-orm';
 import type { ActorContext } from '../../context.js';
+import { requireRole } from '../auth/actor.js';
 import { stores } from '../organization/tables.js';
 import { DEFAULT_CUTOFF_TIME, getHygieneDate } from './hygiene-date.js';
 import { hygieneChecks, hygieneFlags, hygieneTemplates } from './tables.js';
@@ -55,6 +56,14 @@ export async function listStoreStatuses({ db, actor, now }: ActorContext, storeI
 
   return rows.map(({ timeZone, cutoffTime, lastCheckDate, itemCount, ...store }) => {
     const date = getHygieneDate(now, timeZone, cutoffTime ?? DEFAULT_CUTOFF_TIME);
-    return { ...store, date, itemCount: itemCount ?? 0, isSubmitted: lastCheckDate === date };
+    const isSubmitted = lastCheckDate !== null && lastCheckDate >= date;
+    return { ...store, date, itemCount: itemCount ?? 0, isSubmitted };
   });
+}
+
+export async function listManagedStoreStatuses(context: ActorContext) {
+  const { actor } = context;
+  requireRole(actor, 'manager', 'admin');
+  if (actor.role === 'admin') return listStoreStatuses(context);
+  return actor.storeId ? listStoreStatuses(context, actor.storeId) : [];
 }

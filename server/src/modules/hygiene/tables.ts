@@ -43,6 +43,14 @@ export interface HygieneResult {
   photoPath?: string;
 }
 
+const authorColumns = () => ({
+  userId: uuid().notNull(),
+  /** On a locked shared tablet, `userId` is the signed-in account, not necessarily the person at the screen. */
+  isFromSharedTablet: boolean().notNull().default(false),
+  /** The name that was typed on the shared tablet, if any. */
+  typedName: text(),
+});
+
 /** Append-only. A check's reference to a row is therefore its snapshot of the items. */
 export const hygieneTemplates = pgTable(
   'hygiene_templates',
@@ -77,11 +85,7 @@ export const hygieneChecks = pgTable(
     storeId: uuid().notNull(),
     date: date().notNull(),
     templateId: uuid().notNull(),
-    userId: uuid().notNull(),
-    /** On a locked shared tablet, `userId` is the signed-in account, not necessarily who did the check. */
-    isFromSharedTablet: boolean().notNull().default(false),
-    /** The name that was typed on the shared tablet, if any. */
-    performerName: text(),
+    ...authorColumns(),
     /** By item id. */
     results: jsonb().$type<Record<string, HygieneResult>>().notNull(),
     isLate: boolean().notNull(),
@@ -106,9 +110,8 @@ export const hygieneFlags = pgTable(
     date: date().notNull(),
     checkId: uuid().notNull(),
     itemId: uuid().notNull(),
-    /** The item and result as first reported, by the check itself or by a second check of that day. */
+    /** A second check of the day may report an item of another template version. */
     item: jsonb().$type<HygieneItem>().notNull(),
-    result: jsonb().$type<HygieneResult>().notNull(),
     resolvedAt: instantColumn(),
   },
   (table) => [
@@ -124,7 +127,7 @@ export const hygieneFlags = pgTable(
   ],
 );
 
-/** `reported` is an NG result of a second check that was refused as a duplicate. */
+/** `reported` is an NG result: the check's own, or that of a second check which was refused as a duplicate. */
 export const followUpActionEnum = pgEnum('hygiene_follow_up_action', [
   'reported',
   'noted',
@@ -139,8 +142,7 @@ export const hygieneFollowUps = pgTable(
     id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
     companyId: uuid().notNull(),
     flagId: uuid().notNull(),
-    authorId: uuid().notNull(),
-    isFromSharedTablet: boolean().notNull().default(false),
+    ...authorColumns(),
     action: followUpActionEnum().notNull(),
     note: text().notNull(),
     reading: numeric({ precision: 4, scale: 1, mode: 'number' }),
@@ -149,7 +151,7 @@ export const hygieneFollowUps = pgTable(
   },
   (table) => [
     referenceInCompany(table, table.flagId, hygieneFlags),
-    referenceInCompany(table, table.authorId, users),
+    referenceInCompany(table, table.userId, users),
     index().on(table.flagId),
   ],
 );

@@ -1,0 +1,66 @@
+import { createRoute } from '@hono/zod-openapi';
+import { buildSinglePage, createPageSchema } from '../../http/pagination.js';
+import { createRouter, describeJsonBody, describeJsonResponse } from '../../http/router.js';
+import { idParamsSchema } from '../../http/schemas.js';
+import { addFollowUp } from './flag-changes.js';
+import { listFlags } from './flag-queries.js';
+import { getHistory } from './history.js';
+import {
+  createFollowUpSchema,
+  flagQuerySchema,
+  flagSchema,
+  historySchema,
+  monthQuerySchema,
+  storeStatusSchema,
+} from './schemas.js';
+import { listManagedStoreStatuses } from './store-statuses.js';
+
+export const reviewRoutes = createRouter();
+
+reviewRoutes.openapi(
+  createRoute({
+    method: 'get',
+    path: '/hygiene-statuses',
+    operationId: 'listHygieneStatuses',
+    responses: describeJsonResponse(200, createPageSchema(storeStatusSchema)),
+  }),
+  async (c) => c.json(buildSinglePage(await listManagedStoreStatuses(c.var.context)), 200),
+);
+
+reviewRoutes.openapi(
+  createRoute({
+    method: 'get',
+    path: '/stores/{id}/hygiene-history',
+    operationId: 'getHygieneHistory',
+    request: { params: idParamsSchema, query: monthQuerySchema },
+    responses: describeJsonResponse(200, historySchema),
+  }),
+  async (c) =>
+    c.json(
+      await getHistory(c.var.context, c.req.valid('param').id, c.req.valid('query').month),
+      200,
+    ),
+);
+
+reviewRoutes.openapi(
+  createRoute({
+    method: 'get',
+    path: '/hygiene-flags',
+    operationId: 'listHygieneFlags',
+    request: { query: flagQuerySchema },
+    responses: describeJsonResponse(200, createPageSchema(flagSchema)),
+  }),
+  async (c) => c.json(await listFlags(c.var.context, c.req.valid('query')), 200),
+);
+
+reviewRoutes.openapi(
+  createRoute({
+    method: 'post',
+    path: '/hygiene-flags/{id}/follow-ups',
+    operationId: 'createHygieneFollowUp',
+    request: { params: idParamsSchema, body: describeJsonBody(createFollowUpSchema) },
+    responses: describeJsonResponse(201, flagSchema),
+  }),
+  async (c) =>
+    c.json(await addFollowUp(c.var.context, c.req.valid('param').id, c.req.valid('json')), 201),
+);

@@ -1,10 +1,12 @@
 import { createRoute } from '@hono/zod-openapi';
+import { describeWorkbookResponse, sendWorkbook } from '../../http/download.js';
 import { buildSinglePage, createPageSchema } from '../../http/pagination.js';
 import { createRouter, describeJsonBody, describeJsonResponse } from '../../http/router.js';
 import { idParamsSchema } from '../../http/schemas.js';
 import { addFollowUp } from './flag-changes.js';
 import { listFlags } from './flag-queries.js';
 import { getHistory } from './history.js';
+import { exportMonth } from './month-export.js';
 import {
   createFollowUpSchema,
   flagQuerySchema,
@@ -40,6 +42,21 @@ reviewRoutes.openapi(
       await getHistory(c.var.context, c.req.valid('param').id, c.req.valid('query').month),
       200,
     ),
+);
+
+reviewRoutes.openapi(
+  createRoute({
+    method: 'get',
+    path: '/stores/{id}/hygiene-export',
+    operationId: 'exportHygieneMonth',
+    request: { params: idParamsSchema, query: monthQuerySchema },
+    responses: describeWorkbookResponse(),
+  }),
+  async (c) => {
+    const { id } = c.req.valid('param');
+    const { workbook, fileName } = await exportMonth(c.var.context, id, c.req.valid('query').month);
+    return sendWorkbook(workbook, fileName);
+  },
 );
 
 reviewRoutes.openapi(

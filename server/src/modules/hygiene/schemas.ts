@@ -185,6 +185,7 @@ const daySchema = z
 export const historySchema = z
   .object({
     storeName: z.string(),
+    timeZone: z.string(),
     month: monthSchema,
     firstMonth: monthSchema,
     today: dateSchema,

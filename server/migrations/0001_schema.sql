@@ -137,7 +137,7 @@ CREATE TABLE "hygiene_checks" (
 	"template_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
 	"is_from_shared_tablet" boolean DEFAULT false NOT NULL,
-	"performer_name" text,
+	"typed_name" text,
 	"results" jsonb NOT NULL,
 	"is_late" boolean NOT NULL,
 	"submitted_at" timestamp (3) with time zone NOT NULL,
@@ -153,7 +153,6 @@ CREATE TABLE "hygiene_flags" (
 	"check_id" uuid NOT NULL,
 	"item_id" uuid NOT NULL,
 	"item" jsonb NOT NULL,
-	"result" jsonb NOT NULL,
 	"resolved_at" timestamp (3) with time zone,
 	CONSTRAINT "hygiene_flags_companyId_id_unique" UNIQUE("company_id","id"),
 	CONSTRAINT "hygiene_flags_check_item_unique" UNIQUE("check_id","item_id")
@@ -163,8 +162,9 @@ CREATE TABLE "hygiene_follow_ups" (
 	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "hygiene_follow_ups_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"company_id" uuid NOT NULL,
 	"flag_id" uuid NOT NULL,
-	"author_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
 	"is_from_shared_tablet" boolean DEFAULT false NOT NULL,
+	"typed_name" text,
 	"action" "hygiene_follow_up_action" NOT NULL,
 	"note" text NOT NULL,
 	"reading" numeric(4, 1),
@@ -512,7 +512,7 @@ ALTER TABLE "hygiene_checks" ADD CONSTRAINT "hygiene_checks_company_id_user_id_u
 ALTER TABLE "hygiene_flags" ADD CONSTRAINT "hygiene_flags_company_id_store_id_stores_company_id_id_fk" FOREIGN KEY ("company_id","store_id") REFERENCES "public"."stores"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "hygiene_flags" ADD CONSTRAINT "hygiene_flags_company_id_check_id_hygiene_checks_company_id_id_fk" FOREIGN KEY ("company_id","check_id") REFERENCES "public"."hygiene_checks"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "hygiene_follow_ups" ADD CONSTRAINT "hygiene_follow_ups_company_id_flag_id_hygiene_flags_company_id_id_fk" FOREIGN KEY ("company_id","flag_id") REFERENCES "public"."hygiene_flags"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "hygiene_follow_ups" ADD CONSTRAINT "hygiene_follow_ups_company_id_author_id_users_company_id_id_fk" FOREIGN KEY ("company_id","author_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "hygiene_follow_ups" ADD CONSTRAINT "hygiene_follow_ups_company_id_user_id_users_company_id_id_fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "hygiene_templates" ADD CONSTRAINT "hygiene_templates_company_id_store_id_stores_company_id_id_fk" FOREIGN KEY ("company_id","store_id") REFERENCES "public"."stores"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_records" ADD CONSTRAINT "idempotency_records_company_id_user_id_users_company_id_id_fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invite_tokens" ADD CONSTRAINT "invite_tokens_company_id_invite_id_invites_company_id_id_fk" FOREIGN KEY ("company_id","invite_id") REFERENCES "public"."invites"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint

@@ -1,5 +1,7 @@
 import { describe, expect, it } from 'vitest';
+import { generatePhotoPath, insertPhoto } from '../../dev/factories/media.js';
 import { insertStore } from '../../dev/factories/organization.js';
+import { createContext } from '../../src/context.js';
 import { DAY_MS } from '../../src/dates.js';
 import type { HygieneItem } from '../../src/modules/hygiene/tables.js';
 import { createTestCompany, type TestCompany } from '../support/test-company.js';
@@ -192,6 +194,58 @@ describe('a second check of a day', () => {
     });
 
     expect(response.status).toBe(422);
+  });
+});
+
+describe('photos', () => {
+  async function submitWithPhoto({ staff }: TestCompany) {
+    const photoPath = await insertPhoto(createContext(server.dependencies), staff);
+    const { body: check } = await submitCheck(staff, { ok: false, note: 'Torn seal', photoPath });
+    return { check, photoPath };
+  }
+
+  it('lets the store’s manager read the photo of an NG', async () => {
+    const testCompany = await createCompanyWithTemplate();
+
+    const { photoPath } = await submitWithPhoto(testCompany);
+
+    expect((await testCompany.manager.api.get(`/media/${photoPath}`)).status).toBe(200);
+  });
+
+  it('hides the photo from another store’s manager', async () => {
+    const testCompany = await createCompanyWithTemplate();
+    const otherStore = await insertStore(server.db, testCompany.company);
+    const outsider = await testCompany.addUser({ role: 'manager', storeId: otherStore.id });
+
+    const { photoPath } = await submitWithPhoto(testCompany);
+
+    expect((await outsider.api.get(`/media/${photoPath}`)).status).toBe(404);
+  });
+
+  it('keeps the first photo readable when a second check adds its own', async () => {
+    const testCompany = await createCompanyWithTemplate();
+    const { manager, admin } = testCompany;
+    const first = await submitWithPhoto(testCompany);
+    const photoPath = await insertPhoto(createContext(server.dependencies), manager);
+
+    await manager.api.post(`/hygiene-checks/${first.check.id}/report`, {
+      results: { [ITEM_ID]: { ok: false, note: 'Worse now', photoPath } },
+    });
+
+    expect((await admin.api.get(`/media/${first.photoPath}`)).status).toBe(200);
+    expect((await admin.api.get(`/media/${photoPath}`)).status).toBe(200);
+  });
+
+  it('rejects a photo that was never uploaded', async () => {
+    const { staff } = await createCompanyWithTemplate();
+
+    const response = await submitCheck(staff, {
+      ok: false,
+      note: 'Torn seal',
+      photoPath: generatePhotoPath(),
+    });
+
+    expect(response.body.code).toBe('media_missing');
   });
 });
 

@@ -1,5 +1,28 @@
-import type { ScreenTable } from '../screenTable';
+import { HygieneCheckScreen } from '@/screens/hygiene/HygieneCheckScreen';
+import { HygieneScreen } from '@/screens/hygiene/HygieneScreen';
+import { HygieneTemplatesScreen } from '@/screens/hygiene/HygieneTemplatesScreen';
+import type { ScreenTable, SelectionParams } from '../screenTable';
 
-export type HygieneRoutes = Record<never, never>;
+export type HygieneView = 'today' | 'history' | 'flagged';
 
-export const hygieneScreens: ScreenTable<HygieneRoutes> = {};
+export type HygieneRoutes = {
+  /** `storeId` is an admin's chosen store, and `selectedId` a check's id. */
+  Hygiene: { view?: HygieneView; storeId?: string; selectedId?: string } | undefined;
+  HygieneCheck: { checkId: string };
+  /** `selectedId` is a store's id. */
+  HygieneTemplates: SelectionParams;
+};
+
+export const hygieneScreens: ScreenTable<HygieneRoutes> = {
+  Hygiene: {
+    component: HygieneScreen,
+    path: 'hygiene',
+    tab: { icon: 'check-square', labelKey: 'hygiene.title' },
+  },
+  HygieneCheck: { component: HygieneCheckScreen, path: 'hygiene-checks/:checkId' },
+  HygieneTemplates: {
+    component: HygieneTemplatesScreen,
+    path: 'hygiene-templates/:selectedId?',
+    roles: ['admin'],
+  },
+};

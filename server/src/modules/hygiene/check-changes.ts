@@ -1,9 +1,10 @@
 import { and, eq } from 'drizzle-orm';
 import type { ActorContext } from '../../context.js';
-import { getOnlyRow } from '../../db/queries.js';
+import { acquireTransactionLock, getOnlyRow } from '../../db/queries.js';
 import { createFieldError, createUnknownReferenceError, DomainError } from '../../errors.js';
+import { holdMedia } from '../media/holding.js';
 import { buildAuthorValues, formatAuthor } from './authors.js';
-import { attachFlags, loadCheck, loadChecks } from './check-queries.js';
+import { attachFlags, loadCheck, loadChecks, type CheckView } from './check-queries.js';
 import { raiseFlags } from './flag-changes.js';
 import { getHygieneDate } from './hygiene-date.js';
 import { decideResults } from './results.js';
@@ -34,6 +35,18 @@ async function createDuplicateError(context: ActorContext, { storeId, date }: Cr
     `The store already has a check for this day, received date=${date}`,
     { details: { checkId: existing.id, submitterName: formatAuthor(existing.author) } },
   );
+}
+
+/** The check holds the photos of its results and of its flags' follow-ups. */
+async function holdPhotos(context: ActorContext, check: CheckView): Promise<void> {
+  const entries = [...Object.values(check.results), ...check.flags.flatMap((flag) => flag.followUps)];
+  await holdMedia(context, {
+    holderId: check.id,
+    storeId: check.storeId,
+    kind: 'photo',
+    storagePaths: entries.flatMap(({ photoPath }) => photoPath ?? []),
+    field: 'results',
+  });
 }
 
 export async function createCheck(context: ActorContext, input: CreateCheckInput) {
@@ -75,7 +88,9 @@ export async function createCheck(context: ActorContext, input: CreateCheckInput
 
   const check = await loadCheck(context, inserted.id);
   await raiseFlags(context, { check, items: template.items, results, author });
-  return attachFlags(context, check);
+  const checkView = await attachFlags(context, check);
+  await holdPhotos(context, checkView);
+  return checkView;
 }
 
 /** Adds the NG results of a second check, which was refused as a duplicate, to the day's check as follow-ups. */
@@ -94,5 +109,8 @@ export async function reportResults(
     throw createFieldError('results', 'validation_failed', 'Expected one or more results, all NG');
   }
   const author = buildAuthorValues(context.actor, input);
+  // Without the lock, each of two concurrent reports would release the other's photos.
+  await acquireTransactionLock(context.db, `hygiene-check:${checkId}`);
   await raiseFlags(context, { check, items, results, author });
+  await holdPhotos(context, await attachFlags(context, check));
 }

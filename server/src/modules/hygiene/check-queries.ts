@@ -54,6 +54,8 @@ export async function attachFlags(context: ActorContext, check: LoadedCheck) {
   return { ...check, flags };
 }
 
+export type CheckView = Awaited<ReturnType<typeof attachFlags>>;
+
 /** Staff read their store's check of the current hygiene day. Earlier ones are for its managers and admins. */
 export async function getCheck(context: ActorContext, id: string) {
   const { db, actor, now } = context;

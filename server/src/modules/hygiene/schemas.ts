@@ -11,6 +11,7 @@ import {
   timeSchema,
   versionSchema,
 } from '../../http/schemas.js';
+import { photoPathSchema } from '../media/schemas.js';
 import { followUpActionEnum } from './tables.js';
 
 const MAX_ITEM_COUNT = 60;
@@ -99,7 +100,7 @@ const resultSchema = z
     ok: z.boolean(),
     reading: degreesSchema.optional(),
     note: createTextSchema(MAX_NOTE_LENGTH).optional(),
-    photoPath: createRequiredTextSchema(200).optional(),
+    photoPath: photoPathSchema.optional(),
   })
   .openapi('HygieneResult');
 

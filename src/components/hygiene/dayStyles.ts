@@ -1,0 +1,13 @@
+import type { IconName } from '@/components/ui/Icon';
+import type { Schemas } from '@/services/api/types';
+import type { Tone } from '@/theme/colors';
+
+export type DueDayStatus = Exclude<Schemas['HygieneDay']['status'], 'none'>;
+
+export const dayStyles: Record<DueDayStatus, { tone: Tone; icon: IconName }> = {
+  done: { tone: 'success', icon: 'check' },
+  flagged: { tone: 'danger', icon: 'flag' },
+  resolved: { tone: 'success', icon: 'tool' },
+  missed: { tone: 'warning', icon: 'minus' },
+  open: { tone: 'info', icon: 'edit-3' },
+};

@@ -1,0 +1,231 @@
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import type { Endpoint } from '@/services/api/types';
+import { FakeHttpServer } from '../../../dev/FakeHttpServer';
+import { setOnline } from '../../../test/device';
+import {
+  buildCheck,
+  buildFlag,
+  buildHistory,
+  buildStoreStatus,
+  buildTemplate,
+  buildToday,
+  freezerItem,
+  toiletsItem,
+} from '../../../test/factories/hygiene';
+import { renderApp } from '../../../test/renderApp';
+
+const manager = { role: 'manager' } as const;
+const admin = { role: 'admin', storeId: null } as const;
+const SAVE_ENDPOINT = 'PUT /stores/{id}/hygiene-template';
+
+function createServer(template = buildTemplate({ items: [toiletsItem, freezerItem] })) {
+  const check = buildCheck({ flags: [buildFlag()] });
+  const statuses = [
+    buildStoreStatus({ unresolvedFlagCount: 1 }),
+    buildStoreStatus({ storeId: 'store-2', storeName: 'Old Town', isSubmitted: true }),
+  ];
+  const history = buildHistory([
+    { date: '2027-03-09', status: 'missed', check: null },
+    { date: check.date, status: 'flagged', check: { ...check, flagCount: 1 } },
+  ]);
+  return new FakeHttpServer()
+    .on('GET /hygiene-statuses', { body: { items: statuses, nextCursor: null } })
+    .on('GET /stores/{id}/hygiene-today', { body: buildToday() })
+    .on('GET /stores/{id}/hygiene-history', { body: history })
+    .on('GET /stores/{id}/hygiene-export', { body: undefined })
+    .on('GET /stores/{id}/hygiene-template', { body: template })
+    .on('GET /hygiene-flags', { body: { items: check.flags, nextCursor: null } })
+    .on('GET /hygiene-checks/{id}', { body: check })
+    .on('POST /hygiene-flags/{id}/follow-ups', { body: buildFlag() })
+    .on('POST /stores/{id}/hygiene-template/copy', { status: 204 })
+    .on(SAVE_ENDPOINT, { body: template });
+}
+
+async function press(name: string | RegExp, role: 'button' | 'radio' | 'checkbox' = 'button') {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+}
+
+function expectBodies(server: FakeHttpServer, endpoint: Endpoint, bodies: object[]) {
+  return waitFor(() =>
+    expect(server.getRequests(endpoint).map(({ body }) => body)).toMatchObject(bodies),
+  );
+}
+
+describe('the Hygiene tab', () => {
+  it('offers staff no history', async () => {
+    await renderApp(createServer(), { path: 'tabs/hygiene?view=history' });
+
+    await screen.findByText('Toilets');
+
+    expect(screen.queryByRole('radio', { name: 'History' })).not.toBeOnTheScreen();
+  });
+
+  it('opens a flagged day from the calendar', async () => {
+    await renderApp(createServer(), { user: manager, path: 'tabs/hygiene' });
+    await press('History', 'radio');
+
+    await press('Wednesday, March 10 · Flagged');
+
+    expect(await screen.findByText('No soap')).toBeOnTheScreen();
+  });
+
+  it('shares the month as a workbook', async () => {
+    const path = 'tabs/hygiene?view=history';
+    const { services } = await renderApp(createServer(), { user: manager, path });
+
+    await press('Export March');
+
+    await waitFor(() =>
+      expect(services.files.share).toHaveBeenCalledWith(
+        expect.objectContaining({ name: 'Hygiene Riverside 2027-03.xlsx' }),
+      ),
+    );
+  });
+
+  it('opens the checklist of the store that an admin chooses', async () => {
+    const server = createServer();
+    await renderApp(server, { user: admin, path: 'tabs/hygiene' });
+
+    await press(/^Old Town/);
+
+    await screen.findByText('Toilets');
+    expect(server.getRequests('GET /stores/{id}/hygiene-today')).toMatchObject([
+      { path: '/stores/store-2/hygiene-today' },
+    ]);
+  });
+});
+
+describe('a flagged item', () => {
+  const options = { user: manager, path: 'hygiene-checks/check-1' };
+
+  it('is resolved with a note', async () => {
+    const server = createServer();
+    await renderApp(server, options);
+    await press('Resolve: Toilets');
+    fireEvent.changeText(screen.getByLabelText('What was done? (optional)'), 'Refilled');
+
+    await press('Mark as resolved');
+
+    await expectBodies(server, 'POST /hygiene-flags/{id}/follow-ups', [
+      { action: 'resolved', note: 'Refilled' },
+    ]);
+  });
+
+  it('shows a follow-up written offline as pending', async () => {
+    await renderApp(createServer(), options);
+    await press('Add note: Toilets');
+    await setOnline(false);
+    fireEvent.changeText(screen.getByLabelText('Note'), 'Soap ordered');
+
+    await press('Save note');
+
+    expect(await screen.findByText('Soap ordered')).toBeOnTheScreen();
+    expect(screen.getByText('Pending')).toBeOnTheScreen();
+  });
+});
+
+describe('the template editor', () => {
+  const options = { user: admin, path: 'hygiene-templates/store-1' };
+
+  async function moveFreezerUp() {
+    await press('Reorder');
+    await press('Move Freezer up');
+  }
+
+  it('starts from the usual checks', async () => {
+    await renderApp(createServer(buildTemplate({ version: 0, items: [] })), options);
+
+    await press('Start from the usual checks');
+
+    expect(screen.getByText('At most -15 °C')).toBeOnTheScreen();
+  });
+
+  it('saves a new item with a lower limit', async () => {
+    const server = createServer();
+    await renderApp(server, options);
+    await press('Add an item');
+    fireEvent.changeText(screen.getByLabelText('What to check'), 'Soup');
+    fireEvent(screen.getByLabelText('Ask for a temperature'), 'valueChange', true);
+    await press('At least', 'radio');
+    fireEvent.changeText(screen.getAllByLabelText('Limit')[0], '62,5');
+    await press('Add');
+
+    await press('Save');
+
+    const soupItem = { label: 'Soup', temperature: { bound: 'min', limit: 62.5, unit: 'C' } };
+    await expectBodies(server, SAVE_ENDPOINT, [{ items: [toiletsItem, freezerItem, soupItem] }]);
+  });
+
+  it('saves a new order and cutoff', async () => {
+    const server = createServer();
+    await renderApp(server, options);
+    await moveFreezerUp();
+    fireEvent.changeText(screen.getByLabelText('A new day starts at'), '03:00');
+
+    await press('Save');
+
+    await expectBodies(server, SAVE_ENDPOINT, [
+      { items: [freezerItem, toiletsItem], cutoffTime: '03:00', expectedVersion: 1 },
+    ]);
+  });
+
+  it('builds a second offline save on the first', async () => {
+    const server = createServer();
+    await renderApp(server, options);
+    await moveFreezerUp();
+    await setOnline(false);
+    await press('Save');
+    await screen.findByRole('button', { name: 'Copy to other stores' });
+    fireEvent.changeText(screen.getByLabelText('A new day starts at'), '03:00');
+    await press('Save');
+
+    await setOnline(true);
+
+    await expectBodies(server, SAVE_ENDPOINT, [
+      { expectedVersion: 1 },
+      { expectedVersion: 2, items: [freezerItem, toiletsItem] },
+    ]);
+  });
+
+  it('keeps the changes when someone else saved first', async () => {
+    const server = createServer();
+    await renderApp(server, options);
+    await moveFreezerUp();
+    server
+      .on(SAVE_ENDPOINT, { status: 409, error: { code: 'hygiene_template_changed' } })
+      .on('GET /stores/{id}/hygiene-template', { body: buildTemplate({ version: 2 }) });
+
+    await press('Save');
+
+    expect(await screen.findByText('Someone else saved this template')).toBeOnTheScreen();
+    expect(screen.getByText('Freezer')).toBeOnTheScreen();
+  });
+
+  it('restores the saved template when changes are discarded', async () => {
+    await renderApp(createServer(), options);
+    fireEvent.changeText(await screen.findByLabelText('A new day starts at'), '03:00');
+    await press('Discard');
+
+    await act(async () =>
+      fireEvent.press(within(screen.getByTestId('confirm-dialog')).getByText('Discard')),
+    );
+
+    expect(screen.getByLabelText('A new day starts at')).toHaveDisplayValue('05:00');
+    expect(screen.queryByRole('button', { name: 'Save' })).not.toBeOnTheScreen();
+  });
+
+  it('copies to another store after a confirmation', async () => {
+    const server = createServer();
+    await renderApp(server, options);
+    await press('Copy to other stores');
+    await press(/^Old Town/, 'checkbox');
+    await press('Copy to 1 store');
+
+    await press('Replace');
+
+    await expectBodies(server, 'POST /stores/{id}/hygiene-template/copy', [
+      { storeIds: ['store-2'] },
+    ]);
+  });
+});

@@ -59,7 +59,10 @@ export const checkFormSchema = z.object({
 
 export type CheckFormValues = z.infer<typeof checkFormSchema>;
 
-export function buildBlankCheck(template: Schemas['HygieneTemplate'], date: string): CheckFormValues {
+export function buildBlankCheck(
+  template: Schemas['HygieneTemplate'],
+  date: string,
+): CheckFormValues {
   return {
     id: randomUUID(),
     date,

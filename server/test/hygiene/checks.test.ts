@@ -10,7 +10,10 @@ import { ITEM_ID, saveTemplate, submitCheck, submitFlaggedCheck, TODAY } from '.
 
 const server = await startTestServer();
 
-async function createCompanyWithTemplate(item?: Partial<HygieneItem>, options?: { cutoffTime: string }) {
+async function createCompanyWithTemplate(
+  item?: Partial<HygieneItem>,
+  options?: { cutoffTime: string },
+) {
   const testCompany = await createTestCompany(server);
   await saveTemplate(testCompany, item, options);
   return testCompany;
@@ -165,7 +168,9 @@ describe('a second check of a day', () => {
 
     expect((await getToday(testCompany)).check).toMatchObject({
       results: { [ITEM_ID]: { ok: true } },
-      flags: [{ followUps: [{ note: 'Blocked', author: { name: testCompany.staff.displayName } }] }],
+      flags: [
+        { followUps: [{ note: 'Blocked', author: { name: testCompany.staff.displayName } }] },
+      ],
     });
   });
 

@@ -64,7 +64,12 @@ export const cases: OperationCases = {
       await saveTemplate(testCompany);
       return {
         path: '/hygiene-checks',
-        body: { storeId: testCompany.store.id, date: TODAY, templateVersion: 1, results: ngResults },
+        body: {
+          storeId: testCompany.store.id,
+          date: TODAY,
+          templateVersion: 1,
+          results: ngResults,
+        },
       };
     },
   },

@@ -63,7 +63,12 @@ export function FlagCard({ flag, timeZone }: { flag: Schemas['HygieneFlag']; tim
           />
         ))}
         {pendingFollowUps.map(({ id, input }, index) => (
-          <FollowUpEntry key={id} {...input.body} caption={t('hygiene.flags.notSent')} isLast={index === pendingFollowUps.length - 1} />
+          <FollowUpEntry
+            key={id}
+            {...input.body}
+            caption={t('hygiene.flags.notSent')}
+            isLast={index === pendingFollowUps.length - 1}
+          />
         ))}
       </Column>
       {actions.length > 0 && (

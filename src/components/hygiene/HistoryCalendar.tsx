@@ -42,7 +42,11 @@ function DayCell({ day: { date, status, check }, isSelected, onPress }: DayCellP
       ]}
       onPress={onPress}
     >
-      <Text variant={look ? 'label' : 'body'} color={look?.tone ?? 'secondary'} maxFontSizeMultiplier={1.4}>
+      <Text
+        variant={look ? 'label' : 'body'}
+        color={look?.tone ?? 'secondary'}
+        maxFontSizeMultiplier={1.4}
+      >
         {Number(date.slice(8))}
       </Text>
       <View style={styles.marker}>
@@ -69,7 +73,11 @@ export function HistoryCalendar(props: HistoryCalendarProps) {
     const { check, status } = day;
     if (check) {
       return (
-        <DayCell day={day} isSelected={check.id === selectedId} onPress={() => onSelect(check.id)} />
+        <DayCell
+          day={day}
+          isSelected={check.id === selectedId}
+          onPress={() => onSelect(check.id)}
+        />
       );
     }
     return (

@@ -23,7 +23,11 @@ export function TemplateEditor({ storeId }: { storeId: string }) {
     <QueryScreen title={t('hygiene.templates.editorTitle')} query={useTemplate(storeId)}>
       {(template) => (
         // Without a draft, the form follows the saved version.
-        <TemplateForm key={draft?.baseVersion ?? template.version} template={template} draft={draft} />
+        <TemplateForm
+          key={draft?.baseVersion ?? template.version}
+          template={template}
+          draft={draft}
+        />
       )}
     </QueryScreen>
   );

@@ -34,7 +34,9 @@ export function TemplateItems({ control, storeId }: TemplateItemsProps) {
 
   function saveItem(saved: Item) {
     const isNew = !items.some((item) => item.id === saved.id);
-    onChange(isNew ? [...items, saved] : items.map((item) => (item.id === saved.id ? saved : item)));
+    onChange(
+      isNew ? [...items, saved] : items.map((item) => (item.id === saved.id ? saved : item)),
+    );
   }
 
   function renderItem(item: Item, index: number) {

@@ -36,8 +36,16 @@ export function TodayChecklist(props: TodayChecklistProps) {
   const frame = { title: t('hygiene.checklist.title'), ...frameProps };
 
   if (storeId) {
- return <StoreChecklist key={storeId} storeId={storeId} frame={frame} isAnonymous={isAnonymous} onSetUp={onSetUp} />;
-}
+    return (
+      <StoreChecklist
+        key={storeId}
+        storeId={storeId}
+        frame={frame}
+        isAnonymous={isAnonymous}
+        onSetUp={onSetUp}
+      />
+    );
+  }
   return (
     <Screen {...frame}>
       <EmptyState

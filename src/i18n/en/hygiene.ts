@@ -64,7 +64,8 @@ export const hygiene = {
     duplicateTitle: '{{name}} already submitted for {{date}}',
     anonymousDuplicateTitle: 'The checklist for {{date}} was already submitted',
     duplicateMessage_one: 'Your NG note is kept below. Add it so that your manager sees it.',
-    duplicateMessage_other: 'Your NG notes are kept below. Add them so that your manager sees them.',
+    duplicateMessage_other:
+      'Your NG notes are kept below. Add them so that your manager sees them.',
     nothingToAdd: 'You wrote no NG notes, so there is nothing to add.',
     add: 'Add as follow-ups',
     added: 'Added as follow-ups',
@@ -92,10 +93,19 @@ export const hygiene = {
     resolved: 'Resolved',
     followUpCount_one: '{{count}} follow-up',
     followUpCount_other: '{{count}} follow-ups',
-    events: { reported: 'Reported', noted: 'Follow-up', resolved: 'Resolved', reopened: 'Reopened' },
+    events: {
+      reported: 'Reported',
+      noted: 'Follow-up',
+      resolved: 'Resolved',
+      reopened: 'Reopened',
+    },
     actions: { noted: 'Add note', resolved: 'Resolve', reopened: 'Reopen' },
     actionLabel: '{{action}}: {{name}}',
-    sheetTitles: { noted: 'Add a follow-up', resolved: 'Resolve this item', reopened: 'Reopen this item' },
+    sheetTitles: {
+      noted: 'Add a follow-up',
+      resolved: 'Resolve this item',
+      reopened: 'Reopen this item',
+    },
     noteLabels: {
       noted: 'Note',
       resolved: 'What was done? (optional)',
@@ -171,7 +181,8 @@ export const hygiene = {
     cutoff: 'A new day starts at',
     cutoffHint: 'In the store’s time. A check before this time counts for the day before.',
     changedTitle: 'Someone else saved this template',
-    changedMessage: 'Save to replace their version with yours, or discard your changes to see theirs.',
+    changedMessage:
+      'Save to replace their version with yours, or discard your changes to see theirs.',
     discardTitle: 'Discard your changes?',
     discardMessage: 'The saved template stays as it is.',
     saved: 'Template saved',
@@ -206,7 +217,8 @@ export const hygiene = {
 };
 
 export const hygieneErrors = {
-  hygiene_check_exists: 'This day’s checklist was already submitted. Your NG notes are kept under Hygiene.',
+  hygiene_check_exists:
+    'This day’s checklist was already submitted. Your NG notes are kept under Hygiene.',
   hygiene_future_date: 'That day has not started yet at this store. Try again once it has.',
   hygiene_no_template: 'This store has no hygiene checklist yet.',
   hygiene_note_required: '“{{label}}” is NG and needs a note.',

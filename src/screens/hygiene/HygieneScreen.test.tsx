@@ -42,8 +42,8 @@ function createServer(template = buildTemplate({ items: [toiletsItem, freezerIte
 }
 
 async function press(name: string | RegExp, role: 'button' | 'radio' | 'checkbox' = 'button') {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
+  fireEvent.press(await screen.findByRole(role, { name }));
+  await act(async () => {});
 }
 
 function expectBodies(server: FakeHttpServer, endpoint: Endpoint, bodies: object[]) {
@@ -148,7 +148,7 @@ describe('the template editor', () => {
     fireEvent.changeText(screen.getByLabelText('What to check'), 'Soup');
     fireEvent(screen.getByLabelText('Ask for a temperature'), 'valueChange', true);
     await press('At least', 'radio');
-    fireEvent.changeText(screen.getAllByLabelText('Limit')[0], '62,5');
+    fireEvent.changeText(screen.getByLabelText('Limit'), '62,5');
     await press('Add');
 
     await press('Save');
@@ -207,9 +207,8 @@ describe('the template editor', () => {
     fireEvent.changeText(await screen.findByLabelText('A new day starts at'), '03:00');
     await press('Discard');
 
-    await act(async () =>
-      fireEvent.press(within(screen.getByTestId('confirm-dialog')).getByText('Discard')),
-    );
+    fireEvent.press(within(screen.getByTestId('confirm-dialog')).getByText('Discard'));
+    await act(async () => {});
 
     expect(screen.getByLabelText('A new day starts at')).toHaveDisplayValue('05:00');
     expect(screen.queryByRole('button', { name: 'Save' })).not.toBeOnTheScreen();

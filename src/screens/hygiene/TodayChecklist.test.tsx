@@ -28,8 +28,8 @@ async function openChecklist(today = buildToday()) {
 }
 
 async function pressButton(name: string) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
+  fireEvent.press(await screen.findByRole('button', { name }));
+  await act(async () => {});
 }
 
 function markNg(note: string) {
@@ -144,7 +144,7 @@ describe('filling in', () => {
   });
 });
 
-describe('offline', () => {
+describe('offline and overnight', () => {
   it('shows a submitted check as pending', async () => {
     await openChecklist();
     await setOnline(false);
@@ -167,11 +167,11 @@ describe('offline', () => {
   it('submits the previous day’s unfinished checklist under its own date', async () => {
     const { server, restart } = await openChecklist();
     markNg('No soap');
-    await restartOfflineNextDay(restart);
+    server.on(TODAY_ENDPOINT, { body: buildToday({ asOf: '2027-03-11T15:00:00.000Z' }) });
+    await restart();
 
     await pressButton('Finish it');
     await pressButton('Submit checklist');
-    await setOnline(true);
 
     expect(await waitForSubmission(server)).toMatchObject({ date: HYGIENE_DATE });
   });

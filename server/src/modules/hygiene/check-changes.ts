@@ -27,7 +27,10 @@ async function getSubmittedTemplate(
 
 async function createDuplicateError(context: ActorContext, { storeId, date }: CreateCheckInput) {
   const existing = getOnlyRow(
-    await loadChecks(context, and(eq(hygieneChecks.storeId, storeId), eq(hygieneChecks.date, date))),
+    await loadChecks(
+      context,
+      and(eq(hygieneChecks.storeId, storeId), eq(hygieneChecks.date, date)),
+    ),
   );
   return new DomainError(
     'conflict',
@@ -39,9 +42,12 @@ async function createDuplicateError(context: ActorContext, { storeId, date }: Cr
 
 /** The check holds the photos of its results and of its flags' follow-ups. */
 async function holdPhotos(context: ActorContext, check: CheckView): Promise<void> {
-  const entries = [...Object.values(check.results), ...check.flags.flatMap((flag) => flag.followUps)];
+  const entries = [
+    ...Object.values(check.results),
+    ...check.flags.flatMap((flag) => flag.followUps),
+  ];
   await holdMedia(context, {
-    holderId: check.id,
+    holderId: `hygiene_check:${check.id}`,
     storeId: check.storeId,
     kind: 'photo',
     storagePaths: entries.flatMap(({ photoPath }) => photoPath ?? []),

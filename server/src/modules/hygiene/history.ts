@@ -70,5 +70,12 @@ export async function getHistory(context: ActorContext, storeId: string, request
     const { resolvedCount, ...check } = summary;
     return { date, status: getCheckStatus(check.flagCount, resolvedCount), check };
   });
-  return { storeName: store.name, timeZone: store.timeZone, month, firstMonth: getMonth(setupDate), today, days };
+  return {
+    storeName: store.name,
+    timeZone: store.timeZone,
+    month,
+    firstMonth: getMonth(setupDate),
+    today,
+    days,
+  };
 }

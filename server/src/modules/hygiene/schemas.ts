@@ -177,9 +177,7 @@ const daySchema = z
     date: dateSchema,
     /** `open` is today without a check. `none` is a day on which no check was or is yet due. */
     status: z.enum(['done', 'flagged', 'resolved', 'missed', 'open', 'none']),
-    check: z
-      .object({ ...checkSummaryFields, isLate: z.boolean(), flagCount: z.int() })
-      .nullable(),
+    check: z.object({ ...checkSummaryFields, isLate: z.boolean(), flagCount: z.int() }).nullable(),
   })
   .openapi('HygieneDay');
 

@@ -1,8 +1,22 @@
 import { z } from '@hono/zod-openapi';
 import { dateSchema, idSchema } from '../../http/schemas.js';
+import { evaluationSummarySchema } from '../evaluations/schemas.js';
 import { monthlyScoreSchema } from '../monthly-evaluations/monthly-scores.js';
 import { careerEntrySchema, interviewSchema, qualificationSchema } from './record-schemas.js';
 import { userFields } from './schemas.js';
+
+export const profileEvaluationSchema = z
+  .object(evaluationSummarySchema.shape)
+  .pick({
+    id: true,
+    periodName: true,
+    gradeName: true,
+    courseName: true,
+    stage: true,
+    isCancelled: true,
+    weightedScore: true,
+    finalRating: true,
+  });
 
 export const userProfileSchema = z
   .object({
@@ -19,11 +33,12 @@ export const userProfileSchema = z
     qualifications: z.array(qualificationSchema),
     /** Null when the reader may not see them. */
     interviews: z.array(interviewSchema).nullable(),
+    evaluations: z.array(profileEvaluationSchema),
     /** The last six months, oldest first. */
     monthlyScores: z.array(monthlyScoreSchema),
     monthlyAverage: z.number().nullable(),
-    /** `edit` covers the details, career entries and qualifications. */
-    allowedActions: z.array(z.enum(['addInterview', 'edit', 'viewAccessLog', 'disable', 'enable'])),
+    /** `edit` covers the details, career entries, qualifications and the access history. */
+    allowedActions: z.array(z.enum(['addInterview', 'edit', 'disable', 'enable'])),
   })
   .openapi('UserProfile');
 

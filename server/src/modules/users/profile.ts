@@ -1,13 +1,17 @@
-import { eq } from 'drizzle-orm';
+import { and, desc, eq } from 'drizzle-orm';
 import type { ActorContext } from '../../context.js';
 import { addMonths, getLocalDate, getMonth } from '../../dates.js';
 import type { Actor } from '../auth/actor.js';
+import { buildSummary, selectEvaluationRecords } from '../evaluations/records.js';
+import { evaluations } from '../evaluations/tables.js';
+import { matchReadableEvaluations } from '../evaluations/visibility.js';
 import { invites } from '../invites/tables.js';
 import { computeMonthlyAverage, listMonthlyScores } from '../monthly-evaluations/monthly-scores.js';
+import { periods } from '../periods/tables.js';
 import { selectCareerEntries } from './career-entries.js';
 import { findInterviews } from './interviews.js';
 import { getPlacement } from './placement.js';
-import type { UserProfile } from './profile-schemas.js';
+import { profileEvaluationSchema, type UserProfile } from './profile-schemas.js';
 import { selectQualifications } from './qualifications.js';
 import { userSchema } from './schemas.js';
 import type { User } from './tables.js';
@@ -18,7 +22,7 @@ const TREND_MONTH_COUNT = 6;
 function listAllowedActions(actor: Actor, user: User, hasInterviewAccess: boolean) {
   const actions: UserProfile['allowedActions'] = hasInterviewAccess ? ['addInterview'] : [];
   if (actor.role === 'admin') {
-    actions.push('edit', 'viewAccessLog', user.status === 'disabled' ? 'enable' : 'disable');
+    actions.push('edit', user.status === 'disabled' ? 'enable' : 'disable');
   }
   return actions;
 }
@@ -30,6 +34,14 @@ async function findOpenInviteId({ db, actor }: ActorContext, user: User): Promis
     .from(invites)
     .where(eq(invites.userId, user.id));
   return invite?.id ?? null;
+}
+
+/** The evaluations that the actor may read, newest period first, with only the results visible to them. */
+async function listProfileEvaluations(context: ActorContext, userId: string) {
+  const records = await selectEvaluationRecords(context)
+    .where(and(eq(evaluations.userId, userId), matchReadableEvaluations(context.actor)))
+    .orderBy(desc(periods.start));
+  return records.map((record) => profileEvaluationSchema.parse(buildSummary(context.actor, record)));
 }
 
 export async function getUserProfile(context: ActorContext, id: string): Promise<UserProfile> {
@@ -51,6 +63,7 @@ export async function getUserProfile(context: ActorContext, id: string): Promise
     careerEntries: await selectCareerEntries(context, id),
     qualifications: await selectQualifications(context, id, today),
     interviews,
+    evaluations: await listProfileEvaluations(context, id),
     monthlyScores,
     monthlyAverage: computeMonthlyAverage(monthlyScores),
     allowedActions: listAllowedActions(context.actor, user, interviews !== null),

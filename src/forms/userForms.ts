@@ -12,7 +12,9 @@ const userDetailsSchema = z.object({
 });
 
 /** `savedValues` holds the details that the form started from, and is stored with its draft. */
-export const userFormSchema = userDetailsSchema.extend({ savedValues: z.custom<z.infer<typeof userDetailsSchema>>() });
+export const userFormSchema = userDetailsSchema.extend({
+  savedValues: z.custom<z.infer<typeof userDetailsSchema>>(),
+});
 
 export const interviewFormSchema = z.object({
   date: z.string(),

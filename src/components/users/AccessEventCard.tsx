@@ -35,7 +35,9 @@ export function AccessEventCard({ event, isSelected, onPress }: AccessEventCardP
   function describeEvent(): string {
     const label = t(`users.log.actions.${action}`);
     if (action === 'joined') return label;
-    return actor ? t('users.log.by', { action: label, name: actor.name }) : t('users.log.bySetup', { action: label });
+    return actor
+      ? t('users.log.by', { action: label, name: actor.name })
+      : t('users.log.bySetup', { action: label });
   }
 
   return (

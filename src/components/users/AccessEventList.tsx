@@ -39,11 +39,18 @@ export function AccessEventList({ userId, selectedId, onSelect }: Selection & { 
       toolbar={
         !userId && (
           <>
-            <SearchField label={t('users.log.search')} value={searchText} onChange={setSearchText} />
+            <SearchField
+              label={t('users.log.search')}
+              value={searchText}
+              onChange={setSearchText}
+            />
             <ChipRow>
               <FilterChip
                 label={t('users.log.event')}
-                options={actions.map((value) => ({ value, label: t(`users.log.actions.${value}`) }))}
+                options={actions.map((value) => ({
+                  value,
+                  label: t(`users.log.actions.${value}`),
+                }))}
                 value={action}
                 onChange={setAction}
               />
@@ -60,7 +67,11 @@ export function AccessEventList({ userId, selectedId, onSelect }: Selection & { 
         empty={
           search || action
             ? { icon: 'search', title: t('common.noMatches'), message: t('common.noMatchesHint') }
-            : { icon: 'shield', title: t('users.log.emptyTitle'), message: t('users.log.emptyMessage') }
+            : {
+                icon: 'shield',
+                title: t('users.log.emptyTitle'),
+                message: t('users.log.emptyMessage'),
+              }
         }
         renderItem={(event) => (
           <>

@@ -41,7 +41,12 @@ export function CareerEntrySheet({ profile, entry, onClose }: CareerEntrySheetPr
             multiline
             minHeight={72}
           />
-          <FormDateTimeField control={control} name="from" mode="date" label={t('users.career.from')} />
+          <FormDateTimeField
+            control={control}
+            name="from"
+            mode="date"
+            label={t('users.career.from')}
+          />
           <FormDateTimeField
             control={control}
             name="to"
@@ -54,7 +59,10 @@ export function CareerEntrySheet({ profile, entry, onClose }: CareerEntrySheetPr
             name="storeId"
             icon="map-pin"
             label={t('common.store')}
-            options={[{ value: null, label: t('common.none') }, ...buildUnitOptions(stores, storeId)]}
+            options={[
+              { value: null, label: t('common.none') },
+              ...buildUnitOptions(stores, storeId),
+            ]}
           />
         </>
       )}

@@ -46,7 +46,10 @@ function TimelineRow({ entry, storeName, isLast, onPress }: TimelineRowProps) {
       <Column gap={2} fill style={styles.text}>
         <Text variant="label">{entry.text}</Text>
         <Text variant="caption" color="secondary">
-          {joinDetails(entry.to ? formatRange(from, formatDate(entry.to, 'medium')) : from, storeName)}
+          {joinDetails(
+            entry.to ? formatRange(from, formatDate(entry.to, 'medium')) : from,
+            storeName,
+          )}
         </Text>
         {entry.isPending && <PendingBadge />}
       </Column>
@@ -92,7 +95,9 @@ export function CareerSection({ profile }: { profile: Schemas['UserProfile'] }) 
           />
         )}
       />
-      {sheet && <CareerEntrySheet {...sheet} profile={profile} onClose={() => setSheet(undefined)} />}
+      {sheet && (
+        <CareerEntrySheet {...sheet} profile={profile} onClose={() => setSheet(undefined)} />
+      )}
     </ProfileSection>
   );
 }

@@ -41,13 +41,20 @@ interface ChangeReviewSheetProps {
   onClose(): void;
 }
 
-export function ChangeReviewSheet({ profile, review, isSending, onConfirm, onClose }: ChangeReviewSheetProps) {
+export function ChangeReviewSheet({
+  profile,
+  review,
+  isSending,
+  onConfirm,
+  onClose,
+}: ChangeReviewSheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { kind, change, preview } = review;
   const fieldChanges = listFieldChanges(profile, change, useOrganization().data);
   const effects = preview ? listChangeEffects(review, preview) : [];
-  const endsOwnAccess = useCurrentUser().id === profile.id && (kind === 'disable' || 'role' in change);
+  const endsOwnAccess =
+    useCurrentUser().id === profile.id && (kind === 'disable' || 'role' in change);
   return (
     <Sheet
       title={t(`users.review.${kind}.title`)}

@@ -70,9 +70,14 @@ export function MonthlyTrendSection({ profile }: { profile: Schemas['UserProfile
               ) : (
                 <Touchable
                   key={month}
-                  aria-label={t('users.evaluations.openMonth', { month: formatMonth(month), score: formatScore(weightedScore) })}
+                  aria-label={t('users.evaluations.openMonth', {
+                    month: formatMonth(month),
+                    score: formatScore(weightedScore),
+                  })}
                   style={styles.month}
-                  onPress={() => navigation.push('MonthlyEvaluations', { selectedId: `${profile.id}_${month}` })}
+                  onPress={() =>
+                    navigation.push('MonthlyEvaluations', { selectedId: `${profile.id}_${month}` })
+                  }
                 />
               ),
             )}

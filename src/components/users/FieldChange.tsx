@@ -17,7 +17,12 @@ export function FieldChange({ change }: { change: Schemas['AccessChange'] }) {
 
   const [from, to] = [formatValue(change.from), formatValue(change.to)];
   return (
-    <Row accessible role="group" aria-label={t('users.review.change', { field, from, to })} align="flex-start">
+    <Row
+      accessible
+      role="group"
+      aria-label={t('users.review.change', { field, from, to })}
+      align="flex-start"
+    >
       <Text color="secondary" style={styles.field}>
         {field}
       </Text>

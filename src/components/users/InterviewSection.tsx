@@ -44,7 +44,8 @@ export function InterviewSection({ profile }: { profile: Schemas['UserProfile'] 
             description={joinDetails(
               formatDate(interview.date, 'medium'),
               interview.interviewerName,
-              interview.editorName && t('users.interviews.editedBy', { name: interview.editorName }),
+              interview.editorName &&
+                t('users.interviews.editedBy', { name: interview.editorName }),
             )}
             badge={interview.isPending && <PendingBadge />}
             onPress={() => setEditedInterview(interview)}
@@ -58,7 +59,11 @@ export function InterviewSection({ profile }: { profile: Schemas['UserProfile'] 
         )}
       />
       {editedInterview && (
-        <InterviewSheet profile={profile} interview={editedInterview} onClose={() => setEditedInterview(undefined)} />
+        <InterviewSheet
+          profile={profile}
+          interview={editedInterview}
+          onClose={() => setEditedInterview(undefined)}
+        />
       )}
     </ProfileSection>
   );

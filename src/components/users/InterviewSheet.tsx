@@ -31,7 +31,12 @@ export function InterviewSheet({ profile, interview, onClose }: InterviewSheetPr
       onClose={onClose}
       renderFields={(control) => (
         <>
-          <FormDateTimeField control={control} name="date" mode="date" label={t('users.interviews.date')} />
+          <FormDateTimeField
+            control={control}
+            name="date"
+            mode="date"
+            label={t('users.interviews.date')}
+          />
           <FormTextField
             control={control}
             name="topic"
@@ -46,7 +51,10 @@ export function InterviewSheet({ profile, interview, onClose }: InterviewSheetPr
             multiline
             minHeight={140}
           />
-          <Hint icon="lock" message={t('users.interviews.privacy', { name: profile.displayName })} />
+          <Hint
+            icon="lock"
+            message={t('users.interviews.privacy', { name: profile.displayName })}
+          />
         </>
       )}
     />

@@ -16,7 +16,8 @@ const statusActions = {
 export function ProfileActions({ profile }: { profile: Schemas['UserProfile'] }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { review, startReview, confirmReview, cancelReview, isPreviewing, isSending } = useUserChange(profile);
+  const { review, startReview, confirmReview, cancelReview, isPreviewing, isSending } =
+    useUserChange(profile);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const kind = profile.allowedActions.includes('enable') ? 'enable' : 'disable';
   const { status, icon, tone } = statusActions[kind];

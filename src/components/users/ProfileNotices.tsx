@@ -15,7 +15,13 @@ function ExpiryBanner({ qualifications }: Pick<Schemas['UserProfile'], 'qualific
       : t('users.expiry.bannerExpiring', { name, count: expiry.daysLeft });
   });
   if (lines.length === 0) return null;
-  return <Banner tone="warning" title={t('users.expiry.bannerTitle', { count: lines.length })} message={lines.join('\n')} />;
+  return (
+    <Banner
+      tone="warning"
+      title={t('users.expiry.bannerTitle', { count: lines.length })}
+      message={lines.join('\n')}
+    />
+  );
 }
 
 export function ProfileNotices({ profile }: { profile: Schemas['UserProfile'] }) {
@@ -26,10 +32,19 @@ export function ProfileNotices({ profile }: { profile: Schemas['UserProfile'] })
   return (
     <>
       {hasPendingChange && (
-        <Banner tone="warning" icon="clock" title={t('users.profile.pendingTitle')} message={t('users.profile.pendingMessage')} />
+        <Banner
+          tone="warning"
+          icon="clock"
+          title={t('users.profile.pendingTitle')}
+          message={t('users.profile.pendingMessage')}
+        />
       )}
       {status === 'invited' && (
-        <Banner icon="mail" title={t('users.profile.invitedTitle')} message={t('users.profile.invitedMessage')}>
+        <Banner
+          icon="mail"
+          title={t('users.profile.invitedTitle')}
+          message={t('users.profile.invitedMessage')}
+        >
           {inviteId && (
             <Button
               label={t('users.profile.openInvite')}

@@ -18,7 +18,13 @@ interface ProfileSectionProps {
   addAction?: false | { label: string; onPress(): void };
 }
 
-export function ProfileSection({ icon, tone, title, addAction, children }: PropsWithChildren<ProfileSectionProps>) {
+export function ProfileSection({
+  icon,
+  tone,
+  title,
+  addAction,
+  children,
+}: PropsWithChildren<ProfileSectionProps>) {
   const styles = useStyles();
   return (
     <Card style={styles.card}>
@@ -42,7 +48,13 @@ interface ProfileRowProps {
 }
 
 /** A row of a `ProfileSection`, below a divider. Children go under the description. */
-export function ProfileRow({ title, description, badge, onPress, children }: PropsWithChildren<ProfileRowProps>) {
+export function ProfileRow({
+  title,
+  description,
+  badge,
+  onPress,
+  children,
+}: PropsWithChildren<ProfileRowProps>) {
   const styles = useStyles();
   const content = (
     <>
@@ -76,7 +88,12 @@ interface ProfileItemsProps<Item> {
   renderItem(item: Item, isLast: boolean): ReactNode;
 }
 
-export function ProfileItems<Item extends { id: string }>({ items, previewCount, emptyMessage, renderItem }: ProfileItemsProps<Item>) {
+export function ProfileItems<Item extends { id: string }>({
+  items,
+  previewCount,
+  emptyMessage,
+  renderItem,
+}: ProfileItemsProps<Item>) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [isExpanded, setIsExpanded] = useState(false);
@@ -97,7 +114,11 @@ export function ProfileItems<Item extends { id: string }>({ items, previewCount,
         <View style={styles.divider}>
           <Button
             variant="link"
-            label={isExpanded ? t('users.profile.showFewer') : t('users.profile.showAll', { count: items.length })}
+            label={
+              isExpanded
+                ? t('users.profile.showFewer')
+                : t('users.profile.showAll', { count: items.length })
+            }
             trailingIcon={isExpanded ? 'chevron-up' : 'chevron-down'}
             onPress={() => setIsExpanded(!isExpanded)}
           />

@@ -58,5 +58,10 @@ export function ProfileSummary({ profile }: { profile: Schemas['UserProfile'] })
 const useStyles = createThemedStyles((colors) => ({
   card: { gap: 16, paddingTop: 20 },
   identity: { alignSelf: 'stretch' },
-  fact: { paddingVertical: 10, paddingHorizontal: 4, borderRadius: radius.inset, backgroundColor: colors.inset },
+  fact: {
+    paddingVertical: 10,
+    paddingHorizontal: 4,
+    borderRadius: radius.inset,
+    backgroundColor: colors.inset,
+  },
 }));

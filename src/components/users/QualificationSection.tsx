@@ -18,7 +18,10 @@ export function QualificationSection({ profile }: { profile: Schemas['UserProfil
     const date = formatDate(obtained, 'medium');
     return expires
       ? formatRange(date, formatDate(expires, 'medium'))
-      : joinDetails(t('users.qualifications.since', { date }), t('users.qualifications.neverExpires'));
+      : joinDetails(
+          t('users.qualifications.since', { date }),
+          t('users.qualifications.neverExpires'),
+        );
   }
 
   return (
@@ -36,12 +39,20 @@ export function QualificationSection({ profile }: { profile: Schemas['UserProfil
           <ProfileRow
             title={qualification.name}
             description={describeValidity(qualification)}
-            badge={qualification.isPending ? <PendingBadge /> : <ExpiryBadge expiry={qualification.expiry} />}
+            badge={
+              qualification.isPending ? (
+                <PendingBadge />
+              ) : (
+                <ExpiryBadge expiry={qualification.expiry} />
+              )
+            }
             onPress={canEdit ? () => setSheet({ qualification }) : undefined}
           />
         )}
       />
-      {sheet && <QualificationSheet {...sheet} profile={profile} onClose={() => setSheet(undefined)} />}
+      {sheet && (
+        <QualificationSheet {...sheet} profile={profile} onClose={() => setSheet(undefined)} />
+      )}
     </ProfileSection>
   );
 }

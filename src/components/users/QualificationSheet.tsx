@@ -37,14 +37,22 @@ export function QualificationSheet({ profile, qualification, onClose }: Qualific
             label={t('users.qualifications.name')}
             placeholder={t('users.qualifications.namePlaceholder')}
           />
-          <FormDateTimeField control={control} name="obtained" mode="date" label={t('users.qualifications.obtained')} />
+          <FormDateTimeField
+            control={control}
+            name="obtained"
+            mode="date"
+            label={t('users.qualifications.obtained')}
+          />
           <FormDateTimeField
             control={control}
             name="expires"
             mode="date"
             label={t('users.qualifications.expires')}
             hint={t('users.qualifications.expiresHint')}
-            optional={{ emptyLabel: t('users.qualifications.neverExpires'), initialValue: addDays(today, 365) }}
+            optional={{
+              emptyLabel: t('users.qualifications.neverExpires'),
+              initialValue: addDays(today, 365),
+            }}
           />
         </>
       )}

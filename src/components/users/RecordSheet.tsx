@@ -37,7 +37,11 @@ export function RecordSheet<Values extends RecordValues>(props: RecordSheetProps
   const confirm = useConfirm();
   const { saveRecord, deleteRecord, isSending } = useRecordWrites(kind, user, recordId);
   const draftKey = getRecordDraftKey(kind, user.id, recordId);
-  const form = useDraftForm({ draftKey, schema, defaultValues: defaultValues as DefaultValues<Values> });
+  const form = useDraftForm({
+    draftKey,
+    schema,
+    defaultValues: defaultValues as DefaultValues<Values>,
+  });
 
   const save = form.handleSubmit(async (values) => {
     playTapHaptic();

@@ -9,7 +9,12 @@ export const expiryTones = { expiring: 'warning', expired: 'danger' } as const;
 
 export function RoleBadge({ role, isShort }: { role: Schemas['Role']; isShort?: boolean }) {
   const { t } = useTranslation();
-  return <Badge label={t(isShort ? `users.shortRoles.${role}` : `common.roles.${role}`)} tone={roleTones[role]} />;
+  return (
+    <Badge
+      label={t(isShort ? `users.shortRoles.${role}` : `common.roles.${role}`)}
+      tone={roleTones[role]}
+    />
+  );
 }
 
 export function StatusBadge({ status }: { status: Schemas['UserStatus'] }) {

@@ -40,7 +40,9 @@ export function UserCard({ user, description, isSelected, onPress }: UserCardPro
             {user.displayName}
           </Text>
           {user.status !== 'active' && <StatusBadge status={user.status} />}
-          {user.status === 'active' && user.role !== 'staff' && <RoleBadge role={user.role} isShort />}
+          {user.status === 'active' && user.role !== 'staff' && (
+            <RoleBadge role={user.role} isShort />
+          )}
         </Row>
         <Text variant="caption" color="secondary">
           {description}

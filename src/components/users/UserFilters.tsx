@@ -6,11 +6,19 @@ import type { UserFilter } from '@/hooks/users/useUsers';
 
 const statuses = ['active', 'invited', 'disabled'] as const;
 
-export function UserFilters({ filter, onChange }: { filter: UserFilter; onChange(filter: UserFilter): void }) {
+export function UserFilters({
+  filter,
+  onChange,
+}: {
+  filter: UserFilter;
+  onChange(filter: UserFilter): void;
+}) {
   const { t } = useTranslation();
   const organization = useOrganization().data;
   const isAdmin = useCurrentUser().role === 'admin';
-  const unitKinds = isAdmin ? (['store', 'grade', 'course'] as const) : (['grade', 'course'] as const);
+  const unitKinds = isAdmin
+    ? (['store', 'grade', 'course'] as const)
+    : (['grade', 'course'] as const);
   return (
     <ChipRow>
       <Chip

@@ -10,7 +10,12 @@ import { useSession } from '@/contexts/SessionContext';
 import { userFormSchema } from '@/forms/userForms';
 import { useDraftForm } from '@/hooks/api/useDraft';
 import { buildUnitOptions, useOrganization } from '@/hooks/organization/useOrganization';
-import { getUserDraftKey, pickChangedFields, useUserChange, type UserChangeReview } from '@/hooks/users/useUserChange';
+import {
+  getUserDraftKey,
+  pickChangedFields,
+  useUserChange,
+  type UserChangeReview,
+} from '@/hooks/users/useUserChange';
 import type { Schemas } from '@/services/api/types';
 import { ChangeReviewSheet } from './ChangeReviewSheet';
 import { DraftNotice } from './DraftNotice';
@@ -18,17 +23,28 @@ import { DraftNotice } from './DraftNotice';
 const MAX_WIDTH = 560;
 const roles = ['staff', 'manager', 'admin'] as const;
 
-export function UserForm({ profile, onClose }: { profile: Schemas['UserProfile']; onClose(): void }) {
+export function UserForm({
+  profile,
+  onClose,
+}: {
+  profile: Schemas['UserProfile'];
+  onClose(): void;
+}) {
   const { t } = useTranslation();
   const { drafts } = useSession();
   const organization = useOrganization().data;
   const draftKey = getUserDraftKey(profile.id);
   const { displayName, email, role, storeId, gradeId, courseId } = profile;
   const savedValues = { displayName, email, role, storeId, gradeId, courseId };
-  const form = useDraftForm({ draftKey, schema: userFormSchema, defaultValues: { ...savedValues, savedValues } });
+  const form = useDraftForm({
+    draftKey,
+    schema: userFormSchema,
+    defaultValues: { ...savedValues, savedValues },
+  });
   const { control } = form;
   const selectedRole = useWatch({ control, name: 'role' });
-  const { review, startReview, confirmReview, cancelReview, isPreviewing, isSending } = useUserChange(profile, form);
+  const { review, startReview, confirmReview, cancelReview, isPreviewing, isSending } =
+    useUserChange(profile, form);
 
   const submit = form.handleSubmit(async (values) => {
     const change = pickChangedFields(values);
@@ -46,11 +62,20 @@ export function UserForm({ profile, onClose }: { profile: Schemas['UserProfile']
       title={t('users.access.edit')}
       subtitle={profile.displayName}
       maxWidth={MAX_WIDTH}
-      footer={<Button label={t('users.edit.review')} fill isLoading={isPreviewing} onPress={submit} />}
+      footer={
+        <Button label={t('users.edit.review')} fill isLoading={isPreviewing} onPress={submit} />
+      }
     >
       <DraftNotice draftKey={draftKey} onDiscard={onClose} />
       <Section title={t('users.edit.account')}>
-        <FormTextField control={control} name="displayName" icon="user" label={t('users.fields.displayName')} autoCapitalize="words" autoCorrect={false} />
+        <FormTextField
+          control={control}
+          name="displayName"
+          icon="user"
+          label={t('users.fields.displayName')}
+          autoCapitalize="words"
+          autoCorrect={false}
+        />
         <FormTextField
           control={control}
           name="email"

@@ -16,7 +16,11 @@ import { UserCard } from './UserCard';
 import { UserFilters } from './UserFilters';
 import { UserListActions } from './UserListActions';
 
-export function UserList({ selectedId, onSelect, initialFilter }: Selection & { initialFilter: UserFilter }) {
+export function UserList({
+  selectedId,
+  onSelect,
+  initialFilter,
+}: Selection & { initialFilter: UserFilter }) {
   const { t } = useTranslation();
   const { role, storeName } = useCurrentUser();
   const isAdmin = role === 'admin';
@@ -49,14 +53,29 @@ export function UserList({ selectedId, onSelect, initialFilter }: Selection & { 
       },
     };
     return filterCount === 1 && filter.expiring
-      ? { icon: 'award', tone: 'success', title: t('users.noExpiringTitle'), message: t('users.noExpiringMessage'), action }
-      : { icon: 'search', title: t('common.noMatches'), message: t('common.noMatchesHint'), action };
+      ? {
+          icon: 'award',
+          tone: 'success',
+          title: t('users.noExpiringTitle'),
+          message: t('users.noExpiringMessage'),
+          action,
+        }
+      : {
+          icon: 'search',
+          title: t('common.noMatches'),
+          message: t('common.noMatchesHint'),
+          action,
+        };
   }
 
   return (
     <Screen
       title={t('users.title')}
-      subtitle={isAdmin ? (findUnitName(organization?.stores, filter.storeId) ?? t('users.allStores')) : (storeName ?? undefined)}
+      subtitle={
+        isAdmin
+          ? (findUnitName(organization?.stores, filter.storeId) ?? t('users.allStores'))
+          : (storeName ?? undefined)
+      }
       actions={isAdmin && <UserListActions filter={filter} />}
       scrolls={false}
       toolbar={

@@ -19,8 +19,17 @@ export function UserListActions({ filter }: { filter: UserFilter }) {
   return (
     <>
       {isExporting && <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} />}
-      <IconButton icon="more-horizontal" label={t('common.more')} onPress={() => setIsMenuOpen(true)} />
-      <IconButton icon="plus" variant="primary" label={t('users.invite')} onPress={() => navigation.navigate('NewInvite')} />
+      <IconButton
+        icon="more-horizontal"
+        label={t('common.more')}
+        onPress={() => setIsMenuOpen(true)}
+      />
+      <IconButton
+        icon="plus"
+        variant="primary"
+        label={t('users.invite')}
+        onPress={() => navigation.navigate('NewInvite')}
+      />
       {isMenuOpen && (
         <ActionSheet
           title={t('users.title')}

@@ -54,7 +54,11 @@ export function UserProfile({ id }: { id: string }) {
             maxWidth={MAX_WIDTH}
             onRefresh={query.refetch}
             actions={canEdit && <ProfileActions profile={profile} />}
-            footer={profile.allowedActions.includes('addInterview') && <AddInterviewButton profile={profile} />}
+            footer={
+              profile.allowedActions.includes('addInterview') && (
+                <AddInterviewButton profile={profile} />
+              )
+            }
           >
             <ProfileColumns profile={profile} />
             {!canEdit && <Hint message={t('users.profile.correctionHint')} />}

@@ -13,7 +13,11 @@ interface AccessEventFilter {
 /** The events, newest first. The first of each day has that day as its `headingDate`. */
 export function useAccessEvents(filter: AccessEventFilter) {
   const { timeZone } = useCurrentUser();
-  const { query, items } = useApiPages('GET /access-events', { query: filter }, { keepsPreviousData: true });
+  const { query, items } = useApiPages(
+    'GET /access-events',
+    { query: filter },
+    { keepsPreviousData: true },
+  );
   const events = useMemo(() => {
     const dates = items?.map(({ createdAt }) => getLocalDate(new Date(createdAt), timeZone)) ?? [];
     return items?.map((event, index) => ({

@@ -23,21 +23,20 @@ export function getRecordDraftKey(kind: RecordKind, userId: string, recordId = '
   return `${kind}:${userId}:${recordId}`;
 }
 
-/** Applies the queued writes to `storedItems`. `serverFields` completes an item that the server has not seen. */
-function useItemsWithPendingWrites<Item extends { id: string }>(
+/** Applies the queued writes to `storedItems`. `queuedItems` are the queued creations for every user, oldest first. */
+function useItemsWithPendingWrites<Item extends { id: string; userId: string }>(
   kind: RecordKind,
   userId: string,
   storedItems: Item[],
-  serverFields: Partial<Item>,
+  queuedItems: NoInfer<Item>[],
 ): Listed<Item>[] {
-  const creations = usePendingWrites(`POST /users/{id}/${kind}`);
   const updates = usePendingWrites(`PATCH /${kind}/{id}`);
   const deletions = usePendingWrites(`DELETE /${kind}/{id}`);
-
-  const createdItems = creations
-    .filter(({ input }) => input.path.id === userId && !storedItems.some(({ id }) => id === input.body.id))
-    .map(({ input }) => ({ ...serverFields, ...input.body, userId, isPending: true }) as Listed<Item>);
-  return [...createdItems.reverse(), ...storedItems]
+  const newItems = queuedItems
+    .filter((item) => item.userId === userId && !storedItems.some(({ id }) => id === item.id))
+    .map((item) => ({ ...item, isPending: true }))
+    .reverse();
+  return [...newItems, ...storedItems]
     .filter((item) => !deletions.some(({ input }) => input.path.id === item.id))
     .map((item) => {
       const update = updates.filter(({ input }) => input.path.id === item.id).at(-1);
@@ -46,21 +45,33 @@ function useItemsWithPendingWrites<Item extends { id: string }>(
 }
 
 export function useCareerEntries(profile: Profile) {
-  return useItemsWithPendingWrites('career-entries', profile.id, profile.careerEntries, { kind: 'manual' });
+  const queuedItems = usePendingWrites('POST /users/{id}/career-entries').map(
+    ({ id, input }): Schemas['CareerEntry'] => ({ id, userId: input.path.id, kind: 'manual', to: null, storeId: null, ...input.body }),
+  );
+  return useItemsWithPendingWrites('career-entries', profile.id, profile.careerEntries, queuedItems);
 }
 
 export function useQualifications(profile: Profile) {
-  return useItemsWithPendingWrites('qualifications', profile.id, profile.qualifications, { expiry: null });
+  const queuedItems = usePendingWrites('POST /users/{id}/qualifications').map(
+    ({ id, input }): Schemas['Qualification'] => ({ id, userId: input.path.id, expires: null, expiry: null, ...input.body }),
+  );
+  return useItemsWithPendingWrites('qualifications', profile.id, profile.qualifications, queuedItems);
 }
 
 export function useInterviews(profile: Profile) {
-  const { id, displayName } = useCurrentUser();
-  return useItemsWithPendingWrites('interviews', profile.id, profile.interviews ?? [], {
-    interviewerId: id,
-    interviewerName: displayName,
-    editorName: null,
-    allowedActions: ['edit', 'delete'],
-  });
+  const interviewer = useCurrentUser();
+  const queuedItems = usePendingWrites('POST /users/{id}/interviews').map(
+    ({ id, input }): Schemas['Interview'] => ({
+      id,
+      userId: input.path.id,
+      interviewerId: interviewer.id,
+      interviewerName: interviewer.displayName,
+      editorName: null,
+      allowedActions: ['edit', 'delete'],
+      ...input.body,
+    }),
+  );
+  return useItemsWithPendingWrites('interviews', profile.id, profile.interviews ?? [], queuedItems);
 }
 
 /** Writes the record `recordId`, or a new one without it. `title` names it among the unsent changes. */
@@ -72,13 +83,21 @@ export function useRecordWrites(kind: RecordKind, user: Schemas['User'], recordI
   const draftKey = getRecordDraftKey(kind, user.id, recordId);
   const name = user.displayName;
 
-  function saveRecord<Values extends RecordValues>(title: string, values: Values, form: ErrorTargetForm<Values>) {
+  function saveRecord<Values extends RecordValues>(
+    title: string,
+    values: Values,
+    form: ErrorTargetForm<Values>,
+  ) {
     const body: RecordValues = values;
     const label = t('users.records.saveLabel', { title, name });
     const options = { recordKey, draftKey, label, successMessage: t('common.saved'), form };
     return recordId
       ? send(`PATCH /${kind}/{id}`, { path: { id: recordId }, body }, options)
-      : send(`POST /users/{id}/${kind}`, { path: { id: user.id }, body: { ...body, id: randomUUID() } }, options);
+      : send(
+          `POST /users/{id}/${kind}`,
+          { path: { id: user.id }, body: { ...body, id: randomUUID() } },
+          options,
+        );
   }
 
   function deleteRecord(title: string, id: string) {

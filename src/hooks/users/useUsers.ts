@@ -15,7 +15,11 @@ export interface UserFilter {
 }
 
 export function useUsers(filter: UserFilter) {
-  return useApiPages('GET /users', { query: { ...filter, limit: PAGE_SIZE } }, { keepsPreviousData: true });
+  return useApiPages(
+    'GET /users',
+    { query: { ...filter, limit: PAGE_SIZE } },
+    { keepsPreviousData: true },
+  );
 }
 
 export function useUserProfile(id: string) {
@@ -28,6 +32,7 @@ export function useUserExport() {
   const file = { baseName: t('users.menu.exportFileName'), extension: 'xlsx' } as const;
   return {
     isExporting: isDownloading,
-    exportUsers: (filter: UserFilter) => shareDownload('GET /users/export', { query: filter }, file),
+    exportUsers: (filter: UserFilter) =>
+      shareDownload('GET /users/export', { query: filter }, file),
   };
 }

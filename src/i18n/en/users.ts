@@ -141,9 +141,24 @@ export const users = {
     review: 'Review changes',
   },
   review: {
-    edit: { title: 'Save these changes?', confirm: 'Save changes', done: 'Changes saved', label: 'Change details for {{name}}' },
-    disable: { title: 'Disable access?', confirm: 'Disable access', done: '{{name}} is disabled', label: 'Disable {{name}}' },
-    enable: { title: 'Enable access?', confirm: 'Enable access', done: '{{name}} is enabled', label: 'Enable {{name}}' },
+    edit: {
+      title: 'Save these changes?',
+      confirm: 'Save changes',
+      done: 'Changes saved',
+      label: 'Change details for {{name}}',
+    },
+    disable: {
+      title: 'Disable access?',
+      confirm: 'Disable access',
+      done: '{{name}} is disabled',
+      label: 'Disable {{name}}',
+    },
+    enable: {
+      title: 'Enable access?',
+      confirm: 'Enable access',
+      done: '{{name}} is enabled',
+      label: 'Enable {{name}}',
+    },
     change: '{{field}}: from {{from}} to {{to}}',
     effectsTitle: 'What happens',
     offline:
@@ -156,10 +171,12 @@ export const users = {
       historyKept: 'Their career, interviews, results and past shifts are kept.',
       canSignIn: 'They can sign in again with their password.',
       notRestored: 'Cancelled evaluations stay cancelled until you restore them in their period.',
-      needsInvite: 'They never joined, so they go back to Invited. Resend their invite to let them in.',
+      needsInvite:
+        'They never joined, so they go back to Invited. Resend their invite to let them in.',
       inviteRevoked: 'Their invite link stops working.',
       inviteResent: 'Their invite goes to the new address, and the old link stops working.',
-      newAddress: 'They sign in with the new address. Password reset links sent to the old one stop working.',
+      newAddress:
+        'They sign in with the new address. Password reset links sent to the old one stop working.',
       cancelled_one: '{{count}} open evaluation is cancelled. You can restore it.',
       cancelled_other: '{{count}} open evaluations are cancelled. You can restore them.',
       reassigned_one: '{{count}} open evaluation moves to {{name}}.',

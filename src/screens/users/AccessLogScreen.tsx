@@ -11,7 +11,11 @@ export function AccessLogScreen() {
     <ListDetail
       renderList={(selection) => <AccessEventList userId={userId} {...selection} />}
       renderDetail={({ id }) => <UserProfile id={id} />}
-      placeholder={{ icon: 'shield', title: t('users.log.selectTitle'), message: t('users.log.selectMessage') }}
+      placeholder={{
+        icon: 'shield',
+        title: t('users.log.selectTitle'),
+        message: t('users.log.selectMessage'),
+      }}
     />
   );
 }

@@ -9,9 +9,15 @@ export function PeopleScreen() {
   const expiring = useRouteParams<'People'>()?.expiring ? 'true' : undefined;
   return (
     <ListDetail
-      renderList={(selection) => <UserList key={expiring} initialFilter={{ expiring }} {...selection} />}
+      renderList={(selection) => (
+        <UserList key={expiring} initialFilter={{ expiring }} {...selection} />
+      )}
       renderDetail={({ id }) => <UserProfile id={id} />}
-      placeholder={{ icon: 'users', title: t('users.selectTitle'), message: t('users.selectMessage') }}
+      placeholder={{
+        icon: 'users',
+        title: t('users.selectTitle'),
+        message: t('users.selectMessage'),
+      }}
     />
   );
 }

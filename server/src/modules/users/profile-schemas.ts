@@ -5,18 +5,16 @@ import { monthlyScoreSchema } from '../monthly-evaluations/monthly-scores.js';
 import { careerEntrySchema, interviewSchema, qualificationSchema } from './record-schemas.js';
 import { userFields } from './schemas.js';
 
-export const profileEvaluationSchema = z
-  .object(evaluationSummarySchema.shape)
-  .pick({
-    id: true,
-    periodName: true,
-    gradeName: true,
-    courseName: true,
-    stage: true,
-    isCancelled: true,
-    weightedScore: true,
-    finalRating: true,
-  });
+export const profileEvaluationSchema = z.object(evaluationSummarySchema.shape).pick({
+  id: true,
+  periodName: true,
+  gradeName: true,
+  courseName: true,
+  stage: true,
+  isCancelled: true,
+  weightedScore: true,
+  finalRating: true,
+});
 
 export const userProfileSchema = z
   .object({

@@ -41,7 +41,9 @@ async function listProfileEvaluations(context: ActorContext, userId: string) {
   const records = await selectEvaluationRecords(context)
     .where(and(eq(evaluations.userId, userId), matchReadableEvaluations(context.actor)))
     .orderBy(desc(periods.start));
-  return records.map((record) => profileEvaluationSchema.parse(buildSummary(context.actor, record)));
+  return records.map((record) =>
+    profileEvaluationSchema.parse(buildSummary(context.actor, record)),
+  );
 }
 
 export async function getUserProfile(context: ActorContext, id: string): Promise<UserProfile> {

@@ -1,115 +1,97 @@
 import { and, eq, sql, type SQL } from 'drizzle-orm';
-import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 import type { ActorContext } from '../../context.js';
-import { definePreparedQuery, matchSearch } from '../../db/queries.js';
+import { addDays } from '../../dates.js';
+import { matchSearch } from '../../db/queries.js';
 import { buildPage, buildSinglePage, parseCursor, type Page } from '../../http/pagination.js';
 import { createTextSchema, idSchema } from '../../http/schemas.js';
 import { canManageStore, requireRole } from '../auth/actor.js';
 import { EXPIRY_WARNING_DAYS, getExpiry } from './expiry.js';
-import type { UserFilter, UserQuery, UserSummary } from './schemas.js';
+import type { UserFields, UserFilter, UserQuery, UserSummary } from './schemas.js';
 import { users } from './tables.js';
 
 const cursorSchema = z.tuple([createTextSchema(2000), idSchema]);
 
-const { placeholder } = sql;
+/**
+ * Planned for one page, a search walks the name order and expects its matches early, although every Zoe is at the
+ * end. Planned for this many rows, it walks only when many users match. Rows beyond the page are never read.
+ */
+const PLANNED_ROW_COUNT = 500;
 
-/** Days until the user's first qualification expires, in their store's zone. Null for a disabled user. */
-const selectDaysLeft = sql<number | null>`(
-  select min(qualifications.expires) - (${placeholder('now')}::timestamptz at time zone coalesce(
-    (select stores.time_zone from stores where stores.id = users.store_id),
-    ${placeholder('companyTimeZone')}
-  ))::date
-  from qualifications
-  where qualifications.user_id = users.id and users.status <> 'disabled'
-)`;
+type UserRow = UserFields & { searchText: string; daysLeft: number | null };
 
-function matchOptionalFilter(column: AnyPgColumn, name: string): SQL {
-  return sql`(${column} = ${placeholder(name)} or ${placeholder(name)}::text is null)`;
+/** Keeps every qualification that may have a warning in some store: no zone is more than a day ahead of UTC. */
+function matchNearExpiry(now: Date): SQL {
+  return sql`qualifications.expires <= ${addDays(now.toISOString().slice(0, 10), EXPIRY_WARNING_DAYS + 1)}`;
 }
 
-const getSearchQuery = definePreparedQuery((db) =>
-  db
-    .select({
-      id: users.id,
-      email: users.email,
-      displayName: users.displayName,
-      role: users.role,
-      status: users.status,
-      storeId: users.storeId,
-      gradeId: users.gradeId,
-      courseId: users.courseId,
-      searchText: users.searchText,
-      daysLeft: selectDaysLeft,
-    })
-    .from(users)
-    .where(
-      and(
-        eq(users.companyId, placeholder('companyId')),
-        matchSearch(users.searchText, placeholder('search')),
-        matchOptionalFilter(users.storeId, 'storeId'),
-        matchOptionalFilter(users.gradeId, 'gradeId'),
-        matchOptionalFilter(users.courseId, 'courseId'),
-        matchOptionalFilter(users.role, 'role'),
-        matchOptionalFilter(users.status, 'status'),
-        sql`(not ${placeholder('expiring')} or ${selectDaysLeft} <= ${EXPIRY_WARNING_DAYS})`,
-        sql`(${placeholder('afterId')}::uuid is null or (${users.searchText}, ${users.id}) > (${placeholder('afterText')}, ${placeholder('afterId')}))`,
-      ),
+/** Days until the first near expiry of a qualification of `users`, in their store's zone. A leaver has none. */
+function selectDaysLeft({ actor, now }: ActorContext): SQL {
+  const timeZone = sql`coalesce((select time_zone from stores where id = users.store_id), ${actor.companyTimeZone})`;
+  return sql`(
+    select expires - (${now}::timestamptz at time zone ${timeZone})::date
+    from qualifications
+    where user_id = users.id and users.status <> 'disabled' and ${matchNearExpiry(now)}
+    order by expires limit 1)`;
+}
+
+function matchExpiryWarning(context: ActorContext): SQL {
+  return sql`users.id in (
+    select user_id from qualifications
+    where company_id = ${context.actor.companyId} and ${matchNearExpiry(context.now)}
+  ) and ${selectDaysLeft(context)} <= ${EXPIRY_WARNING_DAYS}`;
+}
+
+/** The second condition follows from the first. It is there for `users_search_character_index`. */
+function matchSearchText(search: string): SQL {
+  return sql`${matchSearch(users.searchText, search)}
+    and string_to_array(users.search_text, null) @> string_to_array(fold_for_search(${search}), null)`;
+}
+
+/** The caller has checked that the actor may see the users of `filter.storeId`, or of every store without it. */
+export function matchUserFilter(context: ActorContext, filter: UserFilter): SQL | undefined {
+  return and(
+    eq(users.companyId, context.actor.companyId),
+    filter.search ? matchSearchText(filter.search) : undefined,
+    filter.storeId ? eq(users.storeId, filter.storeId) : undefined,
+    filter.gradeId ? eq(users.gradeId, filter.gradeId) : undefined,
+    filter.courseId ? eq(users.courseId, filter.courseId) : undefined,
+    filter.role && eq(users.role, filter.role),
+    filter.status && eq(users.status, filter.status),
+    filter.expiring ? matchExpiryWarning(context) : undefined,
+  );
+}
+
+/** Not a named statement: the right index depends on how rare the search text is, which a cached plan cannot know. */
+async function selectUserRows(context: ActorContext, query: UserQuery): Promise<UserRow[]> {
+  const cursor = parseCursor(query.cursor, cursorSchema);
+  const isAfterCursor = cursor && sql`(search_text, id) > (${cursor[0]}, ${cursor[1]})`;
+  const { rows } = await context.db.execute<UserRow>(sql`
+    with matches as materialized (
+      select id, email, display_name, role, status, store_id, grade_id, course_id, search_text
+      from users
+      where ${and(matchUserFilter(context, query), isAfterCursor)}
+      order by search_text, id
+      limit ${PLANNED_ROW_COUNT}
     )
-    .orderBy(users.searchText, users.id)
-    .limit(placeholder('rowLimit'))
-    .prepare('search_users'),
-);
-
-interface RowRange {
-  after?: z.infer<typeof cursorSchema>;
-  rowLimit?: number;
+    select id, email, display_name as "displayName", role, status, store_id as "storeId", grade_id as "gradeId",
+      course_id as "courseId", search_text as "searchText", ${selectDaysLeft(context)} as "daysLeft"
+    from (select * from matches limit ${query.limit + 1}) as users
+    order by search_text, id`);
+  return rows;
 }
 
-/** The company's users that match `filter`, in name order. The caller has checked the actor's access. */
-export function selectUsers(
-  { db, actor, now }: ActorContext,
-  filter: UserFilter,
-  { after, rowLimit }: RowRange = {},
-) {
-  return getSearchQuery(db).execute({
-    companyId: actor.companyId,
-    companyTimeZone: actor.companyTimeZone,
-    now,
-    search: filter.search ?? '',
-    storeId: filter.storeId ?? null,
-    gradeId: filter.gradeId ?? null,
-    courseId: filter.courseId ?? null,
-    role: filter.role ?? null,
-    status: filter.status ?? null,
-    expiring: filter.expiring ?? false,
-    afterText: after?.[0] ?? null,
-    afterId: after?.[1] ?? null,
-    rowLimit: rowLimit ?? null,
-  });
-}
-
-/** An admin searches the company, and a manager their own store. */
-export async function searchUsers(
-  context: ActorContext,
-  query: UserQuery,
-): Promise<Page<UserSummary>> {
+/** In name order. An admin searches the company, and a manager their own store. */
+export async function searchUsers(context: ActorContext, query: UserQuery): Promise<Page<UserSummary>> {
   const { actor } = context;
   requireRole(actor, 'manager', 'admin');
   const storeId = query.storeId ?? (actor.role === 'admin' ? null : actor.storeId);
   if (!canManageStore(actor, storeId)) return buildSinglePage([]);
 
-  const rows = await selectUsers(
-    context,
-    { ...query, storeId: storeId ?? undefined },
-    { after: parseCursor(query.cursor, cursorSchema), rowLimit: query.limit + 1 },
-  );
+  const rows = await selectUserRows(context, { ...query, storeId: storeId ?? undefined });
   const { items, nextCursor } = buildPage(rows, query.limit, (row) => [row.searchText, row.id]);
   return {
-    items: items.map(({ searchText, daysLeft, ...user }) => ({
-      ...user,
-      expiry: getExpiry(daysLeft),
-    })),
+    items: items.map(({ searchText, daysLeft, ...user }) => ({ ...user, expiry: getExpiry(daysLeft) })),
     nextCursor,
   };
 }

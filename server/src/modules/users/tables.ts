@@ -51,12 +51,14 @@ export const users = pgTable(
     referenceInCompany(table, table.storeId, stores),
     referenceInCompany(table, table.gradeId, grades),
     referenceInCompany(table, table.courseId, courses),
-    // The first two give the list's order. The third finds a rare name without scanning the company.
+    // Two indexes give the list's order, and two find a rare name without scanning the company.
     index().on(table.companyId, table.searchText, table.id),
     index().on(table.storeId, table.searchText, table.id),
     index('users_search_trigram_index')
       .using('gin', table.searchText.op('gin_trgm_ops'))
       .with({ fastupdate: false }),
+    // Serves searches too short for a trigram, as most Japanese and Chinese names are.
+    index('users_search_character_index').using('gin', sql`string_to_array(${table.searchText}, null)`).with({ fastupdate: false }),
   ],
 );
 

@@ -42,10 +42,11 @@ function matchExpiryWarning(context: ActorContext): SQL {
   ) and ${selectDaysLeft(context)} <= ${EXPIRY_WARNING_DAYS}`;
 }
 
-/** The second condition follows from the first. It is there for `users_search_character_index`. */
-function matchSearchText(search: string): SQL {
-  return sql`${matchSearch(users.searchText, search)}
-    and string_to_array(users.search_text, null) @> string_to_array(fold_for_search(${search}), null)`;
+/** A search too short for the trigram index gets a redundant condition that the character index can serve. */
+function matchSearchText(search: string): SQL | undefined {
+  const hasEachCharacter = sql`string_to_array(users.search_text, null) @> string_to_array(fold_for_search(${search}), null)`;
+  const hasTrigram = /[\p{L}\p{N}]{3}/u.test(search);
+  return and(matchSearch(users.searchText, search), hasTrigram ? undefined : hasEachCharacter);
 }
 
 /** The caller has checked that the actor may see the users of `filter.storeId`, or of every store without it. */

@@ -19,7 +19,9 @@ test('an interview written offline arrives once', async ({ page, demo }) => {
 
   await expect(getVisibleText(page, 'Pending')).toBeHidden();
   const [zoe] = (await api.request('GET /users', { query: { search: 'zoe' } })).items;
-  const { items } = await api.request('GET /users/{id}/interviews', { path: { id: zoe?.id ?? '' } });
+  const { items } = await api.request('GET /users/{id}/interviews', {
+    path: { id: zoe?.id ?? '' },
+  });
   expect(items.filter(({ topic }) => topic === 'Allergy questions')).toHaveLength(1);
 });
 

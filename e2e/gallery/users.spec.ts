@@ -9,7 +9,9 @@ async function openProfile(page: Page, name: string) {
 }
 
 async function captureSection(page: Page, heading: string, name: string) {
-  await page.getByRole('heading', { name: heading }).evaluate((element) => element.scrollIntoView());
+  await page
+    .getByRole('heading', { name: heading })
+    .evaluate((element) => element.scrollIntoView());
   await captureScreen(page, name);
 }
 
@@ -113,10 +115,10 @@ test('my profile', async ({ page, sharedDemo }) => {
 
 test('the access log', async ({ page, sharedDemo }) => {
   await sharedDemo.openAppAs(page, 'alex', 'access-log');
-  await expect(getVisibleText(page, 'Carlos Mendes')).toBeVisible();
+  await expect(getVisibleText(page, 'Bruno Keller')).toBeVisible();
   await captureScreen(page, 'users/access-log');
 
   await getField(page, 'Search by name').fill('Mina');
-  await expect(getVisibleText(page, 'Carlos Mendes')).toBeHidden();
+  await expect(getVisibleText(page, 'Bruno Keller')).toBeHidden();
   await captureScreen(page, 'users/access-log-search');
 });

@@ -596,4 +596,5 @@ CREATE INDEX "qualifications_user_id_expires_index" ON "qualifications" USING bt
 CREATE INDEX "qualifications_company_id_expires_index" ON "qualifications" USING btree ("company_id","expires");--> statement-breakpoint
 CREATE INDEX "users_company_id_search_text_id_index" ON "users" USING btree ("company_id","search_text","id");--> statement-breakpoint
 CREATE INDEX "users_store_id_search_text_id_index" ON "users" USING btree ("store_id","search_text","id");--> statement-breakpoint
-CREATE INDEX "users_search_trigram_index" ON "users" USING gin ("search_text" gin_trgm_ops) WITH (fastupdate=false);
+CREATE INDEX "users_search_trigram_index" ON "users" USING gin ("search_text" gin_trgm_ops) WITH (fastupdate=false);--> statement-breakpoint
+CREATE INDEX "users_search_character_index" ON "users" USING gin (string_to_array("search_text", null)) WITH (fastupdate=false);

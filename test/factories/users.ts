@@ -11,11 +11,15 @@ const user = {
   courseId: 'course-1',
 } as const;
 
-export function buildUserSummary(overrides: Partial<Schemas['UserSummary']> = {}): Schemas['UserSummary'] {
+export function buildUserSummary(
+  overrides: Partial<Schemas['UserSummary']> = {},
+): Schemas['UserSummary'] {
   return { ...user, expiry: null, ...overrides };
 }
 
-export function buildUserProfile(overrides: Partial<Schemas['UserProfile']> = {}): Schemas['UserProfile'] {
+export function buildUserProfile(
+  overrides: Partial<Schemas['UserProfile']> = {},
+): Schemas['UserProfile'] {
   return {
     ...user,
     storeName: 'Riverside',
@@ -35,7 +39,9 @@ export function buildUserProfile(overrides: Partial<Schemas['UserProfile']> = {}
   };
 }
 
-export function buildQualification(overrides: Partial<Schemas['Qualification']> = {}): Schemas['Qualification'] {
+export function buildQualification(
+  overrides: Partial<Schemas['Qualification']> = {},
+): Schemas['Qualification'] {
   return {
     id: 'qualification-1',
     userId: user.id,
@@ -47,7 +53,9 @@ export function buildQualification(overrides: Partial<Schemas['Qualification']> 
   };
 }
 
-export function buildInterview(overrides: Partial<Schemas['Interview']> = {}): Schemas['Interview'] {
+export function buildInterview(
+  overrides: Partial<Schemas['Interview']> = {},
+): Schemas['Interview'] {
   return {
     id: 'interview-1',
     userId: user.id,
@@ -62,7 +70,9 @@ export function buildInterview(overrides: Partial<Schemas['Interview']> = {}): S
   };
 }
 
-export function buildChangePreview(overrides: Partial<Schemas['UserChangePreview']> = {}): Schemas['UserChangePreview'] {
+export function buildChangePreview(
+  overrides: Partial<Schemas['UserChangePreview']> = {},
+): Schemas['UserChangePreview'] {
   return {
     status: 'active',
     endedSessionCount: 0,

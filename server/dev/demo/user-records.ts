@@ -1,7 +1,7 @@
 import type { Context } from '../../src/context.js';
-import { addDays, countDaysBetween, DAY_MS, getLocalDate, HOUR_MS } from '../../src/dates.js';
+import { addDays, DAY_MS, getLocalDate, MINUTE_MS } from '../../src/dates.js';
 import { getOnlyRow } from '../../src/db/queries.js';
-import { accessEvents, type AccessChange } from '../../src/modules/access-log/tables.js';
+import { accessEvents } from '../../src/modules/access-log/tables.js';
 import { describeJoining } from '../../src/modules/users/career-milestones.js';
 import {
   careerEntries,
@@ -36,7 +36,7 @@ function buildRecordColumns(user: User) {
 async function insertLeaver({ db, now }: Context, demo: DemoCompany): Promise<User> {
   const { companyId, storeId, gradeId, courseId } = demo.getUser('dario');
   const joinedAt = new Date(now.getTime() - 610 * DAY_MS);
-  const identity = { email: `carlos@${demo.emailDomain}`, displayName: 'Carlos Mendes' };
+  const identity = { email: `bruno@${demo.emailDomain}`, displayName: 'Bruno Keller' };
   const leaver = {
     ...identity,
     companyId,
@@ -54,67 +54,77 @@ async function insertLeaver({ db, now }: Context, demo: DemoCompany): Promise<Us
   );
 }
 
-/** A person above the lowest grade joined one grade lower and was promoted in their first year. */
-function buildHistory(demo: DemoCompany, user: User): History {
-  const joinedAt = user.createdAt;
-  const joinedDate = getLocalDate(joinedAt, demo.company.timeZone);
-  const tenureDays = countDaysBetween(joinedDate, demo.today);
+/** An instant in the working day of the demo's zone. `variation` spreads the events over five hours. */
+function getOfficeInstant(date: string, variation: number): Date {
+  return new Date(Date.parse(`${date}T15:00:00Z`) + ((variation * 37) % 300) * MINUTE_MS);
+}
+
+/** A person above the lowest grade joined one grade lower. A transfer follows that promotion. */
+function buildHistory(demo: DemoCompany, user: User, userIndex: number): History {
+  const joinedDate = getLocalDate(user.createdAt, demo.company.timeZone);
   const gradeIndex = demo.grades.findIndex(({ id }) => id === user.gradeId);
   const [grade, firstGrade] = [demo.grades[gradeIndex], demo.grades[gradeIndex - 1]];
-  const store = demo.stores.find(({ id }) => id === user.storeId);
   const course = demo.courses.find(({ id }) => id === user.courseId);
-  const firstStore = demo.stores.find(
-    ({ name }) => name === demoTransfers[user.email.split('@')[0] ?? ''],
-  );
-
+  const store = demo.stores.find(({ id }) => id === user.storeId);
+  const firstStoreName = demoTransfers[user.email.split('@')[0] ?? ''];
+  const firstStore = demo.stores.find(({ name }) => name === firstStoreName) ?? store;
   const alex = demo.getUser('alex');
-  const admin = user.role === 'staff' && tenureDays % 3 === 0 ? demo.getUser('priya') : alex;
-  const columns = buildRecordColumns(user);
-  const entries: NewCareerEntry[] = [
-    {
-      ...columns,
-      kind: 'joined',
-      from: joinedDate,
-      storeId: (firstStore ?? store)?.id,
-      text: describeJoining((firstGrade ?? grade)?.name, course?.name),
-    },
-  ];
-  const events: NewAccessEvent[] = [
-    {
-      ...columns,
-      action: 'invited',
-      actorId: user.id === alex.id ? null : admin.id,
-      createdAt: new Date(joinedAt.getTime() - 19 * HOUR_MS),
-    },
-    { ...columns, action: 'joined', actorId: user.id },
-  ];
+  const admin = user.role === 'staff' && userIndex % 3 === 0 ? demo.getUser('priya') : alex;
+  const history: History = { entries: [], events: [] };
 
-  function addChange(
-    dayCount: number,
-    entry: Pick<NewCareerEntry, 'kind' | 'text'>,
-    change: AccessChange,
+  function addEvent(
+    dayOffset: number,
+    event: Pick<NewAccessEvent, 'action' | 'actorId' | 'changes'>,
   ) {
-    const createdAt = new Date(joinedAt.getTime() + dayCount * DAY_MS - 3 * HOUR_MS);
-    const from = getLocalDate(createdAt, demo.company.timeZone);
-    entries.push({ ...columns, ...entry, from, storeId: user.storeId });
-    events.push({ ...columns, action: 'changed', actorId: admin.id, changes: [change], createdAt });
+    const createdAt = getOfficeInstant(addDays(joinedDate, dayOffset), userIndex + dayOffset);
+    history.events.push({ ...buildRecordColumns(user), ...event, createdAt });
   }
 
-  if (firstStore && store) {
-    addChange(
-      Math.round(tenureDays / 4),
-      { kind: 'transfer', text: `Transferred from ${firstStore.name} to ${store.name}` },
-      { field: 'store', from: firstStore.name, to: store.name },
-    );
+  function addEntry(dayOffset: number, entry: Pick<NewCareerEntry, 'kind' | 'text' | 'storeId'>) {
+    history.entries.push({
+      ...buildRecordColumns(user),
+      ...entry,
+      from: addDays(joinedDate, dayOffset),
+    });
   }
+
+  addEvent(-2, { action: 'invited', actorId: user.id === alex.id ? null : admin.id });
+  addEvent(0, { action: 'joined', actorId: user.id });
+  addEntry(0, {
+    kind: 'joined',
+    storeId: firstStore?.id,
+    text: describeJoining((firstGrade ?? grade)?.name, course?.name),
+  });
+
+  const promotionOffset = gradeIndex === 1 ? 45 : 300;
   if (firstGrade && grade) {
-    addChange(
-      Math.round(tenureDays / 4) + 14,
-      { kind: 'promotion', text: `Promoted from ${firstGrade.name} to ${grade.name}` },
-      { field: 'grade', from: firstGrade.name, to: grade.name },
-    );
+    const [from, to] = [firstGrade.name, grade.name];
+    addEvent(promotionOffset, {
+      action: 'changed',
+      actorId: admin.id,
+      changes: [{ field: 'grade', from, to }],
+    });
+    addEntry(promotionOffset, {
+      kind: 'promotion',
+      storeId: firstStore?.id,
+      text: `Promoted from ${from} to ${to}`,
+    });
   }
-  return { entries, events };
+  if (firstStore && store && firstStore !== store) {
+    const [from, to] = [firstStore.name, store.name];
+    const transferOffset = promotionOffset + 70;
+    addEvent(transferOffset, {
+      action: 'changed',
+      actorId: admin.id,
+      changes: [{ field: 'store', from, to }],
+    });
+    addEntry(transferOffset, {
+      kind: 'transfer',
+      storeId: store.id,
+      text: `Transferred from ${from} to ${to}`,
+    });
+  }
+  return history;
 }
 
 function buildQualifications(demo: DemoCompany) {
@@ -134,9 +144,9 @@ function buildQualifications(demo: DemoCompany) {
 }
 
 export async function seedUserRecords(context: Context, demo: DemoCompany): Promise<void> {
-  const { db, now } = context;
+  const { db } = context;
   const leaver = await insertLeaver(context, demo);
-  const histories = [...demo.users, leaver].map((user) => buildHistory(demo, user));
+  const histories = [...demo.users, leaver].map((user, index) => buildHistory(demo, user, index));
 
   await db.insert(careerEntries).values([
     ...histories.flatMap(({ entries }) => entries),
@@ -164,7 +174,7 @@ export async function seedUserRecords(context: Context, demo: DemoCompany): Prom
       ...buildRecordColumns(leaver),
       action: 'disabled',
       actorId: demo.getUser('priya').id,
-      createdAt: new Date(now.getTime() - LEAVER_DAYS_AGO * DAY_MS),
+      createdAt: getOfficeInstant(addDays(demo.today, -LEAVER_DAYS_AGO), 3),
     },
   ]);
 }

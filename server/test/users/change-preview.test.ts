@@ -21,7 +21,11 @@ describe('the preview', () => {
 
     const { body } = await previewChange(admin, staff.id, { status: 'disabled' });
 
-    expect(body).toMatchObject({ endedSessionCount: 1, cancelledEvaluationCount: 1, flaggedShiftCount: 1 });
+    expect(body).toMatchObject({
+      endedSessionCount: 1,
+      cancelledEvaluationCount: 1,
+      flaggedShiftCount: 1,
+    });
   });
 
   it("names who takes over a demoted manager's evaluations and store", async () => {
@@ -90,14 +94,17 @@ describe('the preview', () => {
 });
 
 describe('the change itself', () => {
-  it.each([{ status: 'disabled' }, { email: 'other@example.com' }])('ends the invite link for %j', async (change) => {
-    const testCompany = await createTestCompany(server);
-    const { userId, token } = await inviteStaff(testCompany);
+  it.each([{ status: 'disabled' }, { email: 'other@example.com' }])(
+    'ends the invite link for %j',
+    async (change) => {
+      const testCompany = await createTestCompany(server);
+      const { userId, token } = await inviteStaff(testCompany);
 
-    await testCompany.admin.api.patch(`/users/${userId}`, change);
+      await testCompany.admin.api.patch(`/users/${userId}`, change);
 
-    expect((await server.api.post('/invites/preview', { token })).status).toBe(410);
-  });
+      expect((await server.api.post('/invites/preview', { token })).status).toBe(410);
+    },
+  );
 
   it('mails a waiting invite to the new address', async () => {
     const testCompany = await createTestCompany(server);

@@ -1,8 +1,15 @@
 import { describe, expect, it } from 'vitest';
 import { insertCriteriaVersion } from '../../dev/factories/evaluations.js';
-import { buildUniformScores, insertMonthlyEvaluation } from '../../dev/factories/monthly-evaluations.js';
+import {
+  buildUniformScores,
+  insertMonthlyEvaluation,
+} from '../../dev/factories/monthly-evaluations.js';
 import { insertStore } from '../../dev/factories/organization.js';
-import { insertCareerEntry, insertInterview, insertQualification } from '../../dev/factories/user-records.js';
+import {
+  insertCareerEntry,
+  insertInterview,
+  insertQualification,
+} from '../../dev/factories/user-records.js';
 import { countQueries } from '../support/count-queries.js';
 import { createTestCompany, type TestCompany } from '../support/test-company.js';
 import { startTestServer } from '../support/test-server.js';
@@ -57,19 +64,25 @@ describe('evaluation results', () => {
     { role: 'staff', stage: 'final', finalRating: null, weightedScore: null },
     { role: 'manager', stage: 'final', finalRating: null, weightedScore: null },
     { role: 'admin', stage: 'final', finalRating: 'A', weightedScore: 4.2 },
-  ] as const)('shows $role finalRating=$finalRating at stage=$stage', async ({ role, ...expected }) => {
-    const testCompany = await createTestCompany(server);
-    await arrangeEvaluation(testCompany, { ...result, stage: expected.stage });
+  ] as const)(
+    'shows $role finalRating=$finalRating at stage=$stage',
+    async ({ role, ...expected }) => {
+      const testCompany = await createTestCompany(server);
+      await arrangeEvaluation(testCompany, { ...result, stage: expected.stage });
 
-    const { body } = await testCompany[role].api.get(`/users/${testCompany.staff.id}`);
+      const { body } = await testCompany[role].api.get(`/users/${testCompany.staff.id}`);
 
-    expect(body.evaluations).toMatchObject([expected]);
-  });
+      expect(body.evaluations).toMatchObject([expected]);
+    },
+  );
 
   it("hides another manager's evaluations from a manager", async () => {
     const testCompany = await createTestCompany(server);
     const colleague = await testCompany.addUser({ role: 'manager' });
-    await arrangeEvaluation(testCompany, { userId: colleague.id, evaluatorId: testCompany.admin.id });
+    await arrangeEvaluation(testCompany, {
+      userId: colleague.id,
+      evaluatorId: testCompany.admin.id,
+    });
 
     const { body } = await testCompany.manager.api.get(`/users/${colleague.id}`);
 
@@ -79,10 +92,26 @@ describe('evaluation results', () => {
 
 describe('monthly trend', () => {
   /** A locked 4.00 in January, none in February, and an unlocked 5.00 in March. */
-  async function arrangeMonthlyScores({ db, company, grade, course, admin, manager, staff }: TestCompany) {
-    const set = await insertCriteriaVersion(db, company, { gradeId: grade.id, courseId: course.id, authorId: admin.id });
+  async function arrangeMonthlyScores({
+    db,
+    company,
+    grade,
+    course,
+    admin,
+    manager,
+    staff,
+  }: TestCompany) {
+    const set = await insertCriteriaVersion(db, company, {
+      gradeId: grade.id,
+      courseId: course.id,
+      authorId: admin.id,
+    });
     const people = { userId: staff.id, evaluatorId: manager.id };
-    await insertMonthlyEvaluation(db, set, { ...people, month: '2027-01', scores: buildUniformScores(set, 4) });
+    await insertMonthlyEvaluation(db, set, {
+      ...people,
+      month: '2027-01',
+      scores: buildUniformScores(set, 4),
+    });
     await insertMonthlyEvaluation(db, set, {
       ...people,
       month: '2027-03',
@@ -94,15 +123,18 @@ describe('monthly trend', () => {
   it.each([
     { role: 'manager', scores: [null, null, null, 4, null, 5], average: 4.5 },
     { role: 'staff', scores: [null, null, null, 4, null, null], average: 4 },
-  ] as const)('gives $role the readable months, with average=$average', async ({ role, scores, average }) => {
-    const testCompany = await createTestCompany(server);
-    await arrangeMonthlyScores(testCompany);
+  ] as const)(
+    'gives $role the readable months, with average=$average',
+    async ({ role, scores, average }) => {
+      const testCompany = await createTestCompany(server);
+      await arrangeMonthlyScores(testCompany);
 
-    const { body } = await testCompany[role].api.get(`/users/${testCompany.staff.id}`);
+      const { body } = await testCompany[role].api.get(`/users/${testCompany.staff.id}`);
 
-    expect(body.monthlyScores.map((score: any) => score.weightedScore)).toEqual(scores);
-    expect(body.monthlyAverage).toBe(average);
-  });
+      expect(body.monthlyScores.map((score: any) => score.weightedScore)).toEqual(scores);
+      expect(body.monthlyAverage).toBe(average);
+    },
+  );
 });
 
 it('runs the same number of queries however many records there are', async () => {

@@ -10,7 +10,7 @@ import { createThemedStyles } from '@/theme/useColors';
 import { formatInstantTime } from '@/utils/format';
 import { FieldChange } from './FieldChange';
 
-export const accessActionIcons: Record<Schemas['AccessAction'], { name: IconName; tone: Tone }> = {
+const accessActionIcons: Record<Schemas['AccessAction'], { name: IconName; tone: Tone }> = {
   invited: { name: 'mail', tone: 'info' },
   invite_resent: { name: 'send', tone: 'info' },
   invite_revoked: { name: 'x-circle', tone: 'warning' },

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { ChipRow, FilterChip } from '@/components/ui/Chip';
+import { Chip, ChipRow } from '@/components/ui/Chip';
 import { QueryList } from '@/components/ui/QueryList';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
@@ -13,9 +13,17 @@ import type { Selection } from '@/navigation/ListDetail';
 import type { Schemas } from '@/services/api/types';
 import { addDays } from '@/utils/dates';
 import { formatDate } from '@/utils/format';
-import { accessActionIcons, AccessEventCard } from './AccessEventCard';
+import { AccessEventCard } from './AccessEventCard';
 
-const actions = Object.keys(accessActionIcons) as Schemas['AccessAction'][];
+const actions = [
+  'invited',
+  'changed',
+  'disabled',
+  'enabled',
+  'joined',
+  'invite_resent',
+  'invite_revoked',
+] as const;
 
 /** The company's access log, or with `userId` one person's. */
 export function AccessEventList({ userId, selectedId, onSelect }: Selection & { userId?: string }) {
@@ -45,15 +53,14 @@ export function AccessEventList({ userId, selectedId, onSelect }: Selection & { 
               onChange={setSearchText}
             />
             <ChipRow>
-              <FilterChip
-                label={t('users.log.event')}
-                options={actions.map((value) => ({
-                  value,
-                  label: t(`users.log.actions.${value}`),
-                }))}
-                value={action}
-                onChange={setAction}
-              />
+              {actions.map((value) => (
+                <Chip
+                  key={value}
+                  label={t(`users.log.actions.${value}`)}
+                  isSelected={value === action}
+                  onPress={() => setAction(value === action ? undefined : value)}
+                />
+              ))}
             </ChipRow>
           </>
         )

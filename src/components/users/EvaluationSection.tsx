@@ -14,7 +14,6 @@ import { ProfileItems, ProfileRow, ProfileSection } from './ProfileSection';
 
 export function EvaluationSection({ profile }: { profile: Schemas['UserProfile'] }) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   return (
     <ProfileSection icon="star" tone="info" title={t('users.evaluations.title')}>
       <ProfileItems
@@ -32,7 +31,6 @@ export function EvaluationSection({ profile }: { profile: Schemas['UserProfile']
                 <StageBadge stage={evaluation.stage} isCancelled={evaluation.isCancelled} />
               )
             }
-            onPress={() => navigation.push('Evaluations', { selectedId: evaluation.id })}
           />
         )}
       />

@@ -51,6 +51,7 @@ export function UserProfile({ id }: { id: string }) {
         return (
           <Screen
             title={title}
+            subtitle={isOwn ? undefined : profile.displayName}
             maxWidth={MAX_WIDTH}
             onRefresh={query.refetch}
             actions={canEdit && <ProfileActions profile={profile} />}
@@ -61,7 +62,7 @@ export function UserProfile({ id }: { id: string }) {
             }
           >
             <ProfileColumns profile={profile} />
-            {!canEdit && <Hint message={t('users.profile.correctionHint')} />}
+            {isOwn && !canEdit && <Hint message={t('users.profile.correctionHint')} />}
           </Screen>
         );
       }}

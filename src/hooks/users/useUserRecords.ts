@@ -46,16 +46,39 @@ function useItemsWithPendingWrites<Item extends { id: string; userId: string }>(
 
 export function useCareerEntries(profile: Profile) {
   const queuedItems = usePendingWrites('POST /users/{id}/career-entries').map(
-    ({ id, input }): Schemas['CareerEntry'] => ({ id, userId: input.path.id, kind: 'manual', to: null, storeId: null, ...input.body }),
+    ({ id, input }): Schemas['CareerEntry'] => ({
+      id,
+      userId: input.path.id,
+      kind: 'manual',
+      to: null,
+      storeId: null,
+      ...input.body,
+    }),
   );
-  return useItemsWithPendingWrites('career-entries', profile.id, profile.careerEntries, queuedItems);
+  return useItemsWithPendingWrites(
+    'career-entries',
+    profile.id,
+    profile.careerEntries,
+    queuedItems,
+  );
 }
 
 export function useQualifications(profile: Profile) {
   const queuedItems = usePendingWrites('POST /users/{id}/qualifications').map(
-    ({ id, input }): Schemas['Qualification'] => ({ id, userId: input.path.id, expires: null, expiry: null, ...input.body }),
+    ({ id, input }): Schemas['Qualification'] => ({
+      id,
+      userId: input.path.id,
+      expires: null,
+      expiry: null,
+      ...input.body,
+    }),
   );
-  return useItemsWithPendingWrites('qualifications', profile.id, profile.qualifications, queuedItems);
+  return useItemsWithPendingWrites(
+    'qualifications',
+    profile.id,
+    profile.qualifications,
+    queuedItems,
+  );
 }
 
 export function useInterviews(profile: Profile) {

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useApiPages, useApiQuery } from '@/hooks/api/useApiQuery';
 import { useShareDownload } from '@/hooks/api/useShareDownload';
 import type { Schemas } from '@/services/api/types';
+import { useSearchOptions } from './useSearchOptions';
 
 const PAGE_SIZE = 30;
 
@@ -15,11 +16,8 @@ export interface UserFilter {
 }
 
 export function useUsers(filter: UserFilter) {
-  return useApiPages(
-    'GET /users',
-    { query: { ...filter, limit: PAGE_SIZE } },
-    { keepsPreviousData: true },
-  );
+  const query = { ...filter, limit: PAGE_SIZE };
+  return useApiPages('GET /users', { query }, useSearchOptions(filter.search));
 }
 
 export function useUserProfile(id: string) {

@@ -93,7 +93,9 @@ describe('the list', () => {
     await pressButton(/^Export this list/);
 
     await waitFor(() => expect(services.files.share).toHaveBeenCalled());
-    expect(server.getRequests('GET /users/export')).toMatchObject([{ query: { expiring: 'true' } }]);
+    expect(server.getRequests('GET /users/export')).toMatchObject([
+      { query: { expiring: 'true' } },
+    ]);
   });
 
   it('stays beside the profile on a tablet', async () => {
@@ -122,7 +124,9 @@ describe('the profile', () => {
   });
 
   it('has no interviews and no actions as My profile', async () => {
-    await renderApp(createServer({ id: 'user-1', interviews: null, allowedActions: [] }), { path: 'profile' });
+    await renderApp(createServer({ id: 'user-1', interviews: null, allowedActions: [] }), {
+      path: 'profile',
+    });
 
     expect(await screen.findByText('Career')).toBeOnTheScreen();
     expect(screen.queryByText(/interview|Manage/i)).toBeNull();
@@ -169,7 +173,9 @@ describe('interviews', () => {
     await setOnline(true);
 
     await waitFor(() =>
-      expect(server.getRequests('POST /users/{id}/interviews')).toMatchObject([{ body: { topic: 'Knife skills' } }]),
+      expect(server.getRequests('POST /users/{id}/interviews')).toMatchObject([
+        { body: { topic: 'Knife skills' } },
+      ]),
     );
   });
 
@@ -183,7 +189,10 @@ describe('interviews', () => {
   });
 
   it('shows an offline edit in place of the stored text', async () => {
-    await renderApp(createServer({ interviews: [buildInterview()] }), { user: manager, path: 'people/user-2' });
+    await renderApp(createServer({ interviews: [buildInterview()] }), {
+      user: manager,
+      path: 'people/user-2',
+    });
     await pressButton(/^Check-in/);
     await setOnline(false);
 
@@ -228,7 +237,9 @@ describe('access changes', () => {
   });
 
   it('marks the profile while a change waits for the server', async () => {
-    const server = createServer().on('POST /users/{id}/change-preview', 'timeout').on('PATCH /users/{id}', 'timeout');
+    const server = createServer()
+      .on('POST /users/{id}/change-preview', 'timeout')
+      .on('PATCH /users/{id}', 'timeout');
     await startDisabling(server);
     await screen.findByText(/the effects can’t be shown/);
 
@@ -238,7 +249,10 @@ describe('access changes', () => {
   });
 
   it('shows a taken address beside its field', async () => {
-    const refusal = { status: 422, error: { code: 'email_taken', fieldErrors: { email: 'taken' } } };
+    const refusal = {
+      status: 422,
+      error: { code: 'email_taken', fieldErrors: { email: 'taken' } },
+    };
     const server = createServer().on('POST /users/{id}/change-preview', refusal);
     await renderApp(server, { user: admin, path: 'people/user-2/edit' });
 
@@ -255,7 +269,9 @@ describe('access changes', () => {
     await pressButton('Save changes');
 
     await waitFor(() =>
-      expect(server.getRequests('PATCH /users/{id}').map(({ body }) => body)).toEqual([{ email: 'kei.t@example.com' }]),
+      expect(server.getRequests('PATCH /users/{id}').map(({ body }) => body)).toEqual([
+        { email: 'kei.t@example.com' },
+      ]),
     );
   });
 
@@ -268,7 +284,9 @@ describe('access changes', () => {
       changes: [{ field: 'role', from: 'staff', to: 'admin' }],
       createdAt: '2027-03-01T15:00:00.000Z',
     };
-    const server = createServer().on('GET /access-events', { body: { items: [event], nextCursor: null } });
+    const server = createServer().on('GET /access-events', {
+      body: { items: [event], nextCursor: null },
+    });
 
     await renderApp(server, { user: admin, path: 'access-log' });
 

@@ -28,11 +28,9 @@ async function requireRemainingAdmin({ db }: ActorContext, before: User, after: 
     ),
   );
   if (otherAdminCount === 0) {
-    throw new DomainError(
-      'conflict',
-      'last_admin',
-      `The last active admin cannot be disabled or demoted, received id=${before.id}`,
-    );
+    const message = `The last active admin cannot be disabled or demoted, received id=${before.id}`;
+    const field = after.role === 'admin' ? 'status' : 'role';
+    throw new DomainError('conflict', 'last_admin', message, { fieldErrors: { [field]: message } });
   }
 }
 

@@ -26,7 +26,15 @@ export async function exportUsers(context: ActorContext, filter: UserFilter): Pr
   requireRole(context.actor, 'admin');
   const { email, displayName, role, status } = users;
   const matches = await context.db
-    .select({ email, displayName, role, status, store: stores.name, grade: grades.name, course: courses.name })
+    .select({
+      email,
+      displayName,
+      role,
+      status,
+      store: stores.name,
+      grade: grades.name,
+      course: courses.name,
+    })
     .from(users)
     .leftJoin(stores, eq(stores.id, users.storeId))
     .leftJoin(grades, eq(grades.id, users.gradeId))

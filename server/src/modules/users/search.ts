@@ -83,7 +83,10 @@ async function selectUserRows(context: ActorContext, query: UserQuery): Promise<
 }
 
 /** In name order. An admin searches the company, and a manager their own store. */
-export async function searchUsers(context: ActorContext, query: UserQuery): Promise<Page<UserSummary>> {
+export async function searchUsers(
+  context: ActorContext,
+  query: UserQuery,
+): Promise<Page<UserSummary>> {
   const { actor } = context;
   requireRole(actor, 'manager', 'admin');
   const storeId = query.storeId ?? (actor.role === 'admin' ? null : actor.storeId);
@@ -92,7 +95,10 @@ export async function searchUsers(context: ActorContext, query: UserQuery): Prom
   const rows = await selectUserRows(context, { ...query, storeId: storeId ?? undefined });
   const { items, nextCursor } = buildPage(rows, query.limit, (row) => [row.searchText, row.id]);
   return {
-    items: items.map(({ searchText, daysLeft, ...user }) => ({ ...user, expiry: getExpiry(daysLeft) })),
+    items: items.map(({ searchText, daysLeft, ...user }) => ({
+      ...user,
+      expiry: getExpiry(daysLeft),
+    })),
     nextCursor,
   };
 }

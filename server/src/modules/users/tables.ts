@@ -58,7 +58,9 @@ export const users = pgTable(
       .using('gin', table.searchText.op('gin_trgm_ops'))
       .with({ fastupdate: false }),
     // Serves searches too short for a trigram, as most Japanese and Chinese names are.
-    index('users_search_character_index').using('gin', sql`string_to_array(${table.searchText}, null)`).with({ fastupdate: false }),
+    index('users_search_character_index')
+      .using('gin', sql`string_to_array(${table.searchText}, null)`)
+      .with({ fastupdate: false }),
   ],
 );
 

@@ -75,8 +75,8 @@ function listAllowedActions(
   const actions: PeriodDetail['allowedActions'] = hasEvaluations
     ? ['calibrate', 'export']
     : ['delete'];
-  if (status === 'closed') return [...actions, 'reopen'];
-  return [...actions, 'edit', 'enroll', 'remind', 'reassign', 'finalize', 'close'];
+  if (status === 'closed') return ['reopen', ...actions];
+  return ['edit', 'enroll', 'remind', 'reassign', 'finalize', 'close', ...actions];
 }
 
 /** Evaluations count under the person's current store. */

@@ -33,7 +33,7 @@ function EnrollmentPreview({ period }: { period: Schemas['PeriodDetail'] }) {
       subtitle={period.name}
       scrolls={false}
       toolbar={
-        <SegmentedControl
+        <SegmentedControl<CandidateGroup>
           label={t('periods.enrollment.groupLabel')}
           options={[
             { value: 'included', label: t('periods.enrollment.included', { count: missingCount }) },

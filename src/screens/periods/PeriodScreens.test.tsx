@@ -1,0 +1,155 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { FakeHttpServer } from '../../../dev/FakeHttpServer';
+import { setOnline } from '../../../test/device';
+import { buildFinalizationCandidate, buildParticipant, buildPeriod } from '../../../test/factories/periods';
+import { renderApp } from '../../../test/renderApp';
+
+const admin = { role: 'admin' } as const;
+const buildPage = <Item,>(items: Item[]) => ({ body: { items, nextCursor: null } });
+
+function createServer(period = buildPeriod()) {
+  return new FakeHttpServer()
+    .on('GET /periods', buildPage([period]))
+    .on('GET /periods/{id}', { body: period })
+    .on(
+      'GET /periods/{id}/participants',
+      buildPage([
+        buildParticipant(),
+        buildParticipant({ id: 'evaluation-2', userId: 'user-3', userName: 'Ana Lima' }),
+      ]),
+    );
+}
+
+async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+describe('periods', () => {
+  it('offers a manager no way to create one', async () => {
+    const server = createServer().on('GET /periods', buildPage([]));
+    await renderApp(server, { user: { role: 'manager' }, path: 'periods' });
+
+    expect(await screen.findByText('No evaluation period open')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'New period' })).not.toBeOnTheScreen();
+  });
+
+  it('shows a date that is out of order beside its field', async () => {
+    const server = createServer().on('POST /periods', {
+      status: 422,
+      error: { code: 'period_deadline_out_of_order', fieldErrors: { selfDeadline: 'order' } },
+    });
+    await renderApp(server, { user: admin, path: 'period-form' });
+
+    await pressButton('Save and preview');
+
+    expect(await screen.findByText('Pick a date on or after the previous deadline.')).toBeOnTheScreen();
+  });
+
+  it('lists a period created offline as pending', async () => {
+    await renderApp(createServer(), { user: admin, path: 'periods' });
+    await screen.findByText('Autumn');
+    await setOnline(false);
+    await pressButton('New period');
+    fireEvent.changeText(await screen.findByLabelText('Name'), 'Spring');
+
+    await pressButton('Save and preview');
+
+    expect(await screen.findByText('Spring')).toBeOnTheScreen();
+    expect(screen.getByText('Pending')).toBeOnTheScreen();
+  });
+
+  it('lists what is unfinished before closing', async () => {
+    await renderApp(createServer(), { user: admin, path: 'periods/period-1' });
+    await pressButton('More actions');
+
+    await pressButton(/^Close period/);
+
+    expect(await screen.findByText('3 evaluations are unfinished')).toBeOnTheScreen();
+    expect(await screen.findByText('Kei Tanaka')).toBeOnTheScreen();
+  });
+
+  it('hands the export to the share sheet', async () => {
+    const server = createServer().on('GET /periods/{id}/export', { status: 204 });
+    const { services } = await renderApp(server, { user: admin, path: 'periods/period-1' });
+
+    await pressButton(/^Export results/);
+
+    await waitFor(() =>
+      expect(services.files.share).toHaveBeenCalledWith(expect.objectContaining({ name: 'Autumn.xlsx' })),
+    );
+  });
+});
+
+describe('people', () => {
+  it("opens the people behind a store's count", async () => {
+    const server = createServer();
+    await renderApp(server, { user: admin, path: 'periods/period-1' });
+
+    await pressButton('Riverside, Goals: 2 overdue');
+
+    await screen.findByText('Kei Tanaka');
+    expect(server.getRequests('GET /periods/{id}/participants')).toMatchObject([
+      { query: { storeId: 'store-1', stage: 'goals' } },
+    ]);
+  });
+
+  it('reminds one person', async () => {
+    const server = createServer().on('POST /periods/{id}/reminders', { body: { recipientCount: 1 } });
+    await renderApp(server, { user: admin, path: 'periods/period-1/people' });
+    await pressButton(/Kei Tanaka/);
+
+    await pressButton(/^Remind Kei Tanaka/);
+
+    expect(await screen.findByText('Reminded 1 person')).toBeOnTheScreen();
+    expect(server.getRequests('POST /periods/{id}/reminders')).toMatchObject([
+      { body: { evaluationIds: ['evaluation-1'] } },
+    ]);
+  });
+
+  it('reassigns everyone who is selected in one request', async () => {
+    const evaluator = { id: 'admin-2', name: 'Priya Raman', role: 'admin', unfinishedCount: 0 } as const;
+    const server = createServer()
+      .on('GET /periods/{id}/evaluators', buildPage([evaluator]))
+      .on('POST /periods/{id}/reassign', { status: 204 });
+    await renderApp(server, { user: admin, path: 'periods/period-1/people' });
+    await pressButton('Select');
+    await pressButton('Select all');
+    await pressButton('Change evaluator');
+
+    fireEvent.press(await screen.findByRole('radio', { name: /Priya Raman/ }));
+
+    await screen.findByText('Priya Raman is now the evaluator');
+    expect(server.getRequests('POST /periods/{id}/reassign')).toMatchObject([
+      { body: { evaluationIds: ['evaluation-1', 'evaluation-2'], evaluatorId: 'admin-2' } },
+    ]);
+  });
+});
+
+describe('bulk finalization', () => {
+  function createFinalizationServer() {
+    const items = [
+      buildFinalizationCandidate(),
+      buildFinalizationCandidate({ id: 'evaluation-2', userName: 'Ana Lima', evaluatorTendency: 'high' }),
+    ];
+    return createServer().on('GET /periods/{id}/finalization', { body: { items, totalCount: 2 } });
+  }
+
+  it("starts with a marked evaluator's scores unselected", async () => {
+    await renderApp(createFinalizationServer(), { user: admin, path: 'periods/period-1/finalization' });
+
+    expect(await screen.findByRole('checkbox', { name: /Kei Tanaka/ })).toBeChecked();
+    expect(screen.getByRole('checkbox', { name: /Ana Lima/ })).not.toBeChecked();
+  });
+
+  it('says why an evaluation was skipped', async () => {
+    const server = createFinalizationServer().on('POST /periods/{id}/finalization', {
+      body: { items: [{ id: 'evaluation-1', userName: 'Kei Tanaka', outcome: 'changed', rating: null }] },
+    });
+    await renderApp(server, { user: admin, path: 'periods/period-1/finalization' });
+    await pressButton('Finalize 1 evaluation');
+
+    await pressButton('Finalize');
+
+    expect(await screen.findByText('Changed since the preview')).toBeOnTheScreen();
+  });
+});

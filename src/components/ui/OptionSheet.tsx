@@ -28,7 +28,7 @@ function foldForSearch(text: string): string {
     .toLowerCase();
 }
 
-function OptionList<Value>({ options, value, onChange }: OptionListProps<Value>) {
+export function OptionList<Value>({ options, value, onChange }: OptionListProps<Value>) {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const matches = options.filter(({ label }) =>

@@ -27,7 +27,10 @@ test('an admin finalizes everything that is waiting', async ({ page, demo }) => 
   await expect(getVisibleText(page, /^(\d+) of \1 finalized$/)).toBeVisible();
 });
 
-test('a monthly evaluation saved offline reaches the server on reconnecting', async ({ page, demo }) => {
+test('a monthly evaluation saved offline reaches the server on reconnecting', async ({
+  page,
+  demo,
+}) => {
   const { api } = await demo.openAppAs(page, 'sam', 'monthly-evaluations');
   await expect(getButton(page, 'Ana Lima')).toBeVisible();
   await page.context().setOffline(true);

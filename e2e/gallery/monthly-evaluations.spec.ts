@@ -9,8 +9,10 @@ test("a manager's month", async ({ page, demo }) => {
 
   await getButton(page, 'Ana Lima').click();
   await page.getByRole('radio', { name: /: 4$/ }).first().click();
-  await getButton(page, /^Save$/).click();
   await captureScreen(page, 'monthly-evaluations/form');
+
+  await getButton(page, /^Save$/).click();
+  await captureScreen(page, 'monthly-evaluations/form-incomplete');
 
   await getButton(page, 'What the scores mean').click();
   await captureScreen(page, 'monthly-evaluations/score-levels');
@@ -37,7 +39,10 @@ test("a staff member's own", async ({ page, sharedDemo }) => {
   await expect(getVisibleText(page, 'Your last six months')).toBeVisible();
   await captureScreen(page, 'monthly-evaluations/own');
 
-  await page.getByRole('button', { name: /By Sam Okafor/ }).first().click();
+  await page
+    .getByRole('button', { name: /By Sam Okafor/ })
+    .first()
+    .click();
   await captureScreen(page, 'monthly-evaluations/result');
 });
 

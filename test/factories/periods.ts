@@ -30,7 +30,16 @@ export function buildPeriod(
     excludedCount: 0,
     stages: buildStages(),
     stores: [{ store: { id: 'store-1', name: 'Riverside' }, stages: buildStages() }],
-    allowedActions: ['edit', 'enroll', 'remind', 'reassign', 'finalize', 'close', 'calibrate', 'export'],
+    allowedActions: [
+      'edit',
+      'enroll',
+      'remind',
+      'reassign',
+      'finalize',
+      'close',
+      'calibrate',
+      'export',
+    ],
     ...overrides,
   };
 }

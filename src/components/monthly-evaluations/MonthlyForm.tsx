@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { PendingBadge } from '@/components/ui/Badge';
 import { Banner, Hint } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { Card, FigureCard } from '@/components/ui/Card';
-import { Column, Row } from '@/components/ui/Layout';
+import { Card } from '@/components/ui/Card';
+import { Column } from '@/components/ui/Layout';
 import { ListGroup } from '@/components/ui/ListGroup';
-import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { FormTextField } from '@/components/ui/TextField';
@@ -20,9 +19,10 @@ import {
 } from '@/hooks/monthly-evaluations/useMonthlyEvaluations';
 import type { Schemas } from '@/services/api/types';
 import { addMonths } from '@/utils/dates';
-import { formatDuration, formatMonth, formatScore, joinDetails } from '@/utils/format';
+import { formatDuration, formatMonth } from '@/utils/format';
 import { playTapHaptic } from '@/utils/haptics';
-import { computeRunningScore, countScored } from '@/utils/scores';
+import { countScored } from '@/utils/scores';
+import { MonthlyFormSummary } from './MonthlyFormSummary';
 import { MonthlyScoreRow } from './MonthlyScoreRow';
 
 interface MonthlyFormProps {
@@ -68,8 +68,6 @@ export function MonthlyForm({ entry, criteria, minutesLeft, onClose, onNext }: M
   const { previous } = entry;
   const previousMonth = addMonths(entry.month, -1);
   const scores = field.value;
-  const scoredCount = countScored(criteria, scores);
-  const runningScore = computeRunningScore(criteria, scores);
 
   const createSubmitHandler = (onSaved: () => void) =>
     form.handleSubmit(
@@ -78,7 +76,7 @@ export function MonthlyForm({ entry, criteria, minutesLeft, onClose, onNext }: M
         if ((await save(values)).status !== 'refused') onSaved();
       },
       (errors) => {
-        const count = criteria.length - scoredCount;
+        const count = criteria.length - countScored(criteria, scores);
         if (errors.scores)
           showToast(t('monthlyEvaluations.form.scoresMissing', { count }), 'danger');
       },
@@ -86,16 +84,10 @@ export function MonthlyForm({ entry, criteria, minutesLeft, onClose, onNext }: M
 
   return (
     <Screen
-      title={entry.userName}
-      subtitle={joinDetails(formatMonth(entry.month), entry.gradeName, entry.courseName)}
+      title={t('monthlyEvaluations.form.title')}
+      subtitle={formatMonth(entry.month)}
       actions={entry.pending && <PendingBadge />}
-      toolbar={
-        <ProgressBar
-          showsLabel
-          label={t('monthlyEvaluations.form.scored', { scoredCount, totalCount: criteria.length })}
-          fraction={scoredCount / criteria.length}
-        />
-      }
+      toolbar={<MonthlyFormSummary entry={entry} criteria={criteria} scores={scores} />}
       footer={
         <>
           <Button
@@ -119,18 +111,6 @@ export function MonthlyForm({ entry, criteria, minutesLeft, onClose, onNext }: M
       }
     >
       <LockNotice entry={entry} minutesLeft={minutesLeft} />
-      <Row gap={12} align="stretch">
-        <FigureCard
-          label={formatMonth(previousMonth, 'month')}
-          value={previous ? formatScore(previous.weightedScore) : '–'}
-          tone="neutral"
-        />
-        <FigureCard
-          label={formatMonth(entry.month, 'month')}
-          value={runningScore === null ? '–' : formatScore(runningScore)}
-          tone="info"
-        />
-      </Row>
       <ListGroup>
         {criteria.map((criterion) => (
           <MonthlyScoreRow

@@ -5,7 +5,7 @@ import { ScoreLevelList } from '@/components/evaluations/CriterionScoreCard';
 import { ScorePicker } from '@/components/evaluations/ScorePicker';
 import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
-import { Column, Row } from '@/components/ui/Layout';
+import { Row } from '@/components/ui/Layout';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -41,21 +41,19 @@ export function MonthlyScoreRow(props: MonthlyScoreRowProps) {
           style={styles.title}
           onPress={() => setIsExplaining(true)}
         >
-          <Column gap={2}>
-            <Row gap={6}>
-              <Text variant="cardTitle">{criterion.title}</Text>
-              <Icon name="info" size={16} />
-            </Row>
+          <Text variant="cardTitle">{criterion.title}</Text>
+          <Row gap={4}>
             <Text variant="caption" color={isMissing ? 'error' : 'secondary'}>
               {isMissing
                 ? t('monthlyEvaluations.form.scoreRequired')
                 : t('evaluations.weight', { weight: criterion.weight })}
             </Text>
-          </Column>
+            <Icon name="info" size={14} color="accent" />
+          </Row>
         </Touchable>
         {previousValue !== undefined && (
           <Badge
-            label={t('monthlyEvaluations.form.previousScore', {
+            label={t('monthlyEvaluations.previousScore', {
               month: formatMonth(previousMonth, 'monthShort'),
               score: previousValue,
             })}

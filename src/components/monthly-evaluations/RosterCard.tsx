@@ -23,7 +23,7 @@ function RosterStatus({ entry }: { entry: RosterEntry }) {
   if (!previous) return <Icon name="chevron-right" />;
   return (
     <Text variant="caption" color="secondary">
-      {t('monthlyEvaluations.roster.previousScore', {
+      {t('monthlyEvaluations.previousScore', {
         month: formatMonth(addMonths(entry.month, -1), 'monthShort'),
         score: formatScore(previous.weightedScore),
       })}

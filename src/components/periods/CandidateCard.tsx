@@ -17,8 +17,9 @@ export function CandidateCard({ candidate }: { candidate: Schemas['PeriodCandida
   const { userId, userName, gradeId, courseId, reason } = candidate;
 
   function openFix() {
-    if (reason === 'no_criteria') navigation.push('Criteria', { selectedId: `${gradeId}_${courseId}` });
-    else if (reason === 'not_joined') navigation.push('Invites');
+    if (reason === 'no_criteria')
+      navigation.push('Criteria', { selectedId: `${gradeId}_${courseId}` });
+    else if (reason === 'not_joined') navigation.push('Invites', { status: 'not_joined' });
     else if (reason === 'no_evaluator') navigation.push('NewInvite');
     else navigation.push('People', { selectedId: userId });
   }
@@ -26,7 +27,11 @@ export function CandidateCard({ candidate }: { candidate: Schemas['PeriodCandida
   return (
     <ItemCard
       title={userName}
-      description={joinDetails(candidate.storeName, candidate.gradeName, candidate.courseName)}
+      description={joinDetails(
+        candidate.storeName ?? t('periods.noStore'),
+        candidate.gradeName,
+        candidate.courseName,
+      )}
       leading={<Avatar name={userName} />}
       onPress={reason ? openFix : undefined}
     >

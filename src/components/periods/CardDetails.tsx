@@ -5,10 +5,10 @@ import { Row } from '@/components/ui/Layout';
 /** A line of badges in an `ItemCard`, aligned with the text beside its avatar. */
 export function CardDetails({ children }: PropsWithChildren) {
   return (
-    <Row wrap gap={6} style={styles.details}>
+    <Row wrap style={styles.details}>
       {children}
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ details: { marginLeft: 52, marginTop: -4, columnGap: 8 } });
+const styles = StyleSheet.create({ details: { marginLeft: 52, marginTop: -4 } });

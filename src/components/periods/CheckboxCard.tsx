@@ -20,7 +20,12 @@ export function CheckboxCard(props: PropsWithChildren<CheckboxCardProps>) {
   const { title, description, isChecked, action, onToggle, children } = props;
   return (
     <Card isSelected={isChecked} style={styles.card}>
-      <Touchable role="checkbox" aria-checked={isChecked} style={styles.target} onPress={() => onToggle()}>
+      <Touchable
+        role="checkbox"
+        aria-checked={isChecked}
+        style={styles.target}
+        onPress={() => onToggle()}
+      >
         <Icon
           name={isChecked ? 'check-square' : 'square'}
           size={22}

@@ -33,9 +33,19 @@ export function FinalizationResults({ results }: { results: Schemas['Finalizatio
             title={userName}
             description={t(`outcomes.${outcome}`)}
             leading={
-              <IconTile isRound name={rating ? 'check' : 'minus'} tone={rating ? 'success' : 'warning'} />
+              <IconTile
+                isRound
+                name={rating ? 'check' : 'minus'}
+                tone={rating ? 'success' : 'warning'}
+              />
             }
-            trailing={rating ? <RatingBadge rating={rating} /> : <Badge label={t('skipped')} tone="warning" />}
+            trailing={
+              rating ? (
+                <RatingBadge rating={rating} />
+              ) : (
+                <Badge label={t('skipped')} tone="warning" />
+              )
+            }
           />
         </View>
       )}

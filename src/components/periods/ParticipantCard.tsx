@@ -19,7 +19,12 @@ interface ParticipantCardProps {
   onPress(): void;
 }
 
-export function ParticipantCard({ participant, isPending, isChecked, onPress }: ParticipantCardProps) {
+export function ParticipantCard({
+  participant,
+  isPending,
+  isChecked,
+  onPress,
+}: ParticipantCardProps) {
   const { t } = useTranslation();
   const { timeZone } = useCurrentUser();
   const { userName, stage, dueDate, isOverdue, isCancelled, remindedAt } = participant;
@@ -59,7 +64,12 @@ export function ParticipantCard({ participant, isPending, isChecked, onPress }: 
       <CardDetails>{badges}</CardDetails>
     </ItemCard>
   ) : (
-    <CheckboxCard title={userName} description={description} isChecked={isChecked} onToggle={onPress}>
+    <CheckboxCard
+      title={userName}
+      description={description}
+      isChecked={isChecked}
+      onToggle={onPress}
+    >
       {badges}
     </CheckboxCard>
   );

@@ -16,7 +16,12 @@ interface ParticipantFiltersProps {
   onChange(change: ParticipantFilter): void;
 }
 
-export function ParticipantFilters({ period, filter, evaluatorName, onChange }: ParticipantFiltersProps) {
+export function ParticipantFilters({
+  period,
+  filter,
+  evaluatorName,
+  onChange,
+}: ParticipantFiltersProps) {
   const { t } = useTranslation();
   const isAdmin = useCurrentUser().role === 'admin';
   const [isPickingEvaluator, setIsPickingEvaluator] = useState(false);
@@ -45,7 +50,10 @@ export function ParticipantFilters({ period, filter, evaluatorName, onChange }: 
         />
         <FilterChip
           label={t('periods.people.status')}
-          options={statuses.map((value) => ({ value, label: t(`periods.people.statuses.${value}`) }))}
+          options={statuses.map((value) => ({
+            value,
+            label: t(`periods.people.statuses.${value}`),
+          }))}
           value={filter.status}
           onChange={(status) => onChange({ status })}
         />
@@ -58,7 +66,11 @@ export function ParticipantFilters({ period, filter, evaluatorName, onChange }: 
           />
         )}
         {isAdmin && !filter.evaluatorId && (
-          <Chip hasMenu label={t('periods.people.evaluator')} onPress={() => setIsPickingEvaluator(true)} />
+          <Chip
+            hasMenu
+            label={t('periods.people.evaluator')}
+            onPress={() => setIsPickingEvaluator(true)}
+          />
         )}
       </ChipRow>
       {isPickingEvaluator && (

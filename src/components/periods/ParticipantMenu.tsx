@@ -1,7 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import { useConfirm } from '@/contexts/FeedbackContext';
-import { useParticipantWrites, useReminders, type Participant } from '@/hooks/periods/useParticipants';
+import {
+  useParticipantWrites,
+  useReminders,
+  type Participant,
+} from '@/hooks/periods/useParticipants';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useAppNavigation } from '@/navigation/types';
 import { joinDetails } from '@/utils/format';
@@ -13,7 +17,12 @@ interface ParticipantMenuProps {
   onClose(): void;
 }
 
-export function ParticipantMenu({ periodId, participant, onReassign, onClose }: ParticipantMenuProps) {
+export function ParticipantMenu({
+  periodId,
+  participant,
+  onReassign,
+  onClose,
+}: ParticipantMenuProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const confirm = useConfirm();
@@ -47,7 +56,9 @@ export function ParticipantMenu({ periodId, participant, onReassign, onClose }: 
         allowedActions.includes('remind') && {
           icon: 'bell',
           tone: 'warning',
-          title: t('periods.people.remindNamed', { name: stage === 'first' ? evaluatorName : userName }),
+          title: t('periods.people.remindNamed', {
+            name: stage === 'first' ? evaluatorName : userName,
+          }),
           description: isOnline ? undefined : t('common.needsConnection'),
           isDisabled: !isOnline,
           onPress: () => sendReminders([id]),

@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { QueryList } from '@/components/ui/QueryList';
 import { QueryScreen } from '@/components/ui/QueryScreen';
 import { Screen } from '@/components/ui/Screen';
-import { Section, SectionHeader } from '@/components/ui/Section';
+import { SectionHeader } from '@/components/ui/Section';
 import { useConfirm } from '@/contexts/FeedbackContext';
 import { useIsPending } from '@/hooks/api/usePendingWrites';
 import { useReminders, type ParticipantFilter } from '@/hooks/periods/useParticipants';
@@ -13,10 +13,9 @@ import { getPeriodRecordKey, usePeriod } from '@/hooks/periods/usePeriods';
 import type { DetailProps } from '@/navigation/ListDetail';
 import { useAppNavigation } from '@/navigation/types';
 import type { Schemas } from '@/services/api/types';
-import { DeadlineCard } from './DeadlineCard';
 import { formatPeriodDates } from './formatPeriod';
 import { PeriodMenu } from './PeriodMenu';
-import { PeriodFigures, PeriodResultLinks } from './PeriodOverview';
+import { PeriodFigures, PeriodSections } from './PeriodOverview';
 import { StoreProgressCard } from './StoreProgressCard';
 
 type Period = Schemas['PeriodDetail'];
@@ -79,10 +78,7 @@ export function PeriodDetail({ id, onClose }: DetailProps) {
         {period.evaluationCount + period.cancelledCount > 0 && (
           <PeriodFigures period={period} onOpen={openPeople} />
         )}
-        <Section title={t('periods.form.deadlines')}>
-          <DeadlineCard period={period} />
-        </Section>
-        {period.allowedActions.includes('calibrate') && <PeriodResultLinks period={period} />}
+        <PeriodSections period={period} />
         {period.stores.length > 0 && <SectionHeader title={t('periods.detail.byStore')} />}
       </>
     );

@@ -6,7 +6,12 @@ import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/Section';
 import { FormTextField } from '@/components/ui/TextField';
 import { useCurrentUser } from '@/contexts/SessionContext';
-import { deadlineFields, periodFormSchema, suggestDeadlines, suggestPeriod } from '@/forms/periodForm';
+import {
+  deadlineFields,
+  periodFormSchema,
+  suggestDeadlines,
+  suggestPeriod,
+} from '@/forms/periodForm';
 import { useDraftForm } from '@/hooks/api/useDraft';
 import { getPeriodDraftKey, usePeriodWrites } from '@/hooks/periods/usePeriods';
 import { useToday } from '@/hooks/useNow';
@@ -74,7 +79,9 @@ export function PeriodForm({ periodId, periods }: PeriodFormProps) {
       {renderDateField('end')}
       <SectionHeader
         title={t('periods.form.deadlines')}
-        trailing={<Button variant="link" label={t('periods.form.suggest')} onPress={fitDeadlines} />}
+        trailing={
+          <Button variant="link" label={t('periods.form.suggest')} onPress={fitDeadlines} />
+        }
       />
       {deadlineFields.map(renderDateField)}
       <Hint icon="bell" message={t('periods.form.deadlineHint')} />

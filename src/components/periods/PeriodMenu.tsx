@@ -72,7 +72,11 @@ export function PeriodMenu({ period, onDeleted }: PeriodMenuProps) {
   const closeSheet = () => setOpenSheet(undefined);
   return (
     <>
-      <IconButton icon="more-horizontal" label={t('common.more')} onPress={() => setOpenSheet('menu')} />
+      <IconButton
+        icon="more-horizontal"
+        label={t('common.more')}
+        onPress={() => setOpenSheet('menu')}
+      />
       {openSheet === 'menu' && <ActionSheet title={name} actions={actions} onClose={closeSheet} />}
       {openSheet === 'close' && <ClosePeriodSheet period={period} onClose={closeSheet} />}
     </>

@@ -1,16 +1,21 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { FigureCard } from '@/components/ui/Card';
-import { Row } from '@/components/ui/Layout';
+import { Column, Row } from '@/components/ui/Layout';
 import { ListGroup, ListRow } from '@/components/ui/ListGroup';
 import { Section } from '@/components/ui/Section';
 import type { ParticipantFilter } from '@/hooks/periods/useParticipants';
 import { usePeriodExport } from '@/hooks/periods/usePeriodResults';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { useMeasuredWidth } from '@/hooks/useMeasuredWidth';
 import { useAppNavigation } from '@/navigation/types';
 import type { Schemas } from '@/services/api/types';
+import { DeadlineList } from './DeadlineList';
 import { StageSummary } from './StageSummary';
+
+const TWO_COLUMN_MIN_WIDTH = 640;
 
 interface PeriodProps {
   period: Schemas['PeriodDetail'];
@@ -24,7 +29,10 @@ export function PeriodFigures(props: PeriodProps & { onOpen(filter: ParticipantF
   return (
     <>
       {period.missingCount > 0 && (
-        <Banner icon="user-plus" message={t('periods.detail.missing', { count: period.missingCount })}>
+        <Banner
+          icon="user-plus"
+          message={t('periods.detail.missing', { count: period.missingCount })}
+        >
           <Button
             label={t('periods.detail.addMissing')}
             isCompact
@@ -55,7 +63,7 @@ export function PeriodFigures(props: PeriodProps & { onOpen(filter: ParticipantF
   );
 }
 
-export function PeriodResultLinks({ period }: PeriodProps) {
+function PeriodResultLinks({ period }: PeriodProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
@@ -95,3 +103,26 @@ export function PeriodResultLinks({ period }: PeriodProps) {
     </Section>
   );
 }
+
+/** The deadlines and the way to the results, side by side where there is room. */
+export function PeriodSections({ period }: PeriodProps) {
+  const { t } = useTranslation();
+  const { width, onLayout } = useMeasuredWidth();
+  const isWide = width >= TWO_COLUMN_MIN_WIDTH;
+  return (
+    <Column style={isWide && styles.columns} onLayout={onLayout}>
+      <Column fill={isWide}>
+        <Section title={t('periods.form.deadlines')}>
+          <DeadlineList period={period} />
+        </Section>
+      </Column>
+      {period.allowedActions.includes('calibrate') && (
+        <Column fill={isWide}>
+          <PeriodResultLinks period={period} />
+        </Column>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ columns: { flexDirection: 'row' } });

@@ -21,7 +21,10 @@ export function RatingColumns({ ratings }: RatingChartProps) {
   const colors = useColors();
   const counts = ratings.map(({ count }) => count);
   const maxCount = Math.max(1, ...counts);
-  const totalCount = Math.max(1, counts.reduce((sum, count) => sum + count, 0));
+  const totalCount = Math.max(
+    1,
+    counts.reduce((sum, count) => sum + count, 0),
+  );
   return (
     <Row gap={0} align="flex-end">
       {ratings.map(({ rating, count }) => (
@@ -40,7 +43,8 @@ export function RatingColumns({ ratings }: RatingChartProps) {
                 styles.column,
                 {
                   height: Math.max(MIN_COLUMN_HEIGHT, (count / maxCount) * MAX_COLUMN_HEIGHT),
-                  backgroundColor: count === 0 ? colors.divider : colors.tones[ratingTones[rating]].edge,
+                  backgroundColor:
+                    count === 0 ? colors.divider : colors.tones[ratingTones[rating]].edge,
                 },
               ]}
             />
@@ -72,7 +76,7 @@ export function RatingBar({ ratings }: RatingChartProps) {
           <View key={rating} style={{ flex: count, backgroundColor }} />
         ))}
       </Row>
-      <Row wrap gap={4} style={styles.legend}>
+      <Row wrap gap={14}>
         {segments.map(({ rating, count, backgroundColor }) => (
           <Row key={rating} gap={5}>
             <View style={[styles.dot, { backgroundColor }]} />
@@ -95,6 +99,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopRightRadius: radius.badge,
   },
   bar: { height: 12, overflow: 'hidden', borderRadius: radius.round },
-  legend: { columnGap: 14 },
   dot: { width: 8, height: 8, borderRadius: radius.round },
 }));

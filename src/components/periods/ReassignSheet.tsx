@@ -14,7 +14,12 @@ function findSharedValue<Value>(values: Value[]): Value | undefined {
   return new Set(values).size === 1 ? values[0] : undefined;
 }
 
-export function ReassignSheet({ periodId, participants, onReassigned, onClose }: ReassignSheetProps) {
+export function ReassignSheet({
+  periodId,
+  participants,
+  onReassigned,
+  onClose,
+}: ReassignSheetProps) {
   const { t } = useTranslation();
   const { reassignEvaluations } = useParticipantWrites(periodId);
   const storeId = findSharedValue(participants.map((person) => person.storeId)) ?? undefined;
@@ -39,7 +44,8 @@ export function ReassignSheet({ periodId, participants, onReassigned, onClose }:
       storeId={storeId}
       value={findSharedValue(participants.map((person) => person.evaluatorId))}
       isOffered={({ id, role }) =>
-        (storeId !== undefined || role === 'admin') && participants.every(({ userId }) => userId !== id)
+        (storeId !== undefined || role === 'admin') &&
+        participants.every(({ userId }) => userId !== id)
       }
       onChange={handleChange}
       onClose={onClose}

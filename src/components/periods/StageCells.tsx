@@ -58,7 +58,11 @@ export function StageCells({ name, stages, hasLegend, onOpen }: StageCellsProps)
                 {count === 0 ? '–' : count}
               </Text>
             </Row>
-            <Text variant="caption" color={isOverdue ? 'danger' : 'secondary'} maxFontSizeMultiplier={1.3}>
+            <Text
+              variant="caption"
+              color={isOverdue ? 'danger' : 'secondary'}
+              maxFontSizeMultiplier={1.3}
+            >
               {t(`periods.detail.shortStages.${stage}`)}
             </Text>
             {hasLegend && <View style={[styles.legend, { backgroundColor: stageColors[stage] }]} />}

@@ -63,13 +63,21 @@ function StageRing({ period }: { period: Period }) {
 }
 
 /** The whole period at a glance. Each stage's number leads to its people. */
-export function StageSummary({ period, onOpen }: { period: Period } & Pick<StageCellsProps, 'onOpen'>) {
+export function StageSummary({
+  period,
+  onOpen,
+}: { period: Period } & Pick<StageCellsProps, 'onOpen'>) {
   const { t } = useTranslation();
   const { width, onLayout } = useMeasuredWidth();
   const { doneCount, evaluationCount: totalCount } = period;
   const isInline = width >= INLINE_MIN_WIDTH;
   const cells = (
-    <StageCells name={t('periods.detail.everyone')} stages={period.stages} hasLegend onOpen={onOpen} />
+    <StageCells
+      name={t('periods.detail.everyone')}
+      stages={period.stages}
+      hasLegend
+      onOpen={onOpen}
+    />
   );
   return (
     <Card>

@@ -27,7 +27,9 @@ export function isOutlier(tendency: Tendency): boolean {
 
 export function TendencyBadge({ tendency }: { tendency: Tendency }) {
   const { t } = useTranslation();
-  return <Badge {...tendencyBadges[tendency]} label={t(`periods.calibration.tendencies.${tendency}`)} />;
+  return (
+    <Badge {...tendencyBadges[tendency]} label={t(`periods.calibration.tendencies.${tendency}`)} />
+  );
 }
 
 function getPosition(difference: number): DimensionValue {
@@ -54,7 +56,11 @@ export function TendencyScale({ tendency, difference, outlierDifference }: Tende
         <View style={[styles.band, { left: bandInset, right: bandInset }]} />
         <View style={styles.center} />
         <View
-          style={[styles.marker, isOutlier(tendency) && styles.outlier, { left: getPosition(difference) }]}
+          style={[
+            styles.marker,
+            isOutlier(tendency) && styles.outlier,
+            { left: getPosition(difference) },
+          ]}
         />
       </View>
       <Row justify="space-between">

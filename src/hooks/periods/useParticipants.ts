@@ -9,7 +9,9 @@ import type { RequestInput, Schemas } from '@/services/api/types';
 import { getPeriodRecordKey } from './usePeriods';
 
 export type Participant = Schemas['PeriodParticipant'];
-export type ParticipantFilter = NonNullable<RequestInput<'GET /periods/{id}/participants'>['query']>;
+export type ParticipantFilter = NonNullable<
+  RequestInput<'GET /periods/{id}/participants'>['query']
+>;
 
 /** The `storeId` filter for the people who have no store. */
 export const NO_STORE_ID = 'none';
@@ -25,7 +27,10 @@ export function useParticipants(id: string, query: ParticipantFilter) {
 /** The ids of the evaluations that a queued reassignment, cancellation or restoration will change. */
 export function usePendingParticipantIds(): string[] {
   const reassignments = usePendingWrites('POST /periods/{id}/reassign');
-  const others = usePendingWrites('POST /evaluations/{id}/cancel', 'POST /evaluations/{id}/restore');
+  const others = usePendingWrites(
+    'POST /evaluations/{id}/cancel',
+    'POST /evaluations/{id}/restore',
+  );
   return [
     ...reassignments.flatMap(({ input }) => input.body.evaluationIds),
     ...others.map(({ input }) => input.path.id),

@@ -32,6 +32,10 @@ export function usePeriodExport({ id, name }: Schemas['PeriodDetail']) {
   return {
     isExporting: isDownloading,
     exportResults: () =>
-      shareDownload('GET /periods/{id}/export', { path: { id } }, { baseName: name, extension: 'xlsx' }),
+      shareDownload(
+        'GET /periods/{id}/export',
+        { path: { id } },
+        { baseName: name, extension: 'xlsx' },
+      ),
   };
 }

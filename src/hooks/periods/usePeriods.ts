@@ -69,7 +69,11 @@ export function usePeriodWrites() {
     closePeriod: (period: PeriodName) =>
       send('POST /periods/{id}/close', { path: { id: period.id } }, describeWrite(period, 'close')),
     reopenPeriod: (period: PeriodName) =>
-      send('POST /periods/{id}/reopen', { path: { id: period.id } }, describeWrite(period, 'reopen')),
+      send(
+        'POST /periods/{id}/reopen',
+        { path: { id: period.id } },
+        describeWrite(period, 'reopen'),
+      ),
     deletePeriod: (period: PeriodName) =>
       send('DELETE /periods/{id}', { path: { id: period.id } }, describeWrite(period, 'delete')),
   };

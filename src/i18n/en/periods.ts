@@ -172,7 +172,12 @@ export const periods = {
     stores: 'Stores',
     evaluatorHint:
       'First-level scores. An evaluator is marked when their average is {{difference}} or more from everyone else’s, with at least {{minSampleSize}} evaluations on each side.',
-    tendencies: { high: 'Scores high', low: 'Scores low', typical: 'In line', unknown: 'Too few to tell' },
+    tendencies: {
+      high: 'Scores high',
+      low: 'Scores low',
+      typical: 'In line',
+      unknown: 'Too few to tell',
+    },
     above: '{{difference}} above the rest',
     below: '{{difference}} below the rest',
     lower: 'Lower',
@@ -186,8 +191,10 @@ export const periods = {
     title: 'Finalize in bulk',
     introduction:
       'Each selected evaluation gets its first-level scores and their default rating. Open one to change it.',
-    outliers_one: '{{count}} is from an evaluator who scores far from the rest, so it starts unselected.',
-    outliers_other: '{{count}} are from evaluators who score far from the rest, so they start unselected.',
+    outliers_one:
+      '{{count}} is from an evaluator who scores far from the rest, so it starts unselected.',
+    outliers_other:
+      '{{count}} are from evaluators who score far from the rest, so they start unselected.',
     limited: 'Showing the first {{count}} of {{totalCount}}. The rest follow afterwards.',
     selfScore: 'Self {{score}}',
     submit_zero: 'Finalize',

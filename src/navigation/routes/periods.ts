@@ -20,8 +20,24 @@ export type PeriodRoutes = {
 export const periodScreens: ScreenTable<PeriodRoutes> = {
   Periods: { component: PeriodsScreen, path: 'periods/:selectedId?', roles: ['manager', 'admin'] },
   PeriodForm: { component: PeriodFormScreen, path: 'period-form/:periodId?', roles: ['admin'] },
-  PeriodEnrollment: { component: PeriodEnrollmentScreen, path: 'periods/:periodId/enrollment', roles: ['admin'] },
-  PeriodPeople: { component: PeriodPeopleScreen, path: 'periods/:periodId/people', roles: ['manager', 'admin'] },
-  PeriodCalibration: { component: PeriodCalibrationScreen, path: 'periods/:periodId/calibration', roles: ['admin'] },
-  PeriodFinalization: { component: PeriodFinalizationScreen, path: 'periods/:periodId/finalization', roles: ['admin'] },
+  PeriodEnrollment: {
+    component: PeriodEnrollmentScreen,
+    path: 'periods/:periodId/enrollment',
+    roles: ['admin'],
+  },
+  PeriodPeople: {
+    component: PeriodPeopleScreen,
+    path: 'periods/:periodId/people',
+    roles: ['manager', 'admin'],
+  },
+  PeriodCalibration: {
+    component: PeriodCalibrationScreen,
+    path: 'periods/:periodId/calibration',
+    roles: ['admin'],
+  },
+  PeriodFinalization: {
+    component: PeriodFinalizationScreen,
+    path: 'periods/:periodId/finalization',
+    roles: ['admin'],
+  },
 };

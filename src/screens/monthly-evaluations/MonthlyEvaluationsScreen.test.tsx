@@ -3,7 +3,11 @@ import type { Schemas } from '@/services/api/types';
 import { HOUR_MS } from '@/utils/dates';
 import { FakeHttpServer } from '../../../dev/FakeHttpServer';
 import { setOnline } from '../../../test/device';
-import { buildMonthlyEvaluation, buildRoster, buildRosterEntry } from '../../../test/factories/monthlyEvaluations';
+import {
+  buildMonthlyEvaluation,
+  buildRoster,
+  buildRosterEntry,
+} from '../../../test/factories/monthlyEvaluations';
 import { renderApp } from '../../../test/renderApp';
 
 const manager = { id: 'manager-1', role: 'manager' } as const;
@@ -61,7 +65,14 @@ it('saves and opens the next person', async () => {
 
   expect(await screen.findByRole('heading', { name: 'Ana Lima' })).toBeOnTheScreen();
   expect(server.getRequests('POST /monthly-evaluations')).toMatchObject([
-    { body: { userId: 'kei', month: '2026-03', scores: { speed: 5, teamwork: 3 }, criteriaVersion: 2 } },
+    {
+      body: {
+        userId: 'kei',
+        month: '2026-03',
+        scores: { speed: 5, teamwork: 3 },
+        criteriaVersion: 2,
+      },
+    },
   ]);
 });
 
@@ -80,7 +91,9 @@ it('sends an offline edit after the offline creation that it changes', async () 
 
   await setOnline(true);
 
-  await waitFor(() => expect(server.getRequests('PATCH /monthly-evaluations/{id}')).toHaveLength(1));
+  await waitFor(() =>
+    expect(server.getRequests('PATCH /monthly-evaluations/{id}')).toHaveLength(1),
+  );
   const { id } = server.getRequests('POST /monthly-evaluations')[0]?.body as { id: string };
   expect(server.getRequests('PATCH /monthly-evaluations/{id}')).toMatchObject([
     { path: `/monthly-evaluations/${id}`, body: { note: 'Added later' } },
@@ -101,7 +114,9 @@ it('keeps the typed note in view when someone else saved first', async () => {
 
   await pressButton('Save');
 
-  expect(await screen.findByText('This person already has an evaluation for that month.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('This person already has an evaluation for that month.'),
+  ).toBeOnTheScreen();
   expect(await screen.findByText('My own words')).toBeOnTheScreen();
 });
 

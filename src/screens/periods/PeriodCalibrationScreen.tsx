@@ -41,7 +41,9 @@ export function PeriodCalibrationScreen() {
           name={group.name ?? t('periods.noStore')}
           distribution={group}
           leading={<IconTile name="map-pin" />}
-          onPress={() => navigation.navigate('PeriodPeople', { periodId, storeId: group.id ?? NO_STORE_ID })}
+          onPress={() =>
+            navigation.navigate('PeriodPeople', { periodId, storeId: group.id ?? NO_STORE_ID })
+          }
         />
       );
     }

@@ -37,7 +37,10 @@ function EnrollmentPreview({ period }: { period: Schemas['PeriodDetail'] }) {
           label={t('periods.enrollment.groupLabel')}
           options={[
             { value: 'included', label: t('periods.enrollment.included', { count: missingCount }) },
-            { value: 'excluded', label: t('periods.enrollment.excluded', { count: excludedCount }) },
+            {
+              value: 'excluded',
+              label: t('periods.enrollment.excluded', { count: excludedCount }),
+            },
           ]}
           value={group}
           onChange={setGroup}

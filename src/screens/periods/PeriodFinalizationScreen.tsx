@@ -31,7 +31,11 @@ export function PeriodFinalizationScreen() {
     choices[id] ?? !isOutlier(evaluatorTendency);
   const selected = items.filter(isSelected);
   const outlierCount = items.filter((item) => isOutlier(item.evaluatorTendency)).length;
-  const screenProps = { title: t('periods.finalization.title'), subtitle: period?.name, scrolls: false };
+  const screenProps = {
+    title: t('periods.finalization.title'),
+    subtitle: period?.name,
+    scrolls: false,
+  };
 
   async function handleFinalize() {
     const isConfirmed = await confirm({
@@ -60,7 +64,9 @@ export function PeriodFinalizationScreen() {
           <SelectionBar
             selectedCount={selected.length}
             totalCount={items.length}
-            onSelectAll={(value) => setChoices(Object.fromEntries(items.map(({ id }) => [id, value])))}
+            onSelectAll={(value) =>
+              setChoices(Object.fromEntries(items.map(({ id }) => [id, value])))
+            }
           />
         )
       }
@@ -86,10 +92,15 @@ export function PeriodFinalizationScreen() {
             <>
               <Hint message={t('periods.finalization.introduction')} />
               {outlierCount > 0 && (
-                <Banner tone="warning" message={t('periods.finalization.outliers', { count: outlierCount })} />
+                <Banner
+                  tone="warning"
+                  message={t('periods.finalization.outliers', { count: outlierCount })}
+                />
               )}
               {totalCount > items.length && (
-                <Banner message={t('periods.finalization.limited', { count: items.length, totalCount })} />
+                <Banner
+                  message={t('periods.finalization.limited', { count: items.length, totalCount })}
+                />
               )}
             </>
           )

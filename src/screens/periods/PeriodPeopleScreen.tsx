@@ -45,7 +45,8 @@ export function PeriodPeopleScreen() {
   const selected = items.filter(({ id }) => selectedIds?.includes(id));
   const remindable = filterByAction(selected, 'remind');
   const reassignable = filterByAction(selected, 'reassign');
-  const canSelect = filterByAction(items, 'remind').length + filterByAction(items, 'reassign').length > 1;
+  const canSelect =
+    filterByAction(items, 'remind').length + filterByAction(items, 'reassign').length > 1;
   const stopSelecting = () => setSelectedIds(undefined);
 
   const footer = selectedIds && (
@@ -89,11 +90,17 @@ export function PeriodPeopleScreen() {
           <SelectionBar
             selectedCount={selected.length}
             totalCount={items.length}
-            onSelectAll={(isSelected) => setSelectedIds(isSelected ? items.map(({ id }) => id) : [])}
+            onSelectAll={(isSelected) =>
+              setSelectedIds(isSelected ? items.map(({ id }) => id) : [])
+            }
           />
         ) : (
           <>
-            <SearchField label={t('periods.people.search')} value={searchText} onChange={setSearchText} />
+            <SearchField
+              label={t('periods.people.search')}
+              value={searchText}
+              onChange={setSearchText}
+            />
             {period && (
               <ParticipantFilters
                 period={period}

@@ -1,7 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FakeHttpServer } from '../../../dev/FakeHttpServer';
 import { setOnline } from '../../../test/device';
-import { buildFinalizationCandidate, buildParticipant, buildPeriod } from '../../../test/factories/periods';
+import {
+  buildFinalizationCandidate,
+  buildParticipant,
+  buildPeriod,
+} from '../../../test/factories/periods';
 import { renderApp } from '../../../test/renderApp';
 
 const admin = { role: 'admin' } as const;
@@ -42,7 +46,9 @@ describe('periods', () => {
 
     await pressButton('Save and preview');
 
-    expect(await screen.findByText('Pick a date on or after the previous deadline.')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('Pick a date on or after the previous deadline.'),
+    ).toBeOnTheScreen();
   });
 
   it('lists a period created offline as pending', async () => {
@@ -75,7 +81,9 @@ describe('periods', () => {
     await pressButton(/^Export results/);
 
     await waitFor(() =>
-      expect(services.files.share).toHaveBeenCalledWith(expect.objectContaining({ name: 'Autumn.xlsx' })),
+      expect(services.files.share).toHaveBeenCalledWith(
+        expect.objectContaining({ name: 'Autumn.xlsx' }),
+      ),
     );
   });
 });
@@ -94,7 +102,9 @@ describe('people', () => {
   });
 
   it('reminds one person', async () => {
-    const server = createServer().on('POST /periods/{id}/reminders', { body: { recipientCount: 1 } });
+    const server = createServer().on('POST /periods/{id}/reminders', {
+      body: { recipientCount: 1 },
+    });
     await renderApp(server, { user: admin, path: 'periods/period-1/people' });
     await pressButton(/Kei Tanaka/);
 
@@ -107,7 +117,12 @@ describe('people', () => {
   });
 
   it('reassigns everyone who is selected in one request', async () => {
-    const evaluator = { id: 'admin-2', name: 'Priya Raman', role: 'admin', unfinishedCount: 0 } as const;
+    const evaluator = {
+      id: 'admin-2',
+      name: 'Priya Raman',
+      role: 'admin',
+      unfinishedCount: 0,
+    } as const;
     const server = createServer()
       .on('GET /periods/{id}/evaluators', buildPage([evaluator]))
       .on('POST /periods/{id}/reassign', { status: 204 });
@@ -129,13 +144,20 @@ describe('bulk finalization', () => {
   function createFinalizationServer() {
     const items = [
       buildFinalizationCandidate(),
-      buildFinalizationCandidate({ id: 'evaluation-2', userName: 'Ana Lima', evaluatorTendency: 'high' }),
+      buildFinalizationCandidate({
+        id: 'evaluation-2',
+        userName: 'Ana Lima',
+        evaluatorTendency: 'high',
+      }),
     ];
     return createServer().on('GET /periods/{id}/finalization', { body: { items, totalCount: 2 } });
   }
 
   it("starts with a marked evaluator's scores unselected", async () => {
-    await renderApp(createFinalizationServer(), { user: admin, path: 'periods/period-1/finalization' });
+    await renderApp(createFinalizationServer(), {
+      user: admin,
+      path: 'periods/period-1/finalization',
+    });
 
     expect(await screen.findByRole('checkbox', { name: /Kei Tanaka/ })).toBeChecked();
     expect(screen.getByRole('checkbox', { name: /Ana Lima/ })).not.toBeChecked();
@@ -143,7 +165,9 @@ describe('bulk finalization', () => {
 
   it('says why an evaluation was skipped', async () => {
     const server = createFinalizationServer().on('POST /periods/{id}/finalization', {
-      body: { items: [{ id: 'evaluation-1', userName: 'Kei Tanaka', outcome: 'changed', rating: null }] },
+      body: {
+        items: [{ id: 'evaluation-1', userName: 'Kei Tanaka', outcome: 'changed', rating: null }],
+      },
     });
     await renderApp(server, { user: admin, path: 'periods/period-1/finalization' });
     await pressButton('Finalize 1 evaluation');

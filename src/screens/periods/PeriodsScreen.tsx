@@ -9,7 +9,11 @@ export function PeriodsScreen() {
     <ListDetail
       renderList={(selection) => <PeriodList {...selection} />}
       renderDetail={(detail) => <PeriodDetail {...detail} />}
-      placeholder={{ icon: 'calendar', title: t('periods.select'), message: t('periods.selectMessage') }}
+      placeholder={{
+        icon: 'calendar',
+        title: t('periods.select'),
+        message: t('periods.selectMessage'),
+      }}
     />
   );
 }

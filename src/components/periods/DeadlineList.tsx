@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Badge, DueBadge } from '@/components/ui/Badge';
-import { Card } from '@/components/ui/Card';
-import { Column, Row } from '@/components/ui/Layout';
-import { Text } from '@/components/ui/Text';
+import { ListGroup, ListRow } from '@/components/ui/ListGroup';
 import { useCurrentUser } from '@/contexts/SessionContext';
 import { deadlineFields } from '@/forms/periodForm';
 import { useToday } from '@/hooks/useNow';
@@ -12,7 +10,7 @@ import { formatDate } from '@/utils/format';
 
 const NEAR_DAY_COUNT = 5;
 
-export function DeadlineCard({ period }: { period: Schemas['PeriodDetail'] }) {
+export function DeadlineList({ period }: { period: Schemas['PeriodDetail'] }) {
   const { t } = useTranslation();
   const today = useToday(useCurrentUser().companyTimeZone);
 
@@ -26,18 +24,15 @@ export function DeadlineCard({ period }: { period: Schemas['PeriodDetail'] }) {
   }
 
   return (
-    <Card>
+    <ListGroup>
       {deadlineFields.map((field, index) => (
-        <Row key={field} gap={12}>
-          <Column gap={0} fill>
-            <Text variant="caption" color="secondary">
-              {t(`periods.form.${field}`)}
-            </Text>
-            <Text variant="label">{formatDate(period[field], 'long')}</Text>
-          </Column>
-          {renderStatus(period[field], index)}
-        </Row>
+        <ListRow
+          key={field}
+          title={t(`periods.form.${field}`)}
+          description={formatDate(period[field], 'long')}
+          trailing={renderStatus(period[field], index)}
+        />
       ))}
-    </Card>
+    </ListGroup>
   );
 }

@@ -126,6 +126,19 @@ it('keeps the ids of criteria whose titles are unchanged', async () => {
   expect(body.criteria).toMatchObject(company.published.criteria.map(({ id }) => ({ id })));
 });
 
+it('keeps the published descriptions when the file has no such columns', async () => {
+  const company = await createCompanyWithoutSet(server);
+  const texts = { description: 'Keeps up', levelDescriptions: ['a', 'b', 'c', 'd', 'e'] };
+  await company.admin.api.put(company.path, {
+    expectedVersion: 0,
+    criteria: [{ title: 'Speed', weight: 100, ...texts }],
+  });
+
+  const { body } = await importFile(company, buildCsv(company, ['Speed;60', 'Care;40']));
+
+  expect(body.sets[0].criteria[0]).toMatchObject({ weight: 60, ...texts });
+});
+
 it('gives 409 when a set was published after the preview', async () => {
   const company = await createCompanyWithSet(server);
   const csv = buildCsv(company, ['Speed;100']);

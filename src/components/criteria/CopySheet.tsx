@@ -1,13 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Hint } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
-import { ChoiceRow } from '@/components/ui/ChoiceRow';
+import type { IconName } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { ListGroup, SwitchRow } from '@/components/ui/ListGroup';
 import { QueryView } from '@/components/ui/QueryView';
 import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
 import { useConfirm, useToast } from '@/contexts/FeedbackContext';
 import { getPublishProblem } from '@/forms/criterionForm';
 import {
@@ -28,6 +30,11 @@ interface CopySheetProps {
 
 const isEmptyCell = ({ status }: CoverageCell) => status === 'missing' || status === 'unused';
 
+function getTargetIcon(cell: CoverageCell): IconName {
+  if (isEmptyCell(cell)) return 'plus';
+  return cell.status === 'draft' ? 'edit-2' : 'file-text';
+}
+
 function CopyForm({ set, criteria, rows, onClose }: CopySheetProps & { rows: CoverageRow[] }) {
   const { t } = useTranslation();
   const confirm = useConfirm();
@@ -36,7 +43,9 @@ function CopyForm({ set, criteria, rows, onClose }: CopySheetProps & { rows: Cov
   const [targetIds, setTargetIds] = useState<string[]>([]);
   const [publishesEmptySets, setPublishesEmptySets] = useState(false);
 
-  const candidates = rows.flatMap(({ cells }) => cells).filter(({ id }) => id !== getSetId(set));
+  const isCandidate = ({ id, status }: CoverageCell) =>
+    id !== getSetId(set) && status !== 'pending';
+  const candidates = rows.flatMap(({ cells }) => cells).filter(isCandidate);
   const targets = candidates.filter(({ id }) => targetIds.includes(id));
   const emptyIds = candidates.filter(isEmptyCell).map(({ id }) => id);
   const canPublish = targets.some(isEmptyCell) && getPublishProblem(criteria) === undefined;
@@ -81,20 +90,30 @@ function CopyForm({ set, criteria, rows, onClose }: CopySheetProps & { rows: Cov
           />
         </Row>
       )}
-      <Column gap={2}>
-        {candidates.map(
-          (cell) =>
-            cell.status !== 'pending' && (
-              <ChoiceRow
-                key={cell.id}
-                role="checkbox"
-                label={getSetName(cell)}
-                description={t(`criteria.copy.targetStates.${cell.status}`)}
-                isChecked={targetIds.includes(cell.id)}
-                onPress={() => setTargetIds(toggleItem(targetIds, cell.id))}
-              />
-            ),
-        )}
+      <Column gap={4}>
+        {rows.map(({ grade, cells }) => (
+          <Row key={grade.id} role="group" aria-label={grade.name}>
+            <Text variant="label" style={styles.gradeName}>
+              {grade.name}
+            </Text>
+            <Row gap={0} wrap fill style={styles.chips}>
+              {cells.filter(isCandidate).map((cell) => (
+                <Chip
+                  key={cell.id}
+                  label={cell.courseName}
+                  icon={targetIds.includes(cell.id) ? 'check' : getTargetIcon(cell)}
+                  isSelected={targetIds.includes(cell.id)}
+                  onPress={() => setTargetIds(toggleItem(targetIds, cell.id))}
+                />
+              ))}
+            </Row>
+          </Row>
+        ))}
+      </Column>
+      <Column gap={6}>
+        <Hint icon="plus" message={t('criteria.copy.emptyTarget')} />
+        <Hint icon="file-text" message={t('criteria.copy.publishedTarget')} />
+        <Hint icon="edit-2" message={t('criteria.copy.draftTarget')} />
       </Column>
       {canPublish && (
         <ListGroup>
@@ -128,3 +147,5 @@ export function CopySheet(props: CopySheetProps) {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ gradeName: { width: 68 }, chips: { columnGap: 6 } });

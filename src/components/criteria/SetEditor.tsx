@@ -106,7 +106,7 @@ export function SetEditor({ set, onRefresh }: SetEditorProps) {
       )}
       <Button
         label={t('criteria.publish.action')}
-        isDisabled={draft.isOutdated}
+        isDisabled={draft.isOutdated || !draft.hasChanges}
         onPress={() => setOpenSheet('publish')}
       />
     </>
@@ -116,10 +116,10 @@ export function SetEditor({ set, onRefresh }: SetEditorProps) {
     <Column fill onLayout={onLayout}>
       <Screen
         title={name}
-        subtitle={draft.hasChanges ? draftCaption : versionCaption}
+        subtitle={draft.exists ? draftCaption : versionCaption}
         actions={isWidePane && tools.map((tool) => <IconButton key={tool.icon} {...tool} />)}
         toolbar={pinsSummary && summary}
-        footer={draft.hasChanges && footer}
+        footer={draft.exists && footer}
         onRefresh={onRefresh}
       >
         <DraftNotices set={set} draft={draft} onOpenHistory={openHistory} />

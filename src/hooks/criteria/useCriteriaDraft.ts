@@ -63,6 +63,8 @@ export function useCriteriaDraft(set: Schemas['CriteriaSet']) {
     criteria: draft.criteria,
     diff,
     hasChanges: hasChanges(diff),
+    /** A stored draft has no changes once someone else has published the same content. */
+    exists: hasChanges(diff) || (storedDraft !== null && localDraft === undefined),
     isSynced: localDraft === undefined,
     syncError: localDraft && syncError,
     /** True when a newer version was published after the draft was started. */

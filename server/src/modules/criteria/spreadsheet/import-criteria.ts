@@ -8,9 +8,27 @@ import { listActiveUnits } from '../coverage.js';
 import { insertVersions, lockCompanyCriteria } from '../publish.js';
 import { listPublishedCriteria } from '../published-criteria.js';
 import { assignCriterionIds, getSetId, hasSameContent, indexBySet } from '../rules.js';
-import { criteriaColumns, type CriteriaRow } from './columns.js';
+import type { Criterion } from '../schemas.js';
+import { criteriaColumns, SCORE_COLUMN_KEYS, type ColumnKey, type CriteriaRow } from './columns.js';
 import { parseCriteriaRows } from './parse-rows.js';
 import type { CriteriaImport, ImportQuery } from './schemas.js';
+
+/** A text column that is absent, or empty in every row, keeps the published text instead of erasing it. */
+function createTextFiller(rows: CriteriaRow[]) {
+  const hasText = (key: ColumnKey) => rows.some(({ cells }) => cells[key] !== '');
+  const hasDescription = hasText('description');
+  const hasScore = SCORE_COLUMN_KEYS.map(hasText);
+  return (criterion: Criterion, previousCriteria: Criterion[]): Criterion => {
+    const previous = previousCriteria.find(({ id }) => id === criterion.id) ?? criterion;
+    return {
+      ...criterion,
+      description: hasDescription ? criterion.description : previous.description,
+      levelDescriptions: criterion.levelDescriptions.map((text, index) =>
+        hasScore[index] ? text : (previous.levelDescriptions[index] ?? ''),
+      ),
+    };
+  };
+}
 
 async function planImport(context: ActorContext, rows: CriteriaRow[]) {
   const { sets, errors } = parseCriteriaRows(rows, {
@@ -19,12 +37,15 @@ async function planImport(context: ActorContext, rows: CriteriaRow[]) {
   });
   const publishedBySet = indexBySet(await listPublishedCriteria(context, context.actor.companyId));
 
+  const fillOmittedText = createTextFiller(rows);
   const plannedSets = (errors.length > 0 ? [] : sets).map((set) => {
     const previous = publishedBySet.get(getSetId(set));
     const previousCriteria = previous?.criteria ?? [];
+    const criteria = assignCriterionIds(set.criteria, previousCriteria).map((criterion) =>
+      fillOmittedText(criterion, previousCriteria),
+    );
     let status: CriteriaImport['sets'][number]['status'] = 'new';
-    if (previous) status = hasSameContent(set.criteria, previousCriteria) ? 'unchanged' : 'changed';
-    const criteria = assignCriterionIds(set.criteria, previousCriteria);
+    if (previous) status = hasSameContent(criteria, previousCriteria) ? 'unchanged' : 'changed';
     return { ...set, criteria, previousCriteria, previous, status };
   });
   const fingerprint = createHash('sha256')

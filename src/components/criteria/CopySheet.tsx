@@ -96,7 +96,7 @@ function CopyForm({ set, criteria, rows, onClose }: CopySheetProps & { rows: Cov
             <Text variant="label" style={styles.gradeName}>
               {grade.name}
             </Text>
-            <Row gap={0} wrap fill style={styles.chips}>
+            <Row gap={6} wrap fill>
               {cells.filter(isCandidate).map((cell) => (
                 <Chip
                   key={cell.id}
@@ -148,4 +148,4 @@ export function CopySheet(props: CopySheetProps) {
   );
 }
 
-const styles = StyleSheet.create({ gradeName: { width: 68 }, chips: { columnGap: 6 } });
+const styles = StyleSheet.create({ gradeName: { width: 68 } });

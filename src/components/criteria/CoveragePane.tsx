@@ -1,21 +1,18 @@
 import { useTranslation } from 'react-i18next';
+import { unitIcons } from '@/components/organization/unitIcons';
 import { Banner, Hint } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { IconTile } from '@/components/ui/Icon';
-import { Column } from '@/components/ui/Layout';
 import { ListGroup, ListRow } from '@/components/ui/ListGroup';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
 import { useCriteriaCoverage } from '@/hooks/criteria/useCriteriaSets';
 import { useCriteriaExport } from '@/hooks/criteria/useCriteriaSpreadsheet';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { Selection } from '@/navigation/ListDetail';
 import { useAppNavigation } from '@/navigation/types';
 import { CoverageMatrix } from './CoverageMatrix';
-import { unitIcons } from '@/components/organization/unitIcons';
+import { IntroCard } from './IntroCard';
 
 function SetupTools({ hasPublishedSets }: { hasPublishedSets: boolean }) {
   const { t } = useTranslation();
@@ -71,19 +68,16 @@ function TemplateOffer() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   return (
-    <Card>
-      <IconTile name="target" size={48} isRound />
-      <Column gap={4}>
-        <Text role="heading" variant="section">
-          {t('criteria.coverage.emptyTitle')}
-        </Text>
-        <Text color="secondary">{t('criteria.coverage.emptyMessage')}</Text>
-      </Column>
+    <IntroCard
+      icon="target"
+      title={t('criteria.coverage.emptyTitle')}
+      message={t('criteria.coverage.emptyMessage')}
+    >
       <Button
         label={t('criteria.coverage.startFromTemplate')}
         onPress={() => navigation.navigate('CriteriaTemplate')}
       />
-    </Card>
+    </IntroCard>
   );
 }
 

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Hint } from '@/components/ui/Banner';
-import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
@@ -9,35 +8,13 @@ import { WeightBar } from '@/components/ui/WeightBar';
 import type { Schemas } from '@/services/api/types';
 import { radius } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
-import type { Criterion } from '@/utils/criteria';
 import { joinDetails } from '@/utils/format';
 import { SCORE_VALUES } from '@/utils/scores';
 import { CriterionCard } from './CriterionCard';
+import { IntroCard } from './IntroCard';
 
 type MyCriterion = Schemas['MyCriterion'];
 type NextGrade = NonNullable<Schemas['MyCriteria']['nextGrade']>;
-
-function GradeSummary({
-  title,
-  message,
-  criteria,
-}: {
-  title: string;
-  message: string;
-  criteria: Criterion[];
-}) {
-  return (
-    <Card>
-      <Column gap={4}>
-        <Text role="heading" variant="section">
-          {title}
-        </Text>
-        <Text color="secondary">{message}</Text>
-      </Column>
-      <WeightBar items={criteria} />
-    </Card>
-  );
-}
 
 function LatestScore({
   criterion: { latestScore, levelDescriptions },
@@ -97,11 +74,12 @@ export function CurrentGradeCriteria({
   }
   return (
     <Column gap={8}>
-      <GradeSummary
+      <IntroCard
         title={t('criteria.mine.currentTitle', { name: gradeName })}
         message={t('criteria.mine.currentMessage')}
-        criteria={criteria}
-      />
+      >
+        <WeightBar items={criteria} />
+      </IntroCard>
       {criteria.map((criterion, index) => (
         <CriterionCard
           key={criterion.id}
@@ -136,14 +114,15 @@ export function NextGradeCriteria({ gradeName, criteria }: NextGrade) {
 
   return (
     <Column gap={16}>
-      <GradeSummary
+      <IntroCard
         title={t('criteria.mine.nextTitle', { name: gradeName })}
         message={t('criteria.mine.nextSummary', {
           newCount: added.length,
           heavierCount: heavier.length,
         })}
-        criteria={criteria}
-      />
+      >
+        <WeightBar items={criteria} />
+      </IntroCard>
       {groups
         .filter(({ members }) => members.length > 0)
         .map(({ key, tone, members }) => (

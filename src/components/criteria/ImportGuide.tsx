@@ -2,13 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Hint } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { IconTile } from '@/components/ui/Icon';
-import { Column, Row } from '@/components/ui/Layout';
+import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useCriteriaExport } from '@/hooks/criteria/useCriteriaSpreadsheet';
 import { radius } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
+import { IntroCard } from './IntroCard';
 
 export function ImportGuide() {
   const { t } = useTranslation();
@@ -22,14 +21,11 @@ export function ImportGuide() {
     [example.grade, example.course, example.secondTitle, '40'],
   ];
   return (
-    <Card>
-      <IconTile name="file-text" size={48} isRound />
-      <Column gap={4}>
-        <Text role="heading" variant="section">
-          {t('criteria.import.introductionTitle')}
-        </Text>
-        <Text color="secondary">{t('criteria.import.introduction')}</Text>
-      </Column>
+    <IntroCard
+      icon="file-text"
+      title={t('criteria.import.introductionTitle')}
+      message={t('criteria.import.introduction')}
+    >
       <View style={styles.table}>
         {rows.map((cells, rowIndex) => (
           <Row
@@ -61,7 +57,7 @@ export function ImportGuide() {
         isLoading={isExporting}
         onPress={exportCriteria}
       />
-    </Card>
+    </IntroCard>
   );
 }
 

@@ -197,7 +197,7 @@ export const criteria = {
     introduction:
       'Use an Excel or CSV file with these columns. You see every change before anything is published.',
     columns: { grade: 'Grade', course: 'Course', title: 'Title', weight: 'Weight' },
-    example: { grade: 'Staff', course: 'Floor', firstTitle: 'Service', secondTitle: 'Teamwork' },
+    example: { grade: 'Staff', course: 'Floor', firstTitle: 'Service', secondTitle: 'Speed' },
     optionalColumns:
       'Optional columns: Description, and Score 1 to Score 5. Leave one out to keep its current text.',
     totals: 'The weights of each grade and course add up to 100.',
@@ -232,7 +232,7 @@ export const criteria = {
     nextTitle: 'What {{name}} asks of you',
     nextSummary: '{{newCount}} new · {{heavierCount}} with more weight',
     groups: { added: 'New', heavier: 'Counts for more', continuing: 'Still counts' },
-    latestScore: 'Your latest score',
+    latestScore: 'Latest score',
     scoreSummary: '{{score}} of 5',
     notScored: 'Not scored yet',
     toReach: 'To reach {{score}}: {{description}}',

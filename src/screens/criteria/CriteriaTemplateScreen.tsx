@@ -1,16 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CriterionCardList } from '@/components/criteria/CriterionCard';
+import { IntroCard } from '@/components/criteria/IntroCard';
 import { Badge } from '@/components/ui/Badge';
 import { Banner, Hint } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { Column } from '@/components/ui/Layout';
 import { ListGroup, ListRow } from '@/components/ui/ListGroup';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
 import { WeightBar } from '@/components/ui/WeightBar';
 import { useToast } from '@/contexts/FeedbackContext';
 import { useApplyTemplate, useCriteriaTemplate } from '@/hooks/criteria/useCriteriaTemplate';
@@ -23,13 +21,10 @@ type Template = Schemas['CriteriaTemplate'];
 function TemplateSummary({ newGradeNames, newCourseNames }: Template) {
   const { t } = useTranslation();
   return (
-    <Card>
-      <Column gap={4}>
-        <Text role="heading" variant="section">
-          {t('criteria.template.headline')}
-        </Text>
-        <Text color="secondary">{t('criteria.template.introduction')}</Text>
-      </Column>
+    <IntroCard
+      title={t('criteria.template.headline')}
+      message={t('criteria.template.introduction')}
+    >
       {newGradeNames.length > 0 && (
         <Hint
           icon="plus-circle"
@@ -43,7 +38,7 @@ function TemplateSummary({ newGradeNames, newCourseNames }: Template) {
         />
       )}
       <Hint icon="shield" message={t('criteria.template.keepsPublished')} />
-    </Card>
+    </IntroCard>
   );
 }
 

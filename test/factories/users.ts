@@ -86,3 +86,16 @@ export function buildChangePreview(
     ...overrides,
   };
 }
+
+export function buildProfileEvaluation(): Schemas['UserProfile']['evaluations'][number] {
+  return {
+    id: 'evaluation-1',
+    periodName: 'Spring 2027',
+    gradeName: 'Staff',
+    courseName: 'Kitchen',
+    stage: 'done',
+    isCancelled: false,
+    weightedScore: 4.2,
+    finalRating: 'A',
+  };
+}

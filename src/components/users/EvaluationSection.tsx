@@ -14,6 +14,7 @@ import { ProfileItems, ProfileRow, ProfileSection } from './ProfileSection';
 
 export function EvaluationSection({ profile }: { profile: Schemas['UserProfile'] }) {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   return (
     <ProfileSection icon="star" tone="info" title={t('users.evaluations.title')}>
       <ProfileItems
@@ -31,6 +32,7 @@ export function EvaluationSection({ profile }: { profile: Schemas['UserProfile']
                 <StageBadge stage={evaluation.stage} isCancelled={evaluation.isCancelled} />
               )
             }
+            onPress={() => navigation.push('Evaluations', { selectedId: evaluation.id })}
           />
         )}
       />

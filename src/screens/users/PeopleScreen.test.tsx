@@ -6,6 +6,7 @@ import { buildOrganization } from '../../../test/factories/session';
 import {
   buildChangePreview,
   buildInterview,
+  buildProfileEvaluation,
   buildQualification,
   buildUserProfile,
   buildUserSummary,
@@ -130,6 +131,17 @@ describe('the profile', () => {
 
     expect(await screen.findByText('Career')).toBeOnTheScreen();
     expect(screen.queryByText(/interview|Manage/i)).toBeNull();
+  });
+
+  it('opens an evaluation', async () => {
+    const server = createServer({ evaluations: [buildProfileEvaluation()] });
+    await renderApp(server, { user: manager, path: 'people/user-2' });
+
+    await pressButton(/^Spring 2027/);
+
+    await waitFor(() =>
+      expect(server.getRequests().map(({ path }) => path)).toContain('/evaluations/evaluation-1'),
+    );
   });
 
   it('opens a month of the trend', async () => {

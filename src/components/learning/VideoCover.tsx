@@ -7,7 +7,6 @@ import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import type { PhotoSize } from '@/hooks/media/usePhotoSource';
 import type { Schemas } from '@/services/api/types';
-import { pickDecorativeTone } from '@/theme/colors';
 import { radius } from '@/theme/metrics';
 import { createThemedStyles, useColors } from '@/theme/useColors';
 import { formatPlaybackTime, isInProgress } from '@/utils/videos';
@@ -38,7 +37,7 @@ export function VideoCover({ video, size, style, children }: PropsWithChildren<V
   return (
     <View style={[styles.cover, style]}>
       <LinearGradient
-        colors={[colors.tones[pickDecorativeTone(video.title)].edge, colors.primaryDeep]}
+        colors={[colors.tones.info.edge, colors.primaryDeep]}
         start={{ x: 0, y: 0 }}
         end={{ x: 1, y: 1 }}
         style={StyleSheet.absoluteFill}

@@ -64,6 +64,15 @@ it('reports the last position when tracking stops', () => {
   expect(listPositions()).toEqual([7]);
 });
 
+it('reports the end, at which Android turns the player idle', () => {
+  const { player, listPositions } = startTracking(95);
+  Object.assign(player, { status: 'idle', currentTime: 100 });
+
+  player.emit('playToEnd');
+
+  expect(listPositions()).toEqual([100]);
+});
+
 it('keeps the furthest position after a rewind', () => {
   const { player, onPosition } = startTracking(85);
   player.advanceTo(92);

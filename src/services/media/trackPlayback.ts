@@ -36,21 +36,22 @@ export function trackPlayback(
   }
 
   function recordPosition(currentTime: number, isPlaying: boolean) {
-    // A player that is loading or has failed reads 0, which is not where the person stopped.
-    if (!hasStarted || player.status === 'loading' || player.status === 'error') return;
     positionSec = Math.round(currentTime);
     furthestPositionSec = Math.max(furthestPositionSec, positionSec);
     if (!isPlaying || Math.abs(positionSec - reportedSec) >= REPORT_INTERVAL_SEC) reportPosition();
   }
 
+  /** A player that is loading or has failed may read 0, which is not where the person stopped. */
+  const hasReliablePosition = () => hasStarted && player.status === 'readyToPlay';
+
   player.timeUpdateEventInterval = 1;
   const subscriptions = [
     player.addListener('statusChange', ({ status }) => status === 'readyToPlay' && startPlayback()),
-    player.addListener('timeUpdate', ({ currentTime }) =>
-      recordPosition(currentTime, player.playing),
-    ),
+    player.addListener('timeUpdate', ({ currentTime }) => {
+      if (hasReliablePosition()) recordPosition(currentTime, player.playing);
+    }),
     player.addListener('playingChange', ({ isPlaying }) => {
-      if (!isPlaying) recordPosition(player.currentTime, false);
+      if (!isPlaying && hasReliablePosition()) recordPosition(player.currentTime, false);
     }),
     player.addListener('playToEnd', () => recordPosition(player.currentTime, false)),
   ];

@@ -3,12 +3,23 @@ import {
   launchImageLibraryAsync,
   UIImagePickerPreferredAssetRepresentationMode,
 } from 'expo-image-picker';
-import { createVideoPlayer } from 'expo-video';
+import { createVideoPlayer, type VideoPlayer } from 'expo-video';
 import type { VideoServices } from './MediaServices';
 import { renderJpeg } from './renderJpeg';
 
 const COVER_MAX_EDGE = 1280;
 const COVER_POSITION_SEC = 1;
+
+/** iOS yields no thumbnail until the player has loaded its item. */
+function waitUntilReady(player: VideoPlayer): Promise<void> {
+  return new Promise((resolve, reject) => {
+    if (player.status === 'readyToPlay') resolve();
+    player.addListener('statusChange', ({ status, error }) => {
+      if (status === 'readyToPlay') resolve();
+      if (status === 'error') reject(new Error(`Video failed to load, cause=${error?.message}`));
+    });
+  });
+}
 
 export const deviceVideos: VideoServices = {
   async pickFromLibrary() {
@@ -25,9 +36,9 @@ export const deviceVideos: VideoServices = {
   },
 
   async captureFrame({ uri }) {
-    const player = createVideoPlayer(null);
+    const player = createVideoPlayer(uri);
     try {
-      await player.replaceAsync(uri);
+      await waitUntilReady(player);
       const [frame] = await player.generateThumbnailsAsync([COVER_POSITION_SEC]);
       if (!frame) throw new Error(`No video frame at positionSec=${COVER_POSITION_SEC}`);
       return await renderJpeg(frame, COVER_MAX_EDGE);

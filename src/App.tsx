@@ -1,21 +1,19 @@
 import '@/i18n';
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import * as SplashScreen from 'expo-splash-screen';
-import { useEffect, useState, type PropsWithChildren } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { ErrorBoundary } from '@/components/ui/ErrorBoundary';
-import { FeedbackProvider } from '@/contexts/FeedbackContext';
 import { PlatformContext } from '@/contexts/PlatformContext';
 import { SessionManagerContext, SessionProvider } from '@/contexts/SessionContext';
 import { ThemeProvider } from '@/contexts/ThemeProvider';
 import { IncomingLinkProvider } from '@/navigation/IncomingLinkProvider';
-import { SignedInNavigator } from '@/navigation/SignedInNavigator';
+import { NavigationRoot } from '@/navigation/NavigationRoot';
+import { SignedInRoot } from '@/navigation/SignedInRoot';
 import { SignedOutNavigator } from '@/navigation/SignedOutNavigator';
-import { ThemedNavigationContainer } from '@/navigation/ThemedNavigationContainer';
 import { useDeviceSettings } from '@/services/deviceSettings';
 import { watchConnectivity } from '@/services/offline/connectivity';
 import type { PlatformServices } from '@/services/platform/PlatformServices';
@@ -28,17 +26,6 @@ async function startApp(sessionManager: SessionManager): Promise<void> {
   await useDeviceSettings.persist.rehydrate();
   await sessionManager.restore();
   await SplashScreen.hideAsync();
-}
-
-/** Sheets, dialogs and toasts are inside the session's subtree, so none outlives its user. */
-function NavigationRoot({ children }: PropsWithChildren) {
-  return (
-    <ThemedNavigationContainer>
-      <FeedbackProvider>
-        <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
-      </FeedbackProvider>
-    </ThemedNavigationContainer>
-  );
 }
 
 export function App({ services }: { services: PlatformServices }) {
@@ -66,9 +53,7 @@ export function App({ services }: { services: PlatformServices }) {
                     )}
                     {session && (
                       <SessionProvider key={session.token} session={session}>
-                        <NavigationRoot>
-                          <SignedInNavigator />
-                        </NavigationRoot>
+                        <SignedInRoot />
                       </SessionProvider>
                     )}
                   </IncomingLinkProvider>

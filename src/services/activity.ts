@@ -5,7 +5,11 @@ export function recordActivity(): void {
   lastActivityTime = Date.now();
 }
 
-/** Counts from the epoch until the first activity, so a session restored at launch starts out idle. */
+/** Makes the device idle until its next use. */
+export function clearActivity(): void {
+  lastActivityTime = 0;
+}
+
 export function getIdleMs(): number {
   return Date.now() - lastActivityTime;
 }

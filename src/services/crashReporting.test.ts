@@ -12,5 +12,7 @@ it.each([undefined, ''])('stays off for dsn=%j', (dsn) => {
 it('starts without breadcrumbs or personal data', () => {
   startCrashReporting('https://key@sentry.test/1');
 
-  expect(Sentry.init).toHaveBeenCalledWith(expect.objectContaining({ sendDefaultPii: false, maxBreadcrumbs: 0 }));
+  expect(Sentry.init).toHaveBeenCalledWith(
+    expect.objectContaining({ sendDefaultPii: false, maxBreadcrumbs: 0 }),
+  );
 });

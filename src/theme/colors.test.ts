@@ -14,18 +14,26 @@ function getContrastRatio(first: string, second: string): number {
 }
 
 function listPairs(foregrounds: string[], backgrounds: string[]) {
-  return foregrounds.flatMap((foreground) => backgrounds.map((background) => ({ foreground, background })));
+  return foregrounds.flatMap((foreground) =>
+    backgrounds.map((background) => ({ foreground, background })),
+  );
 }
 
 function listTextPairs(colors: Colors) {
   const tones = Object.values(colors.tones);
   const surfaces = [colors.background, colors.card, colors.selected];
   return [
-    ...listPairs([colors.text, colors.textSecondary], [...surfaces, colors.inset, ...tones.map(({ fill }) => fill)]),
+    ...listPairs(
+      [colors.text, colors.textSecondary],
+      [...surfaces, colors.inset, ...tones.map(({ fill }) => fill)],
+    ),
     ...listPairs([colors.accent, colors.danger], surfaces),
     ...listPairs([colors.accentOnInset, colors.danger], [colors.inset]),
     ...listPairs([colors.inputBorder], [colors.card]),
-    ...listPairs([colors.onPrimary], [colors.primary, colors.primaryDeep, colors.destructive, colors.mediaDark]),
+    ...listPairs(
+      [colors.onPrimary],
+      [colors.primary, colors.primaryDeep, colors.destructive, colors.mediaDark],
+    ),
     ...tones.flatMap(({ text, fill }) => listPairs([text], [fill, ...surfaces, colors.inset])),
   ];
 }
@@ -35,14 +43,19 @@ describe.each([
   ['dark', darkColors],
 ])('the %s scheme', (_, colors) => {
   const listFailures = (pairs: ReturnType<typeof listPairs>, minimumRatio: number) =>
-    pairs.filter(({ foreground, background }) => getContrastRatio(foreground, background) < minimumRatio);
+    pairs.filter(
+      ({ foreground, background }) => getContrastRatio(foreground, background) < minimumRatio,
+    );
 
   it('gives all text a contrast of 4.5', () => {
     expect(listFailures(listTextPairs(colors), 4.5)).toEqual([]);
   });
 
   it('gives input borders and chart series a contrast of 3', () => {
-    const pairs = listPairs([colors.inputBorder, ...colors.series], [colors.background, colors.card, colors.inset]);
+    const pairs = listPairs(
+      [colors.inputBorder, ...colors.series],
+      [colors.background, colors.card, colors.inset],
+    );
 
     expect(listFailures(pairs, 3)).toEqual([]);
   });

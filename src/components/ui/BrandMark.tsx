@@ -1,11 +1,6 @@
-import { Image } from 'expo-image';
+import { Image } from 'react-native';
 
 export function BrandMark({ size = 72 }: { size?: number }) {
-  return (
-    <Image
-      source={require('../../../assets/icon.png')}
-      alt=""
-      style={{ width: size, height: size, borderRadius: size * 0.24 }}
-    />
-  );
+  const style = { width: size, height: size, borderRadius: size * 0.24 };
+  return <Image aria-hidden source={require('../../../assets/icon.png')} style={style} />;
 }

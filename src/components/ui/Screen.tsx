@@ -55,7 +55,7 @@ export function Screen(props: PropsWithChildren<ScreenProps>) {
           (title !== undefined && (
             <ScreenHeader title={title} subtitle={subtitle} actions={actions} />
           ))}
-        {isSignedIn && pane.kind !== 'detail' && <ConnectionNotice />}
+        {isSignedIn && (pane.kind === 'single' || pane.kind === 'list') && <ConnectionNotice />}
         {toolbar}
       </Column>
       <ScreenPaddingContext value={padding}>

@@ -2,6 +2,7 @@ import { useState, type Ref } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import { recordActivity } from '@/services/activity';
 import { createThemedStyles, useColors } from '@/theme/useColors';
 import { IconButton } from './Button';
 import { Field, useFieldBoxStyles, type FieldProps } from './Field';
@@ -46,6 +47,8 @@ export function TextField({
           maxFontSizeMultiplier={2}
           placeholderTextColor={colors.inputBorder}
           secureTextEntry={secureTextEntry && !isRevealed}
+          // Typing reaches no touch handler of the app, yet it is use of the device.
+          onChange={recordActivity}
           {...inputProps}
           style={[styles.input, inputProps.multiline && [styles.multiline, { minHeight }]]}
           onFocus={(event) => {

@@ -1,1 +1,14 @@
-export const notifications = {};
+export const notifications = {
+  title: 'Inbox',
+  openWithUnread: 'Inbox, {{count}} unread',
+  filter: 'Show',
+  unread: 'Unread',
+  unreadWithCount: 'Unread ({{count}})',
+  markAllRead: 'Mark all read',
+  emptyTitle: 'Nothing here yet',
+  emptyMessage:
+    'You hear here when it is your turn, when shifts are confirmed and when they change.',
+  noUnreadTitle: 'You’re all caught up',
+  noUnreadMessage: 'You have read everything in your inbox.',
+  writeLabels: { markRead: 'Mark “{{title}}” as read', markAllRead: 'Mark the inbox as read' },
+};

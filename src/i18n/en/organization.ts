@@ -5,6 +5,16 @@ export const organization = {
     people: 'People and access',
     evaluation: 'Evaluation',
     operations: 'Daily operations',
+    description: 'Invites, criteria, periods and stores',
+    invites: { title: 'Invites', description: 'Bring people in, and see who has not joined' },
+    access: { title: 'People', description: 'Change roles and stores, or turn access off' },
+    accessLog: { title: 'Access log', description: 'Who invited, changed or disabled whom' },
+    criteria: { title: 'Criteria', description: 'What each grade and course is scored on' },
+    periods: { title: 'Evaluation periods', description: 'Deadlines, progress and results' },
+    hygieneTemplates: {
+      title: 'Hygiene checklists',
+      description: 'What each store checks every day',
+    },
   },
   store: {
     title: 'Stores',

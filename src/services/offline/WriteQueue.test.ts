@@ -20,7 +20,8 @@ async function openQueue(server: FakeHttpServer, { isOnline = true, userId = 'us
     userId,
     drafts,
     isOnline: () => network.isOnline,
-    sendWrite: ({ id, input }) => api.request('POST /courses', { body: input.body as typeof course }, { idempotencyKey: id }),
+    sendWrite: ({ id, input }) =>
+      api.request('POST /courses', { body: input.body as typeof course }, { idempotencyKey: id }),
     refreshQueries: async () => undefined,
   });
   openQueues.push(queue);
@@ -28,10 +29,17 @@ async function openQueue(server: FakeHttpServer, { isOnline = true, userId = 'us
 }
 
 function buildWrite(name: string, overrides: Partial<NewWrite> = {}): NewWrite {
-  return { endpoint: 'POST /courses', input: { body: { name } }, recordKey: 'courses', label: name, ...overrides };
+  return {
+    endpoint: 'POST /courses',
+    input: { body: { name } },
+    recordKey: 'courses',
+    label: name,
+    ...overrides,
+  };
 }
 
-const listSentNames = (server: FakeHttpServer) => server.getRequests().map(({ body }) => (body as typeof course).name);
+const listSentNames = (server: FakeHttpServer) =>
+  server.getRequests().map(({ body }) => (body as typeof course).name);
 
 afterEach(() => {
   for (const queue of openQueues.splice(0)) queue.stop();
@@ -57,17 +65,22 @@ it('sends a write once after three restarts offline', async () => {
   expect(listSentNames(server)).toEqual(['Bar']);
 });
 
-it.each(['timeout' as const, unavailable])('repeats the Idempotency-Key after %j', async (failure) => {
-  const server = new FakeHttpServer().on('POST /courses', failure, accepted);
-  const { queue } = await openQueue(server);
-  await queue.enqueue(buildWrite('Bar'));
+it.each(['timeout' as const, unavailable])(
+  'repeats the Idempotency-Key after %j',
+  async (failure) => {
+    const server = new FakeHttpServer().on('POST /courses', failure, accepted);
+    const { queue } = await openQueue(server);
+    await queue.enqueue(buildWrite('Bar'));
 
-  await queue.drain();
+    await queue.drain();
 
-  const [firstKey, secondKey] = server.getRequests().map(({ headers }) => headers['Idempotency-Key']);
-  expect(firstKey).toBeDefined();
-  expect(secondKey).toBe(firstKey);
-});
+    const [firstKey, secondKey] = server
+      .getRequests()
+      .map(({ headers }) => headers['Idempotency-Key']);
+    expect(firstKey).toBeDefined();
+    expect(secondKey).toBe(firstKey);
+  },
+);
 
 it('doubles the delay between retries', async () => {
   jest.useFakeTimers();
@@ -119,7 +132,10 @@ describe('a queued write that the server refuses', () => {
   it('moves to the refused list', async () => {
     const { queue } = await refuseQueuedWrite(new FakeHttpServer().on('POST /courses', conflict));
 
-    expect(queue.state.getState()).toMatchObject({ pending: [], refused: [{ label: 'Bar', error: { code: 'conflict' } }] });
+    expect(queue.state.getState()).toMatchObject({
+      pending: [],
+      refused: [{ label: 'Bar', error: { code: 'conflict' } }],
+    });
   });
 
   it('returns its input to the draft store', async () => {
@@ -129,13 +145,18 @@ describe('a queued write that the server refuses', () => {
   });
 
   it('does not overwrite a newer draft', async () => {
-    const { drafts } = await refuseQueuedWrite(new FakeHttpServer().on('POST /courses', conflict), 'Pastry');
+    const { drafts } = await refuseQueuedWrite(
+      new FakeHttpServer().on('POST /courses', conflict),
+      'Pastry',
+    );
 
     expect(drafts.get('course')).toBe('Pastry');
   });
 
   it('can be retried', async () => {
-    const { queue } = await refuseQueuedWrite(new FakeHttpServer().on('POST /courses', conflict, accepted));
+    const { queue } = await refuseQueuedWrite(
+      new FakeHttpServer().on('POST /courses', conflict, accepted),
+    );
 
     await queue.retryRefused(queue.state.getState().refused[0]!.id);
 
@@ -144,7 +165,10 @@ describe('a queued write that the server refuses', () => {
 });
 
 it('pauses at a 401 and keeps the later writes', async () => {
-  const server = new FakeHttpServer().on('POST /courses', { status: 401, error: { code: 'session_ended' } });
+  const server = new FakeHttpServer().on('POST /courses', {
+    status: 401,
+    error: { code: 'session_ended' },
+  });
   const { queue, network } = await openQueue(server, { isOnline: false });
   await queue.enqueue(buildWrite('First'));
   await queue.enqueue(buildWrite('Second'));
@@ -152,7 +176,10 @@ it('pauses at a 401 and keeps the later writes', async () => {
   network.isOnline = true;
   await queue.drain();
 
-  expect(queue.state.getState()).toMatchObject({ refused: [{ label: 'First' }], pending: [{ label: 'Second' }] });
+  expect(queue.state.getState()).toMatchObject({
+    refused: [{ label: 'First' }],
+    pending: [{ label: 'Second' }],
+  });
 });
 
 it('opens the stored format of version 1', async () => {
@@ -168,6 +195,8 @@ it('opens the stored format of version 1', async () => {
   const { queue, drafts } = await openQueue(server);
   await queue.drain();
 
-  expect(server.getRequests()).toMatchObject([{ body: { name: 'Bar' }, headers: { 'Idempotency-Key': 'key-1' } }]);
+  expect(server.getRequests()).toMatchObject([
+    { body: { name: 'Bar' }, headers: { 'Idempotency-Key': 'key-1' } },
+  ]);
   expect(drafts.get('unit:1')).toEqual({ name: 'Crew' });
 });

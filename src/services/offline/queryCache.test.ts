@@ -8,7 +8,14 @@ it('drops the oldest queries that exceed the size limit', () => {
   queryClient.setQueryData(['old'], largeText, { updatedAt: 2 });
   queryClient.setQueryData(['new'], largeText, { updatedAt: 3 });
 
-  const json = serializeBoundedCache({ timestamp: 0, buster: '', clientState: dehydrate(queryClient) });
+  const json = serializeBoundedCache({
+    timestamp: 0,
+    buster: '',
+    clientState: dehydrate(queryClient),
+  });
 
-  expect(JSON.parse(json).clientState.queries).toMatchObject([{ queryKey: ['new'] }, { queryKey: ['small'] }]);
+  expect(JSON.parse(json).clientState.queries).toMatchObject([
+    { queryKey: ['new'] },
+    { queryKey: ['small'] },
+  ]);
 });

@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { clearActivity, recordActivity } from '@/services/activity';
 import { ApiClient } from '@/services/api/ApiClient';
 import type { Schemas } from '@/services/api/types';
 import type { PlatformServices } from '@/services/platform/PlatformServices';
@@ -20,6 +21,8 @@ export class SessionManager {
   }
 
   async restore(): Promise<void> {
+    // Whoever launches the app on a shared tablet may not be the person who signed in.
+    clearActivity();
     // Android's keystore can lose its key, which leaves the token unreadable: that means signing in again.
     const json = await this.services.tokenStorage.read().catch(() => null);
     if (json) await this.open(JSON.parse(json));
@@ -28,6 +31,7 @@ export class SessionManager {
 
   async signIn(newSession: Schemas['NewSession']): Promise<void> {
     await this.signOut();
+    recordActivity();
     await this.services.tokenStorage.write(JSON.stringify(newSession));
     await this.open(newSession);
   }

@@ -1,35 +1,23 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import {
   DefaultTheme,
   NavigationContainer,
   type LinkingOptions,
   type ParamListBase,
 } from '@react-navigation/native';
-import { createURL } from 'expo-linking';
 import { use, useMemo, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SessionContext } from '@/contexts/SessionContext';
+import { FeedbackProvider } from '@/contexts/FeedbackContext';
 import { ColorSchemeContext, useColors } from '@/theme/useColors';
-import { screens, tabs } from './routes';
 
-/** A tab's path is the first segment of its screen's path, under `tabs/`. */
-const tabPaths = Object.fromEntries(
-  tabs.map(({ name, path }) => [name, `tabs/${path.split('/')[0]}`]),
-);
-const screenPaths = Object.fromEntries(screens.map(({ name, path }) => [name, path]));
-
-function createLinking(): LinkingOptions<ParamListBase> {
-  return {
-    prefixes: [createURL('/')],
-    config: { initialRouteName: 'Tabs', screens: { Tabs: { screens: tabPaths }, ...screenPaths } },
-  } as LinkingOptions<ParamListBase>;
-}
-
-export function ThemedNavigationContainer({ children }: PropsWithChildren) {
+/** Sheets, dialogs and toasts render inside this root, so none outlives a sign-out or a lock. */
+export function NavigationRoot({
+  linking,
+  children,
+}: PropsWithChildren<{ linking?: LinkingOptions<ParamListBase> }>) {
   const { t } = useTranslation();
   const colors = useColors();
   const isDark = use(ColorSchemeContext) === 'dark';
-  const isSignedIn = use(SessionContext) !== undefined;
-  const linking = useMemo(() => (isSignedIn ? createLinking() : undefined), [isSignedIn]);
   const theme = useMemo(
     () => ({
       ...DefaultTheme,
@@ -52,7 +40,9 @@ export function ThemedNavigationContainer({ children }: PropsWithChildren) {
       linking={linking}
       documentTitle={{ formatter: () => t('common.appName') }}
     >
-      {children}
+      <FeedbackProvider>
+        <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+      </FeedbackProvider>
     </NavigationContainer>
   );
 }

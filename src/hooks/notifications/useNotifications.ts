@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+import { useCurrentUser } from '@/contexts/SessionContext';
+import { useApiPages } from '@/hooks/api/useApiQuery';
+import { usePendingWrites } from '@/hooks/api/usePendingWrites';
+import { useWrite } from '@/hooks/api/useWrite';
+import type { Schemas } from '@/services/api/types';
+
+const RECORD_KEY = 'notifications';
+
+/** The inbox, with queued "mark read" writes applied. */
+export function useNotifications(showsOnlyUnread: boolean) {
+  const { t } = useTranslation();
+  const { send } = useWrite();
+  const { query, items, firstPage } = useApiPages('GET /notifications', {
+    query: { unread: showsOnlyUnread ? 'true' : undefined },
+  });
+  const readIds = usePendingWrites('POST /notifications/{id}/read').map(
+    ({ input }) => input.path.id,
+  );
+  const readUntil = usePendingWrites('POST /notifications/read').at(-1)?.input.body.createdUntil;
+
+  const notifications = items?.map((item) => ({
+    ...item,
+    isUnread:
+      item.readAt === null &&
+      !readIds.includes(item.id) &&
+      !(readUntil && item.createdAt <= readUntil),
+  }));
+  const queuedReadCount =
+    notifications?.filter((item) => item.readAt === null && !item.isUnread).length ?? 0;
+  const newest = items?.[0];
+
+  return {
+    query,
+    notifications,
+    unreadCount: (firstPage?.unreadCount ?? 0) - queuedReadCount,
+    markRead: ({ id, title }: Schemas['Notification']) =>
+      send(
+        'POST /notifications/{id}/read',
+        { path: { id } },
+        { recordKey: RECORD_KEY, label: t('notifications.writeLabels.markRead', { title }) },
+      ),
+    markAllRead: () =>
+      newest &&
+      send(
+        'POST /notifications/read',
+        { body: { createdUntil: newest.createdAt } },
+        { recordKey: RECORD_KEY, label: t('notifications.writeLabels.markAllRead') },
+      ),
+  };
+}
+
+export function useEmailNotifications() {
+  const { t } = useTranslation();
+  const { send } = useWrite();
+  const user = useCurrentUser();
+  const pendingValue = usePendingWrites('PATCH /me/notification-settings').at(-1)?.input.body
+    .emailNotificationsEnabled;
+  return {
+    isEnabled: pendingValue ?? user.emailNotificationsEnabled,
+    setEnabled: (emailNotificationsEnabled: boolean) =>
+      send(
+        'PATCH /me/notification-settings',
+        { body: { emailNotificationsEnabled } },
+        { recordKey: 'notification-settings', label: t('settings.emailNotificationsWrite') },
+      ),
+  };
+}

@@ -1,0 +1,149 @@
+import { focusManager } from '@tanstack/react-query';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { HOUR_MS } from '@/utils/dates';
+import { FakeHttpServer } from '../../../dev/FakeHttpServer';
+import { setOnline } from '../../../test/device';
+import { buildHome, buildNotification, buildTask } from '../../../test/factories/home';
+import { renderApp } from '../../../test/renderApp';
+
+function createServer(home: Parameters<typeof buildHome>[0] = {}) {
+  return new FakeHttpServer().on('GET /home', { body: buildHome(home) });
+}
+
+const listPaths = (server: FakeHttpServer) => server.getRequests().map(({ path }) => path);
+
+afterEach(() => jest.useRealTimers());
+
+describe('Home', () => {
+  it('says so when nothing is waiting', async () => {
+    await renderApp(createServer());
+
+    expect(await screen.findByText('You’re all caught up')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['staff', ['Home', 'Evaluations', 'Shifts', 'Learn', 'Hygiene']],
+    ['manager', ['Home', 'Evaluations', 'Shifts', 'Learn', 'Hygiene', 'People']],
+  ] as const)('gives role=%s the tabs %j', async (role, labels) => {
+    await renderApp(createServer(), { user: { role } });
+
+    expect(screen.getAllByRole('tab').map((tab) => tab.props.accessibilityLabel)).toEqual(labels);
+  });
+
+  it.each([
+    ['manager', 0],
+    ['admin', 1],
+  ] as const)('shows role=%s the way to Admin settings %i times', async (role, count) => {
+    await renderApp(createServer(), { user: { role } });
+    await screen.findByText('To do');
+
+    expect(screen.queryAllByText('Admin settings')).toHaveLength(count);
+  });
+
+  it.each([
+    ['first', '/evaluations/subject-1'],
+    ['shift_preferences', '/shift-months/subject-1/preference'],
+    ['shift_board', '/shift-months/subject-1/board'],
+  ] as const)('opens a %s task at its record', async (kind, path) => {
+    const server = createServer({ tasks: [buildTask(kind, { name: '2027-04' })] });
+    await renderApp(server, { user: { role: 'manager' } });
+
+    fireEvent.press(await screen.findByText(/^(Evaluate|Send|Confirm) /));
+
+    await waitFor(() => expect(listPaths(server)).toContain(path));
+  });
+
+  it('counts waiting evaluations on their tab', async () => {
+    await renderApp(
+      createServer({ tasks: [buildTask('first', { totalCount: 3 }), buildTask('goals')] }),
+      { user: { role: 'manager' } },
+    );
+
+    expect(await screen.findByRole('tab', { name: 'Evaluations, 4 waiting' })).toBeOnTheScreen();
+  });
+
+  it('skips a cached shift that has ended', async () => {
+    const buildShift = (position: string, startsInMs: number) => ({
+      id: position,
+      date: '2027-03-10',
+      start: '10:00',
+      end: '11:00',
+      position,
+      startsAt: new Date(Date.now() + startsInMs).toISOString(),
+      minuteCount: 60,
+      isChanged: false,
+    });
+
+    await renderApp(
+      createServer({ shifts: [buildShift('Grill', -2 * HOUR_MS), buildShift('Pastry', HOUR_MS)] }),
+    );
+
+    expect(await screen.findByText(/Pastry/)).toBeOnTheScreen();
+    expect(screen.queryByText(/Grill/)).not.toBeOnTheScreen();
+  });
+
+  it('leads from a set-up step to its screen', async () => {
+    const setup = { stores: false, grades: false, criteria: false, invites: false, period: false };
+    await renderApp(createServer({ setup }), { user: { role: 'admin' } });
+
+    fireEvent.press(await screen.findByText('Add your stores'));
+
+    expect(await screen.findByRole('button', { name: 'Add store' })).toBeOnTheScreen();
+  });
+
+  it('loads on retry after an error', async () => {
+    const failure = { status: 500, error: { code: 'internal_error' } };
+    await renderApp(new FakeHttpServer().on('GET /home', failure, failure, { body: buildHome() }));
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Try again' }));
+
+    expect(await screen.findByText('To do')).toBeOnTheScreen();
+  });
+
+  it('refreshes when the app returns to the foreground', async () => {
+    jest.useFakeTimers();
+    const server = createServer();
+    await renderApp(server);
+    await screen.findByText('To do');
+    server.on('GET /home', { body: buildHome({ tasks: [buildTask('goals')] }) });
+
+    act(() => focusManager.setFocused(false));
+    await act(() => jest.advanceTimersByTimeAsync(10_000));
+    act(() => focusManager.setFocused(true));
+
+    expect(await screen.findByText('Set your goals')).toBeOnTheScreen();
+  });
+});
+
+describe('Inbox', () => {
+  function createInboxServer() {
+    return createServer()
+      .on('GET /notifications', {
+        body: { items: [buildNotification()], nextCursor: null, unreadCount: 1 },
+      })
+      .on('POST /notifications/{id}/read', { status: 204 });
+  }
+
+  it('marks a tapped notification read and opens its subject', async () => {
+    const server = createInboxServer();
+    await renderApp(server, { path: 'inbox' });
+
+    fireEvent.press(await screen.findByText('Your turn'));
+
+    await waitFor(() =>
+      expect(listPaths(server)).toEqual(
+        expect.arrayContaining(['/notifications/notification-1/read', '/evaluations/evaluation-1']),
+      ),
+    );
+  });
+
+  it('clears the unread count at once when all are marked read offline', async () => {
+    await renderApp(createInboxServer(), { path: 'inbox' });
+    await screen.findByText('Unread (1)');
+    await setOnline(false);
+
+    fireEvent.press(screen.getByRole('button', { name: 'Mark all read' }));
+
+    await waitFor(() => expect(screen.queryByText('Unread (1)')).not.toBeOnTheScreen());
+  });
+});

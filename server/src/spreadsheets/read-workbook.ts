@@ -1,5 +1,6 @@
-import readXlsxFile, { type Row } from 'read-excel-file/node';
+import type { Row } from 'read-excel-file/node';
 import { findHeader } from './columns.js';
+import { parseWorkbook } from './parse-workbook.js';
 import { createTableError, hasValues, type RawRow, type TableColumns } from './table.js';
 
 /** Spreadsheets show 15 significant digits; the rest is floating-point error. */
@@ -11,17 +12,11 @@ function formatCell(value: Row[number]): string {
   return String(value ?? '');
 }
 
-async function readSheets(bytes: Buffer) {
-  try {
-    return (await readXlsxFile(bytes)).map(({ sheet, data }) => ({
-      name: sheet,
-      rows: data
-        .map((cells, index) => ({ rowNumber: index + 1, values: cells.map(formatCell) }))
-        .filter((row) => hasValues(row.values)),
-    }));
-  } catch {
-    throw createTableError('table_damaged', 'File is not a readable XLSX workbook');
-  }
+function listRawRows(data: Row[]): RawRow[] {
+  return data.flatMap((cells, index) => {
+    const values = cells.map(formatCell);
+    return hasValues(values) ? [{ rowNumber: index + 1, values }] : [];
+  });
 }
 
 /** Returns the rows of the sheet whose header names the most columns. */
@@ -29,7 +24,8 @@ export async function readWorkbookRows(
   bytes: Buffer,
   columns: TableColumns<string>,
 ): Promise<RawRow[]> {
-  const sheets = (await readSheets(bytes))
+  const sheets = (await parseWorkbook(bytes))
+    .map(({ sheet, data }) => ({ name: sheet, rows: listRawRows(data) }))
     .filter((sheet) => sheet.rows.length > 0)
     .map((sheet) => ({ ...sheet, header: findHeader(sheet.rows, columns) }))
     .sort((a, b) => b.header.score - a.header.score);

@@ -94,6 +94,14 @@ it('refuses a truncated workbook', async () => {
   });
 });
 
+it('refuses a workbook with a stray value in a far cell, without exhausting memory', async () => {
+  const emptyRows = Array.from({ length: 20_000 }, () => []);
+  const farRow = [...Array.from({ length: 16_000 }, () => null), 'stray'];
+  const workbook = await writeXlsxFile([['E-mail'], ...emptyRows, farRow]).toBuffer();
+
+  await expect(readCells(workbook)).rejects.toMatchObject({ code: 'table_too_large' });
+});
+
 it('refuses a workbook with two sheets that match equally', async () => {
   const rows = [['a@example.com', 'A']];
   const workbook = await writeWorkbook([

@@ -93,7 +93,7 @@ function listIdentityErrors(email: string, displayName: string): RowError[] {
   else if (!emailSchema.safeParse(email).success) {
     errors.push(createRowError('import_email_invalid', 'email is not an address', email));
   }
-  if (!optionalNameSchema.safeParse(displayName).success) {
+  if (!optionalNameSchema.safeParse(displayName).success || /\p{Cc}/u.test(displayName)) {
     errors.push(createRowError('import_name_invalid', 'displayName is too long or not valid text'));
   }
   return errors;

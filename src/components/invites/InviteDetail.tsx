@@ -1,4 +1,3 @@
-import { StackActions } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/ui/Avatar';
@@ -119,9 +118,7 @@ function LoadedInvite({ invite, onRefresh }: { invite: Invite; onRefresh(): Prom
           tone="violet"
           title={t('invites.detail.profile')}
           description={t('invites.detail.profileDescription')}
-          onPress={() =>
-            navigation.dispatch(StackActions.push('People', { selectedId: invite.userId }))
-          }
+          onPress={() => navigation.push('People', { selectedId: invite.userId })}
         />
         {isAllowed('revoke') && (
           <ListRow

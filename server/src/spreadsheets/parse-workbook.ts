@@ -31,7 +31,10 @@ export async function parseWorkbook(bytes: Buffer): Promise<Sheet[]> {
     return sheets;
   } catch (error) {
     throw (error as NodeJS.ErrnoException).code === 'ERR_WORKER_OUT_OF_MEMORY'
-      ? createTableError('table_too_large', `Workbook exceeds maxHeapMegabytes=${MAX_HEAP_MEGABYTES}`)
+      ? createTableError(
+          'table_too_large',
+          `Workbook exceeds maxHeapMegabytes=${MAX_HEAP_MEGABYTES}`,
+        )
       : createTableError('table_damaged', 'File is not a readable XLSX workbook');
   } finally {
     await worker.terminate();

@@ -1,4 +1,4 @@
-import { use, type PropsWithChildren, type ReactNode } from 'react';
+import { use, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/Button';
@@ -10,7 +10,7 @@ import { PaneContext } from '@/contexts/PaneContext';
 import type { Tone } from '@/theme/colors';
 
 /** The centered column of the screens that come before sign-in. */
-export function AuthScreen({ footer, children }: PropsWithChildren<{ footer?: ReactNode }>) {
+export function AuthScreen({ children }: PropsWithChildren) {
   const { t } = useTranslation();
   const { onBack } = use(PaneContext);
   const backButton = onBack && (
@@ -19,7 +19,7 @@ export function AuthScreen({ footer, children }: PropsWithChildren<{ footer?: Re
     </View>
   );
   return (
-    <Screen maxWidth={420} header={backButton} footer={footer}>
+    <Screen maxWidth={420} header={backButton}>
       <Column gap={16} justify="center" style={[styles.content, onBack && styles.belowHeader]}>
         {children}
       </Column>

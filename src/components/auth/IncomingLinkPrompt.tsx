@@ -20,7 +20,10 @@ function LinkSheet({ link, onClose }: { link: AccessLink; onClose(): void }) {
   const { t } = useTranslation();
   const sessionManager = useSessionManager();
   const { displayName: name, email } = useCurrentUser();
-  const pendingCount = useStore(useSession().queue.state, ({ pending }) => pending.length);
+  const pendingCount = useStore(
+    useSession().queue.state,
+    ({ pending }) => pending.filter((write) => !write.isAutosave).length,
+  );
   const query = useLinkPreview(link.kind, link.token);
 
   if (isLinkGone(query.error)) {

@@ -40,8 +40,8 @@ function InviteeCard({ invite }: { invite: Invite }) {
   const career = joinDetails(invite.gradeName, invite.courseName);
   return (
     <Card>
-      <Row gap={14}>
-        <Avatar name={invite.displayName} size={56} />
+      <Row gap={12}>
+        <Avatar name={invite.displayName} size={48} />
         <Column gap={2} fill>
           <Text variant="section">{invite.displayName}</Text>
           <Text color="secondary" selectable>

@@ -50,7 +50,10 @@ export function InviteTimeline({ invite }: { invite: Invite }) {
   ];
 
   function describeInstant(instant: string, kind: Step['kind']) {
-    const date = joinDetails(formatInstantDate(instant, timeZone), formatInstantTime(instant, timeZone));
+    const date = joinDetails(
+      formatInstantDate(instant, timeZone),
+      formatInstantTime(instant, timeZone),
+    );
     return kind === 'waiting' ? t('invites.dates.expires', { date }) : date;
   }
 
@@ -66,8 +69,14 @@ export function InviteTimeline({ invite }: { invite: Invite }) {
               {hasNextStep && <View style={styles.connector} />}
             </Column>
             <Column gap={0} fill style={[styles.text, hasNextStep && styles.spaced]}>
-              <Text variant="label">{t(`invites.detail.steps.${kind}`, { name: invite.invitedByName })}</Text>
-              {instant !== null && <Text variant="caption" color="secondary">{describeInstant(instant, kind)}</Text>}
+              <Text variant="label">
+                {t(`invites.detail.steps.${kind}`, { name: invite.invitedByName })}
+              </Text>
+              {instant !== null && (
+                <Text variant="caption" color="secondary">
+                  {describeInstant(instant, kind)}
+                </Text>
+              )}
             </Column>
           </Row>
         );

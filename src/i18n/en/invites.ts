@@ -70,7 +70,7 @@ export const invites = {
     resent: 'Sending the invite again',
     showLink: 'Link and QR',
     correctAddress: 'Correct the address',
-    correctAddressDescription: 'Sends a new invite to the right e-mail',
+    correctAddressDescription: 'Sends the invite there instead',
     correctAddressHint: 'The link sent to the old address stops working.',
     correctAddressSubmit: 'Save and resend',
     correctAddressLabel: 'Correct the address of {{name}}',

@@ -48,17 +48,7 @@ function AcceptanceForm({ token, invite }: { token: string; invite: Schemas['Inv
 
   if (isLinkGone(error)) return <GoneInvite />;
   return (
-    <AuthScreen
-      footer={
-        <Button
-          label={t('auth.accept.submit')}
-          fill
-          needsConnection
-          isLoading={isRunning}
-          onPress={submit}
-        />
-      }
-    >
+    <AuthScreen>
       <InviteHero invite={invite} />
       <Column gap={2}>
         <Text role="heading" variant="section">
@@ -84,6 +74,12 @@ function AcceptanceForm({ token, invite }: { token: string; invite: Schemas['Inv
         onSubmitEditing={() => submit()}
       />
       {errorMessage && <Banner tone="danger" message={errorMessage} />}
+      <Button
+        label={t('auth.accept.submit')}
+        needsConnection
+        isLoading={isRunning}
+        onPress={submit}
+      />
       <Button label={t('auth.accept.haveAccount')} variant="link" onPress={dismissLink} />
     </AuthScreen>
   );

@@ -43,8 +43,8 @@ test('a transfer shows in the career and the access history', async ({ page, dem
 });
 
 test('disabling a person ends their session', async ({ page, demo }) => {
-  const mina = await demo.connectAs('mina');
-  await demo.openAppAs(page, 'alex', `people/${mina.user.id}`);
+  const dario = await demo.connectAs('dario');
+  await demo.openAppAs(page, 'alex', `people/${dario.user.id}`);
   await getButton(page, 'Manage').click();
   await getButton(page, 'Disable access').click();
   await expect(getVisibleText(page, /signed out on 1 device/)).toBeVisible();
@@ -52,5 +52,5 @@ test('disabling a person ends their session', async ({ page, demo }) => {
   await getButton(page, 'Disable access').click();
 
   await expect(getVisibleText(page, 'Access is disabled')).toBeVisible();
-  await expect(mina.api.request('GET /me', {})).rejects.toMatchObject({ status: 401 });
+  await expect(dario.api.request('GET /me', {})).rejects.toMatchObject({ status: 401 });
 });

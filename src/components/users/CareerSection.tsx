@@ -5,7 +5,6 @@ import { PendingBadge } from '@/components/ui/Badge';
 import { Icon, IconTile, type IconName } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
 import { useOrganization } from '@/hooks/organization/useOrganization';
 import { useCareerEntries, type Listed } from '@/hooks/users/useUserRecords';
 import type { Schemas } from '@/services/api/types';
@@ -15,6 +14,7 @@ import { formatDate, formatRange, joinDetails } from '@/utils/format';
 import { CareerEntrySheet } from './CareerEntrySheet';
 import { findUnitName } from './findUnitName';
 import { ProfileItems, ProfileSection } from './ProfileSection';
+import { RowContainer } from './RowContainer';
 
 type CareerEntry = Schemas['CareerEntry'];
 
@@ -37,8 +37,8 @@ interface TimelineRowProps {
 function TimelineRow({ entry, storeName, isLast, onPress }: TimelineRowProps) {
   const styles = useStyles();
   const from = formatDate(entry.from, 'medium');
-  const content = (
-    <>
+  return (
+    <RowContainer style={styles.row} onPress={onPress}>
       <Column gap={0} align="center">
         <IconTile {...markers[entry.kind]} size={28} isRound />
         {!isLast && <View style={styles.line} />}
@@ -58,14 +58,7 @@ function TimelineRow({ entry, storeName, isLast, onPress }: TimelineRowProps) {
           <Icon name="chevron-right" size={18} />
         </View>
       )}
-    </>
-  );
-  return onPress ? (
-    <Touchable style={styles.row} onPress={() => onPress()}>
-      {content}
-    </Touchable>
-  ) : (
-    <View style={styles.row}>{content}</View>
+    </RowContainer>
   );
 }
 

@@ -6,10 +6,10 @@ import { Card } from '@/components/ui/Card';
 import { Icon, IconTile, type IconName } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
 import type { Tone } from '@/theme/colors';
 import { TOUCH_TARGET } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
+import { RowContainer } from './RowContainer';
 
 interface ProfileSectionProps {
   icon: IconName;
@@ -56,8 +56,8 @@ export function ProfileRow({
   children,
 }: PropsWithChildren<ProfileRowProps>) {
   const styles = useStyles();
-  const content = (
-    <>
+  return (
+    <RowContainer style={styles.row} onPress={onPress}>
       <Column gap={2} fill>
         <Row wrap gap={6} justify="space-between">
           <Text variant="label">{title}</Text>
@@ -69,14 +69,7 @@ export function ProfileRow({
         {children}
       </Column>
       {onPress && <Icon name="chevron-right" size={18} />}
-    </>
-  );
-  return onPress ? (
-    <Touchable style={styles.row} onPress={() => onPress()}>
-      {content}
-    </Touchable>
-  ) : (
-    <View style={styles.row}>{content}</View>
+    </RowContainer>
   );
 }
 

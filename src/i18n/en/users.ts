@@ -57,8 +57,8 @@ export const users = {
   expiry: {
     listExpired: 'Qualification expired',
     listExpiring_zero: 'Qualification expires today',
-    listExpiring_one: 'Qualification expires tomorrow',
-    listExpiring_other: 'Qualification expires in {{count}} days',
+    listExpiring_one: 'Qualification: {{count}} day left',
+    listExpiring_other: 'Qualification: {{count}} days left',
     expired: 'Expired',
     expiring_zero: 'Expires today',
     expiring_one: '{{count}} day left',

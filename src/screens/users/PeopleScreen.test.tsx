@@ -66,7 +66,7 @@ describe('the list', () => {
 
     await renderApp(server, { user: manager, path: 'people' });
 
-    expect(await screen.findByText('Qualification expires in 12 days')).toBeOnTheScreen();
+    expect(await screen.findByText('Qualification: 12 days left')).toBeOnTheScreen();
   });
 
   it('mounts only the rows near the viewport among 6,000', async () => {

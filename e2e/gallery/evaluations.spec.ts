@@ -110,6 +110,7 @@ test('draft conflict and refused submit', async ({ page, demo }) => {
     body: { expectedStage: stage, expectedVersion: version, reason: 'Please add a coaching goal.' },
   });
   await page.context().setOffline(false);
+  await expect(getField(page, 'Goal 1')).toBeVisible();
   await captureWhenVisible(page, 'This evaluation was updated by someone else', 'submit-refused');
 
   await getButton(page, 'View draft').click();

@@ -12,6 +12,7 @@ export function buildEvaluation(overrides: Partial<Evaluation> = {}): Evaluation
     id: 'evaluation-1',
     periodId: 'period-1',
     periodName: 'Oct – Mar',
+    periodEnd: '2027-03-31',
     periodStatus: 'open',
     userId: 'user-1',
     userName: 'Mina Sato',

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useSession } from '@/contexts/SessionContext';
 import { getDraftKey, type Evaluation } from '@/utils/evaluationSteps';
 import { countScored, type Scores } from '@/utils/scores';
@@ -21,10 +21,10 @@ export function useSelfPage(evaluation: Evaluation, scores: Scores) {
     () => drafts.get<SelfPage>(pageKey) ?? getFirstOpenPage(evaluation, scores),
   );
 
-  function openPage(nextPage: SelfPage) {
-    setPage(nextPage);
-    void drafts.save(pageKey, nextPage);
-  }
+  useEffect(() => {
+    // The introduction is not stored, so that progress from another device can still skip it.
+    void (page === 'intro' ? drafts.remove(pageKey) : drafts.save(pageKey, page));
+  }, [drafts, page, pageKey]);
 
-  return { page, openPage };
+  return { page, openPage: setPage };
 }

@@ -91,7 +91,7 @@ export const evaluations = {
   draft: {
     saved: 'Draft saved',
     statuses: {
-      empty: 'Not started',
+      empty: 'No changes',
       local: 'Saved on device',
       pending: 'Sync pending',
       synced: 'Synced',
@@ -118,8 +118,8 @@ export const evaluations = {
     title: 'Check before you submit',
     confirm: 'Confirm and submit',
     submitAndNext: 'Submit and next',
-    missing_one: '{{count}} criterion has no score yet. Tap it to score it.',
-    missing_other: '{{count}} criteria have no score yet. Tap one to score it.',
+    missing_one: '{{count}} criterion still needs a score.',
+    missing_other: '{{count}} criteria still need a score.',
     readers: {
       goals: '{{evaluator}}, your store’s managers and administrators can read your goals.',
       self: 'Once you submit, {{evaluator}}, your store’s managers and administrators can read this.',
@@ -132,7 +132,7 @@ export const evaluations = {
     introTitle: 'What do you want to get better at?',
     intro: 'Write 1 to 5 goals for this period, and give more weight to those that matter most.',
     goal: 'Goal {{number}}',
-    placeholder: 'Something that you can tell you have reached',
+    placeholder: 'For example: run the grill alone on Fridays',
     weight: 'Weight',
     weightOf: 'Weight of goal {{number}}',
     weightRequired: 'Give this goal a weight of at least 1%.',
@@ -184,9 +184,9 @@ export const evaluations = {
   scoring: {
     intros: {
       first:
-        'Score what you saw this period. Tap a criterion to read what each score means. Goals and monthly scores are context: only criteria make the score.',
+        'Score what you saw; tap a criterion for what each score means. Goals and monthly scores are only context.',
       final:
-        'The final scores start from the first-level ones. Change any that you see differently, then check the rating. Only criteria make the score.',
+        'These start from the first-level scores. Adjust them, then check the rating. The cards above are only context.',
     },
     self: 'Self {{score}}',
     first: 'First-level {{score}}',

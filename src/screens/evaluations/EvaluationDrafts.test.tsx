@@ -107,6 +107,15 @@ describe('drafts', () => {
     expect(screen.getByText('2 of 2')).toBeOnTheScreen();
   });
 
+  it('stays on a card that was scored before the restart', async () => {
+    const { restart } = await openEvaluation(buildEvaluation({ drafts: [buildSelfDraft({ scores: { quality: 4 } })] }));
+    fireEvent.press(screen.getByRole('radio', { name: /Strong/ }));
+
+    await restart();
+
+    expect(await screen.findByText('2 of 2')).toBeOnTheScreen();
+  });
+
   it('shows no conflict with its own save whose response was lost', async () => {
     const { server, restart } = await openEvaluation();
     server.on(DRAFT, 'timeout');

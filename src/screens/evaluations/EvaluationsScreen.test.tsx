@@ -292,7 +292,7 @@ describe('finalize', () => {
 describe('read-only views', () => {
   it('compares a result with the last period', async () => {
     const previousResults = [
-      { periodName: 'Apr – Sep', weightedScore: 3.75, finalRating: 'A' as const },
+      { periodEnd: '2026-09-30', weightedScore: 3.75, finalRating: 'A' as const },
     ];
     const result = {
       finalScores: { quality: 5, speed: 3 },

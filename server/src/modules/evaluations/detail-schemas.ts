@@ -1,5 +1,5 @@
 import { z } from '@hono/zod-openapi';
-import { idSchema, instantSchema } from '../../http/schemas.js';
+import { dateSchema, idSchema, instantSchema } from '../../http/schemas.js';
 import { criterionSchema } from '../criteria/schemas.js';
 import { monthlyScoreSchema } from '../monthly-evaluations/monthly-scores.js';
 import { interviewSchema } from '../users/record-schemas.js';
@@ -23,7 +23,7 @@ const eventSchema = z
 const contextSchema = z.object({
   /** The results of earlier periods, oldest first. */
   previousResults: z.array(
-    z.object({ periodName: z.string(), weightedScore: z.number(), finalRating: ratingSchema }),
+    z.object({ periodEnd: dateSchema, weightedScore: z.number(), finalRating: ratingSchema }),
   ),
   previousGoals: z.array(goalSchema),
   monthlyScores: z.array(monthlyScoreSchema),
@@ -35,6 +35,7 @@ const contextSchema = z.object({
 export const evaluationDetailSchema = z
   .object({
     ...evaluationSummarySchema.shape,
+    periodEnd: dateSchema,
     criteria: z.array(criterionSchema),
     selfNotes: z.record(idSchema, z.string()),
     /** The lowest weighted score of each rating, highest first, for a preview while offline. */

@@ -67,6 +67,7 @@ export async function getEvaluationDetail(
   const record = await getEvaluationRecord(context, id);
   return {
     ...buildSummary(context.actor, record),
+    periodEnd: record.periodEnd,
     criteria: record.criteria,
     selfNotes: record.selfNotes,
     ratingScale,

@@ -21,7 +21,7 @@ const MAX_PREVIOUS_PERIOD_COUNT = 5;
 function listPreviousEvaluations({ db, actor }: ActorContext, record: EvaluationRecord) {
   return db
     .select({
-      periodName: periods.name,
+      periodEnd: periods.end,
       stage: evaluations.stage,
       goals: evaluations.goals,
       weightedScore: evaluations.finalWeightedScore,
@@ -74,9 +74,9 @@ export async function getEvidence(
   return {
     // A result that was sent back keeps its columns, so the stage decides whether it is visible.
     previousResults: previousEvaluations
-      .flatMap(({ stage, periodName, weightedScore, finalRating }) =>
+      .flatMap(({ stage, periodEnd, weightedScore, finalRating }) =>
         stage === 'done' && weightedScore !== null && finalRating !== null
-          ? { periodName, weightedScore, finalRating }
+          ? { periodEnd, weightedScore, finalRating }
           : [],
       )
       .reverse(),

@@ -26,7 +26,6 @@ export interface EvaluationViewProps extends Omit<DetailProps, 'id'> {
 interface EvaluationFrameProps extends EvaluationViewProps {
   /** Set by the views that edit a step. */
   stepForm?: StepForm;
-  toolbar?: ReactNode;
   footer?: ReactNode;
   scrollKey?: string | number;
 }
@@ -71,7 +70,6 @@ export function EvaluationFrame(props: PropsWithChildren<EvaluationFrameProps>) 
           )}
         </Row>
       }
-      toolbar={props.toolbar}
       footer={props.footer}
       scrollKey={props.scrollKey}
       onRefresh={props.onRefresh}

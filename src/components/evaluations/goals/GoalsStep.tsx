@@ -41,11 +41,11 @@ export function GoalsStep(props: EvaluationViewProps) {
     <EvaluationFrame
       {...props}
       stepForm={stepForm}
-      toolbar={<GoalTotal goals={goals} showsError={submitCount > 0} />}
       footer={
         <StepActions
           stepForm={stepForm}
           isWide={isWide}
+          summary={<GoalTotal goals={goals} showsError={submitCount > 0} />}
           primary={{ label: t('common.submit'), onPress: form.handleSubmit(setReviewedContent) }}
         />
       }

@@ -62,7 +62,7 @@ export function ResultCard({ evaluation }: { evaluation: Evaluation }) {
   if (weightedScore === null || finalRating === null) return null;
   return (
     <Card style={styles.card}>
-      <Row gap={20}>
+      <Row gap={16}>
         <RatingRing rating={finalRating} score={weightedScore} />
         <Column gap={4} fill>
           <Text variant="caption" color="secondary">
@@ -88,7 +88,7 @@ export function ResultCard({ evaluation }: { evaluation: Evaluation }) {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 20 },
+  card: { flexGrow: 1, justifyContent: 'center' },
   ring: { width: RING_SIZE, height: RING_SIZE, alignItems: 'center', justifyContent: 'center' },
   // An SVG circle starts at three o'clock.
   arc: { position: 'absolute', transform: [{ rotate: '-90deg' }] },

@@ -1,10 +1,14 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { Column, Row } from '@/components/ui/Layout';
 import { Section } from '@/components/ui/Section';
 import { TrendChart } from '@/components/ui/TrendChart';
 import { useCurrentUser } from '@/contexts/SessionContext';
 import { useAppNavigation } from '@/navigation/types';
+import type { Evaluation } from '@/utils/evaluationSteps';
+import { formatDate } from '@/utils/format';
 import { CommentCard } from '../CommentCard';
 import { EvaluationFrame, type EvaluationViewProps } from '../frame/EvaluationFrame';
 import { GoalsCard } from '../GoalsCard';
@@ -13,16 +17,26 @@ import { CalculationSection } from './CalculationSection';
 import { CriterionChart } from './CriterionChart';
 import { ResultCard } from './ResultCard';
 
+/** Labels each result with the month in which its period ended, since period names are too long for an axis. */
+function TrendCard({ evaluation }: { evaluation: Evaluation }) {
+  const points = [...evaluation.context.previousResults, evaluation].map(({ periodEnd, weightedScore }) => ({
+    label: `${formatDate(periodEnd, 'monthShort')} ${periodEnd.slice(0, 4)}`,
+    value: weightedScore,
+  }));
+  return (
+    <Card style={styles.trend}>
+      <TrendChart points={points} />
+    </Card>
+  );
+}
+
 export function ResultView(props: EvaluationViewProps) {
   const { evaluation, isWide } = props;
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isOwn = useCurrentUser().id === evaluation.userId;
   const { previousResults, nextGradeName } = evaluation.context;
-  const trendPoints = [...previousResults, evaluation].map(({ periodName, weightedScore }) => ({
-    label: periodName,
-    value: weightedScore,
-  }));
+  const trendCard = previousResults.length > 0 && <TrendCard evaluation={evaluation} />;
 
   return (
     <EvaluationFrame
@@ -38,21 +52,22 @@ export function ResultView(props: EvaluationViewProps) {
         )
       }
     >
-      <ResultCard evaluation={evaluation} />
+      <Row gap={12} align="stretch">
+        <Column fill>
+          <ResultCard evaluation={evaluation} />
+        </Column>
+        {isWide && trendCard && <Column fill>{trendCard}</Column>}
+      </Row>
       <CriterionChart evaluation={evaluation} isOwn={isOwn} />
       <CommentCard evaluation={evaluation} step="first" />
       <CommentCard evaluation={evaluation} step="final" />
       <CommentCard evaluation={evaluation} step="self" />
-      {trendPoints.length > 1 && (
-        <Section title={t('evaluations.result.trend')}>
-          <Card>
-            <TrendChart points={trendPoints} />
-          </Card>
-        </Section>
-      )}
+      {!isWide && trendCard && <Section title={t('evaluations.result.trend')}>{trendCard}</Section>}
       <CalculationSection evaluation={evaluation} />
       <GoalsCard goals={evaluation.goals} />
       <HistorySection events={evaluation.events} />
     </EvaluationFrame>
   );
 }
+
+const styles = StyleSheet.create({ trend: { flexGrow: 1, justifyContent: 'center' } });

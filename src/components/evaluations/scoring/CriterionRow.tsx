@@ -31,7 +31,7 @@ export function CriterionRow(props: CriterionRowProps) {
   const note = evaluation.selfNotes[id];
 
   return (
-    <Column gap={6} style={styles.row}>
+    <Column gap={6} style={[styles.row, isWide && styles.compact]}>
       <View style={isWide ? styles.inline : styles.stacked}>
         <Row fill={isWide}>
           <Touchable
@@ -73,6 +73,7 @@ export function CriterionRow(props: CriterionRowProps) {
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: 16, paddingVertical: 12 },
+  compact: { paddingVertical: 8 },
   inline: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   stacked: { gap: 6 },
   title: { flex: 1, minHeight: TOUCH_TARGET, justifyContent: 'center' },

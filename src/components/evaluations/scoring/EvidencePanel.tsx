@@ -28,12 +28,12 @@ function Figure({ label, value }: { label: string; value: string | undefined }) 
   );
 }
 
-function PerformanceCard({ context, fill }: { context: Evaluation['context']; fill: boolean }) {
+function PerformanceCard({ context, isWide }: { context: Evaluation['context']; isWide: boolean }) {
   const { t } = useTranslation();
   const { monthlyAverage, monthlyScores, previousResults } = context;
   const lastResult = previousResults.at(-1);
   return (
-    <Card style={[styles.performance, fill && styles.fill]}>
+    <Card style={[styles.performance, isWide && styles.fill]}>
       <Row align="flex-start">
         <Figure
           label={t('evaluations.evidence.monthlyAverage')}
@@ -48,7 +48,7 @@ function PerformanceCard({ context, fill }: { context: Evaluation['context']; fi
       </Row>
       {monthlyAverage !== null && (
         <TrendChart
-          height={36}
+          height={isWide ? 64 : 40}
           points={monthlyScores.slice(-MAX_CHART_MONTH_COUNT).map(({ month, weightedScore }) => ({
             label: formatMonth(month, 'monthShort'),
             value: weightedScore,
@@ -103,7 +103,7 @@ export function EvidencePanel({ evaluation, isWide }: { evaluation: Evaluation; 
         <GoalsCard goals={evaluation.goals} grows />
         <InterviewsCard interviews={evaluation.context.interviews} />
       </Column>
-      <PerformanceCard context={evaluation.context} fill={isWide} />
+      <PerformanceCard context={evaluation.context} isWide={isWide} />
     </View>
   );
 }

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Hint } from '@/components/ui/Banner';
-import { Column } from '@/components/ui/Layout';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import { FormTextField } from '@/components/ui/TextField';
@@ -42,23 +41,19 @@ export function ScoringStep({ step, ...props }: EvaluationViewProps & { step: 'f
       if (isAccepted && openedId) onSelect(openedId);
     });
 
-  const runningScore = <RunningScore evaluation={evaluation} stepForm={stepForm} />;
   const sendBackButton = <SendBackButton evaluation={evaluation} transitions={transitions} />;
   return (
     <EvaluationFrame
       {...props}
       stepForm={stepForm}
-      toolbar={!isWide && runningScore}
       footer={
-        <>
-          {isWide && <Column fill>{runningScore}</Column>}
-          {isWide && sendBackButton}
-          <StepActions
-            stepForm={stepForm}
-            isWide={isWide}
-            primary={{ label: t('common.submit'), onPress: () => setIsReviewing(true) }}
-          />
-        </>
+        <StepActions
+          stepForm={stepForm}
+          isWide={isWide}
+          summary={<RunningScore evaluation={evaluation} stepForm={stepForm} />}
+          wideAction={sendBackButton}
+          primary={{ label: t('common.submit'), onPress: () => setIsReviewing(true) }}
+        />
       }
     >
       <EvidencePanel evaluation={evaluation} isWide={isWide} />

@@ -47,15 +47,15 @@ export function ScoreLevelList({ criterion, value, onChange }: ScoreLevelListPro
               </Text>
             </View>
             <Column gap={0} fill>
-              <Text variant="label">{t(`evaluations.levels.score${score}.name`)}</Text>
+              <Row>
+                <Text variant="label" fill>{t(`evaluations.levels.score${score}.name`)}</Text>
+                {isChecked && <Icon name="check" size={18} color="accent" />}
+              </Row>
               <Text variant="caption" color="secondary">
                 {criterion.levelDescriptions[index] ||
                   t(`evaluations.levels.score${score}.description`)}
               </Text>
             </Column>
-            <View style={!isChecked && styles.hidden}>
-              <Icon name="check" color="accent" />
-            </View>
           </Touchable>
         );
       })}
@@ -107,6 +107,4 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.divider,
   },
   checkedNumber: { backgroundColor: colors.primary },
-  // Keeps its width, so that selecting a score does not rewrap the description.
-  hidden: { opacity: 0 },
 }));

@@ -45,6 +45,7 @@ export const evaluations = {
     addPeople: 'Add people',
     managePeriods: 'Set up a period',
     stage: 'Stage',
+    withAdmin: 'With admin',
     progress: '{{done}} of {{total}} done',
     groups: { turn: 'Your turn · {{count}}', waiting: 'Waiting for others', finished: 'Finished' },
     noPeriod: 'No evaluation period open',

@@ -20,9 +20,13 @@ function StatusBadge({ evaluation }: { evaluation: EvaluationSummary }) {
 
 /** The stage, and below it the most important of pending, rating, overdue and sent back. */
 export function EvaluationBadges({ evaluation }: { evaluation: EvaluationSummary }) {
+  const { t } = useTranslation();
+  const { stage, isCancelled, allowedActions } = evaluation;
+  // "Finalize" would read as an instruction to someone who cannot do it.
+  const isWithAdmin = stage === 'final' && !isCancelled && !allowedActions.includes('submit');
   return (
     <Column gap={4} align="flex-end">
-      <StageBadge stage={evaluation.stage} isCancelled={evaluation.isCancelled} />
+      {isWithAdmin ? <Badge label={t('evaluations.list.withAdmin')} tone="violet" /> : <StageBadge stage={stage} isCancelled={isCancelled} />}
       <StatusBadge evaluation={evaluation} />
     </Column>
   );

@@ -7,6 +7,7 @@ import {
   buildEvaluationEvent,
   buildEvaluationPage,
 } from '../../../test/factories/evaluations';
+import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
 
 const SUBMIT = 'POST /evaluations/{id}/submit';
@@ -37,10 +38,6 @@ async function openEvaluation(evaluation: Evaluation, user = {}) {
   await renderApp(server, { user, path: 'evaluations/evaluation-1' });
   await screen.findByLabelText(/^Goals, /);
   return server;
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 function pressRadio(name: string | RegExp) {

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Avatar } from '@/components/ui/Avatar';
+import { Button } from '@/components/ui/Button';
 import { ItemCard } from '@/components/ui/Card';
 import type { EmptyStateProps } from '@/components/ui/EmptyState';
 import { Column, Row } from '@/components/ui/Layout';
@@ -11,6 +12,7 @@ import { useCurrentUser } from '@/contexts/SessionContext';
 import { useEvaluationPages } from '@/hooks/evaluations/useEvaluations';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import type { Selection } from '@/navigation/ListDetail';
+import { useAppNavigation } from '@/navigation/types';
 import type { EvaluationSummary } from '@/utils/evaluationSteps';
 import { joinDetails } from '@/utils/format';
 import { EvaluationBadges } from './EvaluationBadges';
@@ -25,6 +27,7 @@ function getGroup({ allowedActions, stage, isCancelled, periodStatus }: Evaluati
 
 export function TeamEvaluations({ selectedId, onSelect }: Selection) {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const isAdmin = useCurrentUser().role === 'admin';
   const [filters, setFilters] = useState<TeamFilters>({ search: '' });
   const search = useDebouncedValue(filters.search.trim());
@@ -44,6 +47,7 @@ export function TeamEvaluations({ selectedId, onSelect }: Selection) {
     periodId ? id === periodId : status === 'open',
   );
   const onlyPeriod = listedPeriods.length === 1 ? listedPeriods[0] : undefined;
+  const openPeriods = () => navigation.navigate('Periods', { selectedId: onlyPeriod?.id });
 
   function getEmptyState(): EmptyStateProps {
     const icon = 'award';
@@ -54,6 +58,9 @@ export function TeamEvaluations({ selectedId, onSelect }: Selection) {
         message: t(
           isAdmin ? 'evaluations.list.noPeriodAdminMessage' : 'evaluations.list.noPeriodMessage',
         ),
+        action: isAdmin
+          ? { label: t('evaluations.list.managePeriods'), onPress: openPeriods }
+          : undefined,
       };
     }
     if (search || stage || storeId || isOverdue) {
@@ -63,6 +70,9 @@ export function TeamEvaluations({ selectedId, onSelect }: Selection) {
       icon,
       title: t('evaluations.list.noTeam'),
       message: t('evaluations.list.noTeamMessage'),
+      action: isAdmin
+        ? { label: t('evaluations.list.addPeople'), onPress: openPeriods }
+        : undefined,
     };
   }
 
@@ -122,6 +132,11 @@ export function TeamEvaluations({ selectedId, onSelect }: Selection) {
                   showsLabel
                 />
               </Column>
+              <Button
+                label={t('evaluations.list.periodProgress')}
+                variant="link"
+                onPress={openPeriods}
+              />
             </Row>
           )
         }

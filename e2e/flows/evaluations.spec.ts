@@ -112,7 +112,10 @@ test('final scores of 5 and 3 at weights of 60 and 40 give 4.20 and A', async ({
   expect((await getEvaluation(demo, 'mina', id)).stage).toBe('done');
 });
 
-test('six criteria are scored offline, saved and submitted in 16 taps from Home', async ({ page, demo }) => {
+test('six criteria are scored offline, saved and submitted in 16 taps from Home', async ({
+  page,
+  demo,
+}) => {
   let tapCount = 0;
   async function tap(control: Locator) {
     tapCount++;

@@ -48,7 +48,9 @@ export function ScoreLevelList({ criterion, value, onChange }: ScoreLevelListPro
             </View>
             <Column gap={0} fill>
               <Row>
-                <Text variant="label" fill>{t(`evaluations.levels.score${score}.name`)}</Text>
+                <Text variant="label" fill>
+                  {t(`evaluations.levels.score${score}.name`)}
+                </Text>
                 {isChecked && <Icon name="check" size={18} color="accent" />}
               </Row>
               <Text variant="caption" color="secondary">

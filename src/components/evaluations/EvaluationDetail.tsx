@@ -25,9 +25,10 @@ function CurrentView(props: Omit<EvaluationViewProps, 'transitions'>) {
   if (transitions.pendingWrite || transitions.hasReceipt) return <StatusView {...viewProps} />;
   if (evaluation.stage === 'done') return <ResultView {...viewProps} />;
   if (step === undefined) return <StatusView {...viewProps} />;
-  if (step === 'goals') return <GoalsStep {...viewProps} />;
-  if (step === 'self') return <SelfStep {...viewProps} />;
-  return <ScoringStep key={step} step={step} {...viewProps} />;
+  // A new version can return to the same step with other initial values, so it gets a new form.
+  if (step === 'goals') return <GoalsStep key={evaluation.version} {...viewProps} />;
+  if (step === 'self') return <SelfStep key={evaluation.version} {...viewProps} />;
+  return <ScoringStep key={evaluation.version} step={step} {...viewProps} />;
 }
 
 export function EvaluationDetail({ id, onSelect, onClose }: DetailProps) {

@@ -108,7 +108,9 @@ describe('drafts', () => {
   });
 
   it('stays on a card that was scored before the restart', async () => {
-    const { restart } = await openEvaluation(buildEvaluation({ drafts: [buildSelfDraft({ scores: { quality: 4 } })] }));
+    const { restart } = await openEvaluation(
+      buildEvaluation({ drafts: [buildSelfDraft({ scores: { quality: 4 } })] }),
+    );
     fireEvent.press(screen.getByRole('radio', { name: /Strong/ }));
 
     await restart();

@@ -268,6 +268,27 @@ describe('finalize', () => {
     expect(screen.getByRole('radio', { name: 'A' })).toBeChecked();
   });
 
+  it('starts again from first-level scores that were resubmitted while it was open', async () => {
+    const server = await openEvaluation(atFinal, admin);
+    const resubmitted = { ...atFinal, version: 6, firstScores: { quality: 5, speed: 5 } };
+    server
+      .on(SUBMIT, { status: 409, error: { code: 'evaluation_stale' } }, 'timeout')
+      .on('GET /evaluations/{id}', { body: resubmitted });
+    await pressButton('Submit');
+    await pressButton('Confirm and submit');
+    await screen.findByRole('radio', { name: 'Speed: 5', checked: true });
+
+    await pressButton('Submit');
+    await pressButton('Confirm and submit');
+
+    await waitFor(() =>
+      expect(server.getRequests(SUBMIT)[1]?.body).toMatchObject({
+        expectedVersion: 6,
+        scores: resubmitted.firstScores,
+      }),
+    );
+  });
+
   it('submits an overridden rating with its note', async () => {
     const server = await openEvaluation(atFinal, admin);
 

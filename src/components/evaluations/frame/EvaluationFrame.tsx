@@ -35,9 +35,11 @@ function useHeading(evaluation: Evaluation) {
   const { stage, dueDate, isOverdue, periodName, gradeName, courseName, userName } = evaluation;
   const isOwn = useCurrentUser().id === evaluation.userId;
   const stageTitle = t(`evaluations.titles.${stage}`);
+  const date = dueDate && formatDate(dueDate);
+  // No-break spaces move the whole phrase to the second line of a narrow header.
   const due =
-    dueDate &&
-    t(isOverdue ? 'evaluations.wasDue' : 'evaluations.due', { date: formatDate(dueDate) });
+    date &&
+    t(isOverdue ? 'evaluations.wasDue' : 'evaluations.due', { date }).replace(/ /g, '\u00a0');
 
   if (stage === 'done') {
     return {

@@ -26,7 +26,11 @@ export function EvaluationBadges({ evaluation }: { evaluation: EvaluationSummary
   const isWithAdmin = stage === 'final' && !isCancelled && !allowedActions.includes('submit');
   return (
     <Column gap={4} align="flex-end">
-      {isWithAdmin ? <Badge label={t('evaluations.list.withAdmin')} tone="violet" /> : <StageBadge stage={stage} isCancelled={isCancelled} />}
+      {isWithAdmin ? (
+        <Badge label={t('evaluations.list.withAdmin')} tone="violet" />
+      ) : (
+        <StageBadge stage={stage} isCancelled={isCancelled} />
+      )}
       <StatusBadge evaluation={evaluation} />
     </Column>
   );

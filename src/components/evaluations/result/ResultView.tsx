@@ -19,10 +19,12 @@ import { ResultCard } from './ResultCard';
 
 /** Labels each result with the month in which its period ended, since period names are too long for an axis. */
 function TrendCard({ evaluation }: { evaluation: Evaluation }) {
-  const points = [...evaluation.context.previousResults, evaluation].map(({ periodEnd, weightedScore }) => ({
-    label: `${formatDate(periodEnd, 'monthShort')} ${periodEnd.slice(0, 4)}`,
-    value: weightedScore,
-  }));
+  const points = [...evaluation.context.previousResults, evaluation].map(
+    ({ periodEnd, weightedScore }) => ({
+      label: `${formatDate(periodEnd, 'monthShort')} ${periodEnd.slice(0, 4)}`,
+      value: weightedScore,
+    }),
+  );
   return (
     <Card style={styles.trend}>
       <TrendChart points={points} />

@@ -1,14 +1,11 @@
 import type { PropsWithChildren } from 'react';
-import { StyleSheet } from 'react-native';
-import { Row } from '@/components/ui/Layout';
+import { StyleSheet, View } from 'react-native';
 
 /** Chips that wrap. Their 44 pt targets already leave a gap between lines. */
 export function ChipGroup({ children }: PropsWithChildren) {
-  return (
-    <Row gap={0} wrap style={styles.group}>
-      {children}
-    </Row>
-  );
+  return <View style={styles.group}>{children}</View>;
 }
 
-const styles = StyleSheet.create({ group: { columnGap: 8, marginVertical: -4 } });
+const styles = StyleSheet.create({
+  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, marginVertical: -4 },
+});

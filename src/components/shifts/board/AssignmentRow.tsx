@@ -18,7 +18,7 @@ export function AssignmentRow({ person, shift, onPress }: Assignment & { onPress
       <Avatar name={person.displayName} size={36} />
       <Column gap={2} fill>
         <Text variant="label">{person.displayName}</Text>
-        <Row gap={4} wrap style={styles.details}>
+        <Row gap={6} wrap>
           <Text variant="caption" color="secondary">
             {joinDetails(formatTimeRange(shift), shift.position)}
           </Text>
@@ -34,5 +34,4 @@ export function AssignmentRow({ person, shift, onPress }: Assignment & { onPress
 
 const styles = StyleSheet.create({
   row: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: 12 },
-  details: { columnGap: 8 },
 });

@@ -2,13 +2,11 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
-import { Chip } from '@/components/ui/Chip';
-import { Column, Row } from '@/components/ui/Layout';
+import { Row } from '@/components/ui/Layout';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { Text } from '@/components/ui/Text';
 import type { Tone } from '@/theme/colors';
-import { createThemedStyles } from '@/theme/useColors';
-import { formatRange, joinDetails } from '@/utils/format';
+import { formatRange } from '@/utils/format';
 import {
   isInSlot,
   listAssignments,
@@ -19,12 +17,10 @@ import {
   type BoardDay,
   type ShiftTarget,
 } from '@/utils/shiftBoard';
-import { formatHours, type TimeRange } from '@/utils/shifts';
-import { ChipGroup } from '../ChipGroup';
+import type { TimeRange } from '@/utils/shifts';
 import { AssignmentRow } from './AssignmentRow';
+import { AvailablePeople } from './AvailablePeople';
 import { buildPersonOptions } from './personOptions';
-
-const MAX_SUGGESTION_COUNT = 5;
 
 interface ShiftGroupProps {
   title: string;
@@ -62,7 +58,6 @@ interface DaySlotsProps {
 export function DaySlots({ board: { people, slots }, day, onOpenShift }: DaySlotsProps) {
   const { date } = day;
   const { t } = useTranslation();
-  const styles = useStyles();
   const [choosing, setChoosing] = useState<{ range?: TimeRange }>();
 
   const assignments = listAssignments(people).sort((a, b) =>
@@ -84,35 +79,14 @@ export function DaySlots({ board: { people, slots }, day, onOpenShift }: DaySlot
     />
   );
 
-  function renderAvailablePeople(range?: TimeRange) {
-    const availablePeople = listAvailablePeople(people, date, range);
-    return (
-      <Column gap={8} style={styles.available}>
-        <Text variant="caption" color="secondary">
-          {t(
-            availablePeople.length > 0 ? 'shifts.kinds.available' : 'shifts.board.nobodyAvailable',
-          )}
-        </Text>
-        <ChipGroup>
-          {availablePeople
-            .slice(0, MAX_SUGGESTION_COUNT)
-            .map(({ id, displayName, minuteCount }) => (
-              <Chip
-                key={id}
-                label={joinDetails(displayName, formatHours(minuteCount))}
-                icon="plus"
-                onPress={() => onOpenShift({ userId: id, date, range })}
-              />
-            ))}
-          <Chip
-            label={t('shifts.board.someoneElse')}
-            icon="users"
-            onPress={() => setChoosing({ range })}
-          />
-        </ChipGroup>
-      </Column>
-    );
-  }
+  const renderAvailablePeople = (isStaffed: boolean, range?: TimeRange) => (
+    <AvailablePeople
+      people={listAvailablePeople(people, date, range)}
+      isStaffed={isStaffed}
+      onAssign={(userId) => onOpenShift({ userId, date, range })}
+      onChooseOther={() => setChoosing({ range })}
+    />
+  );
 
   return (
     <>
@@ -129,7 +103,7 @@ export function DaySlots({ board: { people, slots }, day, onOpenShift }: DaySlot
           {assignments
             .filter((assignment) => isInSlot(assignment, slot, date))
             .map(renderAssignment)}
-          {renderAvailablePeople(slot)}
+          {renderAvailablePeople(!isShort, slot)}
         </ShiftGroup>
       ))}
       {(otherAssignments.length > 0 || slotCounts.length === 0) && (
@@ -137,7 +111,7 @@ export function DaySlots({ board: { people, slots }, day, onOpenShift }: DaySlot
           title={t(slotCounts.length > 0 ? 'shifts.board.otherShifts' : 'shifts.board.allDay')}
         >
           {otherAssignments.map(renderAssignment)}
-          {slotCounts.length === 0 && renderAvailablePeople()}
+          {slotCounts.length === 0 && renderAvailablePeople(false)}
         </ShiftGroup>
       )}
       {choosing && (
@@ -152,7 +126,3 @@ export function DaySlots({ board: { people, slots }, day, onOpenShift }: DaySlot
     </>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  available: { paddingTop: 12, borderTopWidth: 1, borderColor: colors.divider },
-}));

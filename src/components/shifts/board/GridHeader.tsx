@@ -4,12 +4,12 @@ import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useIsWide } from '@/hooks/useIsWide';
 import { radius } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
 import { formatDate, joinDetails } from '@/utils/format';
 import { listSlotCounts, type Board, type SlotCount } from '@/utils/shiftBoard';
 import { formatTimeRange, getDayOfMonth } from '@/utils/shifts';
-import { useIsWide } from '@/hooks/useIsWide';
 import { DAY_COLUMN_WIDTH, GRID_FONT_SCALE, PinnedCell } from './gridLayout';
 
 function SlotCountCell({ assignedCount, requiredCount, isShort, isUnused }: SlotCount) {

@@ -19,7 +19,7 @@ export function PinnedCell({ children }: PropsWithChildren) {
   const width = useNameColumnWidth();
   const scrollOffset = use(ScrollOffsetContext);
   const pinnedStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: Math.max(0, scrollOffset?.get() ?? 0) }],
+    transform: [{ translateX: Math.max(0, scrollOffset?.value ?? 0) }],
   }));
   return <Animated.View style={[styles.cell, { width }, pinnedStyle]}>{children}</Animated.View>;
 }

@@ -111,7 +111,7 @@ export function PreferenceCalendar(props: PreferenceCalendarProps) {
           />
         )}
       />
-      <Row wrap justify="center" style={styles.legend}>
+      <Row gap={12} wrap justify="center">
         {preferenceKinds.map((kind) => {
           const { tone, icon } = preferenceStyles[kind];
           return (
@@ -145,6 +145,5 @@ const useStyles = createThemedStyles((colors) => ({
   tallDay: { minHeight: 84, paddingVertical: 8 },
   selected: { backgroundColor: colors.primary },
   answer: { flexGrow: 1, justifyContent: 'center' },
-  legend: { columnGap: 14 },
   swatch: { padding: 4, borderRadius: radius.badge },
 }));

@@ -3,22 +3,22 @@ import { useTranslation } from 'react-i18next';
 import { Badge, DueBadge, PendingBadge } from '@/components/ui/Badge';
 import { Banner, Hint } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { Chip } from '@/components/ui/Chip';
-import { Column } from '@/components/ui/Layout';
-import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Screen } from '@/components/ui/Screen';
 import { useToast } from '@/contexts/FeedbackContext';
 import { usePreferenceEditor } from '@/hooks/shifts/useShiftPreference';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useToday } from '@/hooks/useNow';
 import type { Schemas } from '@/services/api/types';
 import { getWeekday, listDatesOfMonth } from '@/utils/dates';
 import { formatDate, formatMonth, joinDetails } from '@/utils/format';
 import { playTapHaptic } from '@/utils/haptics';
 import { getAvailableRange, type DayPreference } from '@/utils/shifts';
-import { ChipGroup } from '../ChipGroup';
+import { TWO_COLUMNS_MAX_WIDTH, TwoColumns } from '../TwoColumns';
 import { AnswerBar } from './AnswerBar';
 import { AvailableHoursSheet } from './AvailableHoursSheet';
 import { PreferenceCalendar } from './PreferenceCalendar';
+import { PreferenceGuide } from './PreferenceGuide';
+import { PreferenceTotals } from './PreferenceTotals';
 
 interface PreferenceEditorProps {
   preference: Schemas['ShiftPreference'];
@@ -30,6 +30,7 @@ export function PreferenceEditor({ preference, onRefresh }: PreferenceEditorProp
   const { t } = useTranslation();
   const showToast = useToast();
   const today = useToday();
+  const isWide = useIsWide();
   const { days, isEditable, hasDraft, isPending, isSending, setAnswers, submit } =
     usePreferenceEditor(preference);
   const [selectedDates, setSelectedDates] = useState<string[]>([]);
@@ -37,7 +38,6 @@ export function PreferenceEditor({ preference, onRefresh }: PreferenceEditorProp
 
   const dates = listDatesOfMonth(month);
   const blankDates = dates.filter((date) => !days[date]);
-  const answeredCount = dates.length - blankDates.length;
   const getUsualAnswer = (date: string) => weeklyPattern[getWeekday(date)] ?? undefined;
 
   /** Deselects `toggledDates` if all of them are selected, and selects them otherwise. */
@@ -68,6 +68,42 @@ export function PreferenceEditor({ preference, onRefresh }: PreferenceEditorProp
     return <DueBadge dueDate={prefDeadline} today={today} />;
   }
 
+  const guide = (
+    <>
+      {status === 'collecting' ? (
+        <PreferenceGuide
+          dayCount={dates.length}
+          blankCount={blankDates.length}
+          onApplyPattern={blankDates.some(getUsualAnswer) ? applyPattern : undefined}
+          onSelectBlank={() => setSelectedDates(blankDates)}
+        />
+      ) : (
+        <Banner
+          icon="lock"
+          title={t('shifts.preferences.closedTitle')}
+          message={t(`shifts.preferences.closed.${status}`, { date: formatDate(prefDeadline) })}
+        />
+      )}
+      {!isEditable && hasDraft && (
+        <Banner tone="warning" message={t('shifts.preferences.unsentAtClose')} />
+      )}
+      {isWide && <PreferenceTotals answers={Object.values(days)} />}
+    </>
+  );
+
+  const calendar = (
+    <>
+      <PreferenceCalendar
+        month={month}
+        days={days}
+        selectedDates={isEditable ? selectedDates : []}
+        isEditable={isEditable}
+        onToggleDates={toggleDates}
+      />
+      {blankDates.length > 0 && <Hint message={t('shifts.preferences.blankHint')} />}
+    </>
+  );
+
   const footer =
     selectedDates.length > 0 ? (
       <AnswerBar
@@ -85,7 +121,7 @@ export function PreferenceEditor({ preference, onRefresh }: PreferenceEditorProp
     ) : (
       <Button
         label={t(submittedAt ? 'shifts.preferences.resubmit' : 'shifts.preferences.submit')}
-        fill
+        fill={!isWide}
         isDisabled={!hasDraft}
         isLoading={isSending}
         onPress={() => {
@@ -104,53 +140,10 @@ export function PreferenceEditor({ preference, onRefresh }: PreferenceEditorProp
       )}
       actions={renderStatus()}
       footer={isEditable && footer}
+      maxWidth={TWO_COLUMNS_MAX_WIDTH}
       onRefresh={onRefresh}
     >
-      {status !== 'collecting' && (
-        <Banner
-          icon="lock"
-          title={t('shifts.preferences.closedTitle')}
-          message={t(`shifts.preferences.closed.${status}`, { date: formatDate(prefDeadline) })}
-        />
-      )}
-      {!isEditable && hasDraft && (
-        <Banner tone="warning" message={t('shifts.preferences.unsentAtClose')} />
-      )}
-      {isEditable && (
-        <Column gap={8}>
-          <ProgressBar
-            showsLabel
-            label={t('shifts.preferences.answered', { part: answeredCount, total: dates.length })}
-            fraction={answeredCount / dates.length}
-          />
-          <Hint icon="edit-3" message={t('shifts.preferences.instructions')} />
-        </Column>
-      )}
-      <PreferenceCalendar
-        month={month}
-        days={days}
-        selectedDates={isEditable ? selectedDates : []}
-        isEditable={isEditable}
-        onToggleDates={toggleDates}
-      />
-      {isEditable && blankDates.length > 0 && (
-        <Column gap={8}>
-          <ChipGroup>
-            {blankDates.some(getUsualAnswer) && (
-              <Chip
-                label={t('shifts.preferences.usePattern')}
-                icon="repeat"
-                onPress={applyPattern}
-              />
-            )}
-            <Chip
-              label={t('shifts.preferences.selectBlank')}
-              onPress={() => setSelectedDates(blankDates)}
-            />
-          </ChipGroup>
-          <Hint message={t('shifts.preferences.blankHint')} />
-        </Column>
-      )}
+      <TwoColumns first={guide} second={calendar} ratio={0.55} />
       {isChoosingHours && (
         <AvailableHoursSheet
           selectedCount={selectedDates.length}

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { expect, getButton, getField, getVisibleText, test } from '../support/fixtures';
 import { captureScreen } from '../support/gallery';
-import { findShiftMonths } from '../support/shifts';
+import { findShiftMonths, openCollectingBoard } from '../support/shifts';
 
 const closeSheet = (page: Page) => getButton(page, 'Close').click();
 
@@ -66,12 +66,20 @@ test('months and set-up', async ({ page, sharedDemo }) => {
 });
 
 test('board', async ({ page, demo }) => {
-  const { collecting } = await findShiftMonths(demo);
-  await demo.openAppAs(page, 'sam', `shift-months/${collecting.id}/board`);
+  await openCollectingBoard(page, demo);
   await expect(getButton(page, 'Next week')).toBeVisible();
   await captureScreen(page, 'shifts/board');
 
-  await getButton(page, 'Next week').click();
+  await getButton(page, 'Show the month grid').click();
+  await getButton(page, /^\w+, \w+ 12 · /).click();
+  await captureScreen(page, 'shifts/board-day');
+
+  await getButton(page, 'Someone else').click();
+  await captureScreen(page, 'shifts/assign-person');
+});
+
+test('assigning in the grid', async ({ page, demo }) => {
+  await openCollectingBoard(page, demo);
   await getButton(page, 'Next week').click();
   await getButton(page, 'Show the month grid').click();
   await captureScreen(page, 'shifts/board-grid');
@@ -83,17 +91,10 @@ test('board', async ({ page, demo }) => {
   await page.context().setOffline(true);
   await getButton(page, 'Assign').click();
   await captureScreen(page, 'shifts/board-pending');
-
-  await getButton(page, 'Show one day').click();
-  await captureScreen(page, 'shifts/board-day-short');
-
-  await getButton(page, 'Someone else').click();
-  await captureScreen(page, 'shifts/assign-person');
 });
 
 test('board sheets', async ({ page, demo }) => {
-  const { collecting } = await findShiftMonths(demo);
-  await demo.openAppAs(page, 'sam', `shift-months/${collecting.id}/board`);
+  await openCollectingBoard(page, demo);
   await getButton(page, /\d submitted/).click();
   await captureScreen(page, 'shifts/submissions');
 

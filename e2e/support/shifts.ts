@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import { addDays } from '../../src/utils/dates';
 import type { Company } from './company';
 
@@ -13,4 +14,9 @@ export async function findShiftMonths(company: Company) {
       body: { prefDeadline: addDays(collecting.prefDeadline, -6) },
     });
   return { collecting, confirmed, closePreferences };
+}
+
+export async function openCollectingBoard(page: Page, company: Company): Promise<void> {
+  const { collecting } = await findShiftMonths(company);
+  await company.openAppAs(page, 'sam', `shift-months/${collecting.id}/board`);
 }

@@ -160,6 +160,6 @@ test('a new company', async ({ page, emptyCompany }) => {
   await getButton(page, 'Open a month').click();
   await getButton(page, /^Open [A-Z]/).click();
   await getButton(page, /Collecting/).click();
-  await expect(getButton(page, 'Someone else')).toBeVisible();
+  await expect(getButton(page, 'Add someone')).toBeVisible();
   await captureScreen(page, 'shifts/board-empty');
 });

@@ -92,12 +92,12 @@ export function buildPreference(
 export function buildMyShift(overrides: Partial<Schemas['MyShift']> = {}): Schemas['MyShift'] {
   return {
     id: 'shift-1',
-    date: '2027-03-31',
+    date: '2021-03-31',
     start: '22:00',
     end: '06:00',
     position: 'Grill',
     storeName: 'Riverside',
-    startsAt: '2027-04-01T02:00:00.000Z',
+    startsAt: '2021-04-01T02:00:00.000Z',
     minuteCount: 480,
     isChanged: false,
     ...overrides,

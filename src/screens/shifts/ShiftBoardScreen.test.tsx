@@ -32,7 +32,8 @@ async function renderBoard(board: Schemas['ShiftBoard'] = buildBoard()) {
 
 async function press(name: string | RegExp) {
   const buttons = await screen.findAllByRole('button', { name });
-  await act(async () => fireEvent.press(buttons[buttons.length - 1]!));
+  // Discards the handler's promise, which stays pending while a confirmation is open.
+  await act(async () => void fireEvent.press(buttons[buttons.length - 1]!));
 }
 
 describe('assigning', () => {

@@ -20,7 +20,8 @@ async function press(name: string | RegExp) {
 
 beforeEach(() => {
   // 23:00 on March 31 at the store in New York, and 16:00 on April 1 on the device in Auckland.
-  jest.useFakeTimers({ now: new Date('2027-04-01T03:00:00Z'), advanceTimers: true });
+  // A future instant would leave the cache's throttled save waiting for it once real timers return.
+  jest.useFakeTimers({ now: new Date('2021-04-01T03:00:00Z'), advanceTimers: true });
 });
 afterEach(() => jest.useRealTimers());
 
@@ -40,7 +41,7 @@ describe('My shifts', () => {
   });
 
   it("takes the month and tomorrow from the store's zone", async () => {
-    const shift = buildMyShift({ date: '2027-04-01', startsAt: '2027-04-02T02:00:00.000Z' });
+    const shift = buildMyShift({ date: '2021-04-01', startsAt: '2021-04-02T02:00:00.000Z' });
 
     await renderMyShifts({ shifts: [shift] });
 
@@ -49,12 +50,12 @@ describe('My shifts', () => {
   });
 
   it('shows a change notice with before and after', async () => {
-    const before = { date: '2027-04-05', start: '10:00', end: '15:00', position: 'Grill' };
+    const before = { date: '2021-04-05', start: '10:00', end: '15:00', position: 'Grill' };
     const change = {
       id: 1,
       before,
       after: { ...before, end: '16:00' },
-      createdAt: '2027-03-31T12:00:00.000Z',
+      createdAt: '2021-03-31T12:00:00.000Z',
     };
 
     await renderMyShifts({ changes: [change] });
@@ -188,9 +189,9 @@ describe('team', () => {
     await press('Open a month');
     await press('Open April');
 
-    await screen.findByText('April 2027 is open.');
+    await screen.findByText('April 2021 is open.');
     expect(server.getRequests('POST /shift-months')).toMatchObject([
-      { body: { storeId: 'store-1', month: '2027-04', prefDeadline: '2027-04-03' } },
+      { body: { storeId: 'store-1', month: '2021-04', prefDeadline: '2021-04-03' } },
     ]);
   });
 

@@ -80,7 +80,11 @@ export function AvailablePeople({
           onPress={() => onAssign(id)}
         />
       ))}
-      <SuggestionRow icon="users" label={t('shifts.board.someoneElse')} onPress={onChooseOther} />
+      <SuggestionRow
+        icon="users"
+        label={t(people.length > 0 ? 'shifts.board.someoneElse' : 'shifts.board.addSomeone')}
+        onPress={onChooseOther}
+      />
     </View>
   );
 }

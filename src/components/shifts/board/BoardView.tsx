@@ -9,7 +9,7 @@ import { useIsWide } from '@/hooks/useIsWide';
 import { useToday } from '@/hooks/useNow';
 import type { Schemas } from '@/services/api/types';
 import { getMonth } from '@/utils/dates';
-import { formatDate, formatMonth, joinDetails } from '@/utils/format';
+import { formatMonth, joinDetails } from '@/utils/format';
 import type { ShiftTarget } from '@/utils/shiftBoard';
 import { BoardActions } from './BoardActions';
 import { BoardGrid } from './BoardGrid';
@@ -61,9 +61,7 @@ export function BoardView({ storedBoard, onRefresh }: BoardViewProps) {
         title={formatMonth(month)}
         subtitle={joinDetails(
           shiftMonth.storeName,
-          status === 'collecting'
-            ? t('shifts.board.collectingUntil', { date: formatDate(shiftMonth.prefDeadline) })
-            : t(`shifts.statuses.${status}`),
+          t(`shifts.statuses.${status}`),
           isPending && t('common.pending'),
         )}
         actions={

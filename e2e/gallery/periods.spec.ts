@@ -76,7 +76,7 @@ test('people', async ({ page, demo }) => {
   await page.getByRole('radio', { name: /Priya Raman/ }).click();
   await getButton(page, 'Clear search').click();
   await getButton(page, 'Select').click();
-  await page.getByRole('checkbox').first().click();
+  await page.getByRole('checkbox', { name: /Ana Lima/ }).click();
   await captureScreen(page, 'periods/people-selecting-offline');
 });
 

@@ -5,7 +5,7 @@ import { monthlyEvaluations } from '../../src/modules/monthly-evaluations/tables
 import { buildMonthlyEvaluation } from '../factories/monthly-evaluations.js';
 import type { DemoCompany } from './organization.js';
 
-const PAST_MONTH_COUNT = 5;
+const PAST_MONTH_COUNT = 6;
 
 const notes = [
   'Steady through the busy weekends. Asked good questions about the new menu.',
@@ -34,7 +34,8 @@ export async function seedMonthlyEvaluations(context: Context, demo: DemoCompany
     const manager = demo.users.find(
       (row) => row.role === 'manager' && row.storeId === user.storeId,
     );
-    if (!set || !manager || user.role !== 'staff') return [];
+    const evaluator = user.role === 'staff' ? manager : demo.getUser('alex');
+    if (!set || !evaluator) return [];
 
     return Array.from({ length: PAST_MONTH_COUNT + 1 }, (_, monthsAgo) => {
       const month = addMonths(getMonth(demo.today), -monthsAgo);
@@ -48,7 +49,7 @@ export async function seedMonthlyEvaluations(context: Context, demo: DemoCompany
 
       return buildMonthlyEvaluation(set, {
         userId: user.id,
-        evaluatorId: manager.id,
+        evaluatorId: evaluator.id,
         month,
         gradeName: demo.grades.find(({ id }) => id === user.gradeId)?.name,
         courseName: demo.courses.find(({ id }) => id === user.courseId)?.name,

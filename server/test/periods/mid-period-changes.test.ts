@@ -46,6 +46,16 @@ describe('an evaluator who goes', () => {
     expect(await listNotificationTitles(admin)).toEqual([`New evaluator for ${staff.displayName}`]);
   });
 
+  it("is replaced when demoted from admin to a manager's colleague", async () => {
+    const { admin, manager, addUser, addEvaluation, getEvaluation } = await createPeriodCompany(server);
+    const evaluator = await addUser({ role: 'admin' });
+    const evaluation = await addEvaluation(manager, { evaluatorId: evaluator.id });
+
+    await admin.api.patch(`/users/${evaluator.id}`, { role: 'manager' });
+
+    expect((await getEvaluation(evaluation)).evaluatorId).toBe(admin.id);
+  });
+
   it('is replaced when transferred', async () => {
     const { admin, manager, staff, db, company, addEvaluation, getEvaluation } =
       await createPeriodCompany(server);

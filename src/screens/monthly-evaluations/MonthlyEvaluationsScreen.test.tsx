@@ -84,7 +84,7 @@ it('sends an offline edit after the offline creation that it changes', async () 
   await pressButton(/Kei Tanaka/);
   await scoreEveryCriterion();
   await pressButton('Save');
-  await pressButton(/Kei Tanaka.*Pending/);
+  await pressButton('Pending');
   fireEvent.changeText(await screen.findByLabelText('Note (optional)'), 'Added later');
   await pressButton('Save');
   await screen.findByText('1 of 2 done');

@@ -63,6 +63,7 @@ export function PeriodPeopleScreen() {
       {period?.allowedActions.includes('reassign') && (
         <Button
           label={t('periods.people.reassign')}
+          fill
           isDisabled={reassignable.length === 0}
           onPress={() => setReassigning(reassignable)}
         />

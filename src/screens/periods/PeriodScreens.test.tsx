@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FakeHttpServer } from '../../../dev/FakeHttpServer';
 import { setOnline } from '../../../test/device';
 import {
@@ -25,7 +25,8 @@ function createServer(period = buildPeriod()) {
 }
 
 async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
 }
 
 describe('periods', () => {
@@ -114,6 +115,17 @@ describe('people', () => {
     expect(server.getRequests('POST /periods/{id}/reminders')).toMatchObject([
       { body: { evaluationIds: ['evaluation-1'] } },
     ]);
+  });
+
+  it('marks an evaluation that was cancelled offline as pending', async () => {
+    await renderApp(createServer(), { user: admin, path: 'periods/period-1/people' });
+    await pressButton(/Kei Tanaka/);
+    await setOnline(false);
+    await pressButton('Cancel evaluation');
+
+    await pressButton('Cancel evaluation');
+
+    expect(await screen.findByText('Pending')).toBeOnTheScreen();
   });
 
   it('reassigns everyone who is selected in one request', async () => {

@@ -104,6 +104,8 @@ interface RepairOptions {
   leaverId?: string;
   /** This person gets their default evaluator, even if the current one is still eligible. */
   movedUserId?: string;
+  /** This evaluator gives way to the default, even where they are still eligible. */
+  demotedUserId?: string;
 }
 
 /**
@@ -113,7 +115,7 @@ interface RepairOptions {
 export async function repairAssignments(
   context: ActorContext,
   condition: SQL | undefined,
-  { leaverId, movedUserId }: RepairOptions = {},
+  { leaverId, movedUserId, demotedUserId }: RepairOptions = {},
 ): Promise<void> {
   const pool = await loadEvaluatorPool(context);
   const assignments = await loadAssignments(
@@ -126,7 +128,7 @@ export async function repairAssignments(
   for (const assignment of assignments) {
     const { person, evaluatorId } = assignment;
     const keepsEvaluator =
-      person.id !== movedUserId && canEvaluate(pool.byId.get(evaluatorId), person);
+      person.id !== movedUserId && evaluatorId !== demotedUserId && canEvaluate(pool.byId.get(evaluatorId), person);
     const nextEvaluatorId = keepsEvaluator ? evaluatorId : findDefaultEvaluator(pool, person)?.id;
     if (person.id === leaverId || findBlocker(pool, assignment) || !nextEvaluatorId) {
       cancelled.push(assignment);

@@ -1,11 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { check, date, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import {
-  declareCompanyKey,
-  idColumn,
-  instantColumn,
-  referenceInCompany,
-} from '../../db/columns.js';
+import { declareCompanyKey, idColumn, instantColumn } from '../../db/columns.js';
 import { companies } from '../organization/tables.js';
 
 export const periodStatusEnum = pgEnum('period_status', ['open', 'closed']);

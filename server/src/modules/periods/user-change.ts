@@ -23,6 +23,7 @@ export async function applyUserChangeToEvaluations(
   await lockAssignments(context);
   const hasLeft = before.status === 'active' && after.status !== 'active';
   const isPromotedFromStaff = before.role === 'staff' && after.role !== 'staff';
+  const isDemotedFromAdmin = before.role === 'admin' && after.role !== 'admin';
   await repairAssignments(
     context,
     or(
@@ -33,6 +34,7 @@ export async function applyUserChangeToEvaluations(
     ),
     {
       leaverId: hasLeft ? after.id : undefined,
+      demotedUserId: isDemotedFromAdmin ? after.id : undefined,
       movedUserId: isTransferred || isPromotedFromStaff ? after.id : undefined,
     },
   );

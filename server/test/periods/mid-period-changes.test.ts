@@ -47,7 +47,8 @@ describe('an evaluator who goes', () => {
   });
 
   it("is replaced when demoted from admin to a manager's colleague", async () => {
-    const { admin, manager, addUser, addEvaluation, getEvaluation } = await createPeriodCompany(server);
+    const { admin, manager, addUser, addEvaluation, getEvaluation } =
+      await createPeriodCompany(server);
     const evaluator = await addUser({ role: 'admin' });
     const evaluation = await addEvaluation(manager, { evaluatorId: evaluator.id });
 

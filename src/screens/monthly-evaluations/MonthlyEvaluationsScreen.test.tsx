@@ -8,6 +8,7 @@ import {
   buildRoster,
   buildRosterEntry,
 } from '../../../test/factories/monthlyEvaluations';
+import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
 
 const manager = { id: 'manager-1', role: 'manager' } as const;
@@ -31,10 +32,6 @@ function buildEditableEntry(remainingMs: number) {
 async function scoreEveryCriterion() {
   fireEvent.press(await screen.findByRole('radio', { name: 'Speed: 5' }));
   fireEvent.press(screen.getByRole('radio', { name: 'Teamwork: 3' }));
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 it("shows last month's scores and preselects none", async () => {

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FakeHttpServer } from '../../../dev/FakeHttpServer';
 import { setOnline } from '../../../test/device';
 import {
@@ -6,6 +6,7 @@ import {
   buildParticipant,
   buildPeriod,
 } from '../../../test/factories/periods';
+import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
 
 const admin = { role: 'admin' } as const;
@@ -22,11 +23,6 @@ function createServer(period = buildPeriod()) {
         buildParticipant({ id: 'evaluation-2', userId: 'user-3', userName: 'Ana Lima' }),
       ]),
     );
-}
-
-async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
 }
 
 describe('periods', () => {

@@ -128,7 +128,9 @@ export async function repairAssignments(
   for (const assignment of assignments) {
     const { person, evaluatorId } = assignment;
     const keepsEvaluator =
-      person.id !== movedUserId && evaluatorId !== demotedUserId && canEvaluate(pool.byId.get(evaluatorId), person);
+      person.id !== movedUserId &&
+      evaluatorId !== demotedUserId &&
+      canEvaluate(pool.byId.get(evaluatorId), person);
     const nextEvaluatorId = keepsEvaluator ? evaluatorId : findDefaultEvaluator(pool, person)?.id;
     if (person.id === leaverId || findBlocker(pool, assignment) || !nextEvaluatorId) {
       cancelled.push(assignment);

@@ -84,7 +84,7 @@ test('manager', async ({ page, sharedDemo }) => {
   await getButton(page, 'Walk-in fridge').click();
   await captureScreen(page, 'hygiene/check');
 
-  await getButton(page, 'Resolve').click();
+  await getButton(page, 'Resolve: Walk-in fridge').click();
   await getField(page, 'What was done? (optional)').fill('New seal fitted. Reads 3.1 °C.');
   await captureScreen(page, 'hygiene/resolve');
 

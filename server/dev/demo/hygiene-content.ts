@@ -1,47 +1,44 @@
 import type { TemperatureLimit } from '../../src/modules/hygiene/tables.js';
 
 interface DemoItem {
+  key: string;
   label: string;
   temperature?: TemperatureLimit;
   /** The reading on a good day, before its daily variation. */
   usualReading?: number;
 }
 
-export const demoItems = {
-  health: { label: 'Nobody on shift is unwell' },
-  hands: { label: 'Handwashing sinks have soap and towels' },
-  deliveries: { label: 'Deliveries arrived cold, sealed and in date' },
-  fridge: {
+export const demoItems: DemoItem[] = [
+  { key: 'health', label: 'Nobody on shift is unwell' },
+  { key: 'hands', label: 'Handwashing sinks have soap and towels' },
+  { key: 'deliveries', label: 'Deliveries arrived cold, sealed and in date' },
+  { key: 'fridge',
     label: 'Walk-in fridge',
     temperature: { bound: 'max', limit: 5, unit: 'C' },
     usualReading: 2.8,
   },
-  freezer: {
+  { key: 'freezer',
     label: 'Freezer',
     temperature: { bound: 'max', limit: -15, unit: 'C' },
     usualReading: -19.5,
   },
-  hotHolding: {
+  { key: 'hotHolding',
     label: 'Soup and sauce hot holding',
     temperature: { bound: 'min', limit: 63, unit: 'C' },
     usualReading: 71,
   },
-  separation: { label: 'Raw and ready-to-eat food are kept apart' },
-  utensils: { label: 'Boards, knives and utensils are sanitized' },
-  toilets: { label: 'Toilets are clean and stocked' },
-} satisfies Record<string, DemoItem>;
-
-export type DemoItemKey = keyof typeof demoItems;
-
-export function getDemoItem(key: DemoItemKey): DemoItem {
-  return demoItems[key];
-}
+  { key: 'separation', label: 'Raw and ready-to-eat food are kept apart' },
+  { key: 'utensils', label: 'Boards, knives and utensils are sanitized' },
+  { key: 'toilets', label: 'Toilets are clean and stocked' },
+];
 
 export interface DemoIncident {
   daysAgo: number;
-  itemKey: DemoItemKey;
+  itemKey: string;
   reading?: number;
   note: string;
+  /** An SVG drawing that stands for the photo. */
+  photoSvg?: string;
   followUpNote?: string;
   /** Absent while the flag is unresolved. */
   resolutionNote?: string;
@@ -54,6 +51,18 @@ export interface DemoStoreHistory {
   incidents: DemoIncident[];
 }
 
+const tornSealSvg = `<svg xmlns="http://www.w3.org/2000/svg" width="640" height="480">
+  <rect width="640" height="480" fill="#8d6e5a"/>
+  <path d="M0 420H640M120 390 80 480M320 390V480M520 390 560 480" stroke="#6f5444" stroke-width="4"/>
+  <rect width="640" height="390" fill="#aeb7bf"/>
+  <rect x="-30" y="-30" width="520" height="380" rx="26" fill="#d7dde2"/>
+  <path d="M70 0V320M190 0V320M310 0V320" stroke="#e9edf0" stroke-width="34"/>
+  <path d="M470 0V240M0 330H350" stroke="#23272b" stroke-width="22"/>
+  <path d="M470 238Q474 290 528 318M348 330Q400 334 418 384" fill="none" stroke="#23272b" stroke-width="20" stroke-linecap="round"/>
+  <rect x="385" y="30" width="34" height="130" rx="14" fill="#5d666e"/>
+  <ellipse cx="480" cy="428" rx="90" ry="18" fill="#cfe6f5" opacity="0.7"/>
+</svg>`;
+
 export const demoHistories: Record<string, DemoStoreHistory> = {
   Riverside: {
     missedDaysAgo: [6, 24],
@@ -65,6 +74,7 @@ export const demoHistories: Record<string, DemoStoreHistory> = {
         itemKey: 'fridge',
         reading: 7.4,
         note: 'Door seal is torn at the bottom corner. Moved the dairy and fish to the prep fridge.',
+        photoSvg: tornSealSvg,
         followUpNote: 'New seal ordered. Keep the door strapped shut until it is fitted.',
       },
       {
@@ -72,6 +82,11 @@ export const demoHistories: Record<string, DemoStoreHistory> = {
         itemKey: 'hands',
         note: 'No paper towels at the sink by the pass.',
         resolutionNote: 'Refilled, and a spare box now lives under the sink.',
+      },
+      {
+        daysAgo: 3,
+        itemKey: 'toilets',
+        note: 'The hand dryer in the staff toilet has stopped working. Put out paper towels.',
       },
       {
         daysAgo: 8,

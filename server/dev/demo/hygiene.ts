@@ -8,95 +8,137 @@ import {
   hygieneFlags,
   hygieneFollowUps,
   hygieneTemplates,
+  type HygieneItem,
   type HygieneResult,
 } from '../../src/modules/hygiene/tables.js';
 import type { Store } from '../../src/modules/organization/tables.js';
+import type { User } from '../../src/modules/users/tables.js';
+import { insertPhoto } from '../factories/media.js';
 import {
   demoHistories,
   demoItems,
-  getDemoItem,
   type DemoIncident,
-  type DemoItemKey,
   type DemoStoreHistory,
 } from './hygiene-content.js';
 import type { DemoCompany } from './organization.js';
 
 const HISTORY_DAY_COUNT = 43;
 
-function buildResult(key: DemoItemKey, daysAgo: number, incident?: DemoIncident): HygieneResult {
-  if (incident) return { ok: false, reading: incident.reading, note: incident.note };
-  const { usualReading } = getDemoItem(key);
+type NewCheck = typeof hygieneChecks.$inferInsert & { id: string };
+
+/** A mid-morning time that differs from day to day. */
+function getMorningMs(date: string, timeZone: string): number {
+  const [year = 0, month = 1, day = 1] = date.split('-').map(Number);
+  return new TZDate(year, month - 1, day, 9, 15 + ((day * 13) % 70), timeZone).getTime();
+}
+
+function clampToNow({ now }: Context, instantMs: number): Date {
+  return new Date(Math.min(instantMs, now.getTime()));
+}
+
+function buildOkResult(usualReading: number | undefined, daysAgo: number): HygieneResult {
   if (usualReading === undefined) return { ok: true };
   const variation = ((daysAgo * 7) % 15) / 10;
   return { ok: true, reading: Number((usualReading + variation).toFixed(1)) };
 }
 
-/** A mid-morning time that differs from day to day. */
-function getCheckInstant(date: string, daysAgo: number, timeZone: string): number {
-  const [year = 0, month = 1, day = 1] = date.split('-').map(Number);
-  return new TZDate(year, month - 1, day, 9, 15 + ((daysAgo * 13) % 70), timeZone).getTime();
+async function buildNgResult(
+  context: Context,
+  { reading, note, photoSvg }: DemoIncident,
+  check: NewCheck,
+  author: User,
+): Promise<HygieneResult> {
+  if (!photoSvg) return { ok: false, reading, note };
+  const photoPath = await insertPhoto(context, author, {
+    image: Buffer.from(photoSvg),
+    holderId: `hygiene_check:${check.id}`,
+    storeId: check.storeId,
+  });
+  return { ok: false, reading, note, photoPath };
+}
+
+function buildFlagRows(
+  context: Context,
+  { note, reading, followUpNote, resolutionNote }: DemoIncident,
+  check: NewCheck,
+  item: HygieneItem,
+  manager: User,
+) {
+  const { companyId, storeId, date, userId, submittedAt } = check;
+  const flagId = randomUUID();
+  const buildManagerEntry = (action: 'noted' | 'resolved', text: string, hourCount: number) => ({
+    userId: manager.id,
+    action,
+    note: text,
+    createdAt: clampToNow(context, submittedAt.getTime() + hourCount * HOUR_MS),
+  });
+  const { photoPath } = check.results[item.id] ?? {};
+  const resolution = resolutionNote ? buildManagerEntry('resolved', resolutionNote, 5) : undefined;
+  const entries = [
+    { userId, action: 'reported' as const, note, reading, photoPath, createdAt: submittedAt },
+    ...(followUpNote ? [buildManagerEntry('noted', followUpNote, 2)] : []),
+    ...(resolution ? [resolution] : []),
+  ];
+  return {
+    flag: {
+      id: flagId,
+      companyId,
+      storeId,
+      date,
+      checkId: check.id,
+      itemId: item.id,
+      item,
+      resolvedAt: resolution?.createdAt,
+    },
+    followUps: entries.map((entry) => ({ ...entry, companyId, flagId })),
+  };
 }
 
 async function seedStore(
-  { db, now }: Context,
+  context: Context,
   demo: DemoCompany,
   store: Store,
   history: DemoStoreHistory,
 ): Promise<void> {
+  const { db, now } = context;
   const owner = { companyId: store.companyId, storeId: store.id };
   const today = getHygieneDate(now, store.timeZone, DEFAULT_CUTOFF_TIME);
-  const clampToNow = (instantMs: number) => new Date(Math.min(instantMs, now.getTime()));
   const members = demo.users.filter((user) => user.storeId === store.id);
   const manager = members.find((user) => user.role === 'manager') ?? demo.getUser('alex');
-  const items = (Object.keys(demoItems) as DemoItemKey[]).map((key) => {
-    const { label, temperature } = getDemoItem(key);
-    return { key, item: { id: randomUUID(), label, temperature } };
-  });
-
   const templateId = randomUUID();
-  const checks: (typeof hygieneChecks.$inferInsert)[] = [];
-  const flags: (typeof hygieneFlags.$inferInsert)[] = [];
-  const followUps: (typeof hygieneFollowUps.$inferInsert)[] = [];
+  const items = demoItems.map(({ key, usualReading, ...item }) => ({
+    key,
+    usualReading,
+    item: { ...item, id: randomUUID() },
+  }));
 
+  const checks: NewCheck[] = [];
+  const flagRows: ReturnType<typeof buildFlagRows>[] = [];
   for (let daysAgo = history.isSubmittedToday ? 0 : 1; daysAgo <= HISTORY_DAY_COUNT; daysAgo++) {
     if (history.missedDaysAgo.includes(daysAgo)) continue;
     const date = addDays(today, -daysAgo);
     const isLate = history.lateDaysAgo.includes(daysAgo);
-    const submittedMs = getCheckInstant(date, daysAgo, store.timeZone) + (isLate ? DAY_MS : 0);
-    const userId = (members[(daysAgo * 4 + 1) % members.length] ?? manager).id;
-    const checkId = randomUUID();
-    const results: Record<string, HygieneResult> = {};
-
-    for (const { key, item } of items) {
+    const author = members[(daysAgo * 5 + 1) % members.length] ?? manager;
+    const check: NewCheck = {
+      ...owner,
+      id: randomUUID(),
+      date,
+      templateId,
+      userId: author.id,
+      results: {},
+      isLate,
+      submittedAt: clampToNow(context, getMorningMs(date, store.timeZone) + (isLate ? DAY_MS : 0)),
+    };
+    for (const { key, usualReading, item } of items) {
       const incident = history.incidents.find(
         (other) => other.daysAgo === daysAgo && other.itemKey === key,
       );
-      results[item.id] = buildResult(key, daysAgo, incident);
-      if (!incident) continue;
-
-      const flagId = randomUUID();
-      const { note, reading, followUpNote, resolutionNote } = incident;
-      const resolvedAt = resolutionNote ? clampToNow(submittedMs + 5 * HOUR_MS) : null;
-      flags.push({ ...owner, id: flagId, date, checkId, itemId: item.id, item, resolvedAt });
-
-      const thread = { companyId: store.companyId, flagId, userId: manager.id };
-      const createdAt = clampToNow(submittedMs);
-      followUps.push({ ...thread, userId, action: 'reported', note, reading, createdAt });
-      if (followUpNote) {
-        const notedAt = clampToNow(submittedMs + 2 * HOUR_MS);
-        followUps.push({ ...thread, action: 'noted', note: followUpNote, createdAt: notedAt });
-      }
-      if (resolutionNote && resolvedAt) {
-        followUps.push({
-          ...thread,
-          action: 'resolved',
-          note: resolutionNote,
-          createdAt: resolvedAt,
-        });
-      }
+      check.results[item.id] = incident
+        ? await buildNgResult(context, incident, check, author)
+        : buildOkResult(usualReading, daysAgo);
+      if (incident) flagRows.push(buildFlagRows(context, incident, check, item, manager));
     }
-    const submittedAt = clampToNow(submittedMs);
-    checks.push({ ...owner, id: checkId, date, templateId, userId, results, isLate, submittedAt });
+    checks.push(check);
   }
 
   await db.insert(hygieneTemplates).values({
@@ -105,11 +147,11 @@ async function seedStore(
     version: 1,
     items: items.map(({ item }) => item),
     cutoffTime: DEFAULT_CUTOFF_TIME,
-    createdAt: new Date(getCheckInstant(addDays(today, -HISTORY_DAY_COUNT), 0, store.timeZone)),
+    createdAt: new Date(getMorningMs(addDays(today, -HISTORY_DAY_COUNT), store.timeZone)),
   });
   await db.insert(hygieneChecks).values(checks);
-  await db.insert(hygieneFlags).values(flags);
-  await db.insert(hygieneFollowUps).values(followUps);
+  await db.insert(hygieneFlags).values(flagRows.map(({ flag }) => flag));
+  await db.insert(hygieneFollowUps).values(flagRows.flatMap(({ followUps }) => followUps));
 }
 
 export async function seedHygiene(context: Context, demo: DemoCompany): Promise<void> {

@@ -7,7 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { FieldError } from '@/components/ui/Field';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
-import { FormTextField } from '@/components/ui/TextField';
+import { TextField } from '@/components/ui/TextField';
 import {
   decideIsOk,
   MAX_NOTE_LENGTH,
@@ -32,8 +32,13 @@ interface AnswerCardProps {
 export function AnswerCard({ control, index, isInline }: AnswerCardProps) {
   const { t } = useTranslation();
   const answer = useWatch({ control, name: `answers.${index}` });
+  // A failed submit focuses the first field in registration order, so each is registered even while hidden.
   const ok = useController({ control, name: `answers.${index}.ok` });
   const reading = useController({ control, name: `answers.${index}.reading` });
+  const {
+    field: { ref: noteRef, onChange: changeNote },
+    fieldState: { error: noteError },
+  } = useController({ control, name: `answers.${index}.note` });
   const photos = useController({ control, name: `answers.${index}.photoPaths` });
 
   const { label, temperature } = answer.item;
@@ -52,7 +57,7 @@ export function AnswerCard({ control, index, isInline }: AnswerCardProps) {
           </Column>
           {temperature && isOk !== null && <ResultBadge isOk={isOk} />}
         </Row>
-        <Column gap={0} style={isInline && styles.inlineControls}>
+        <Column gap={8} style={isInline && styles.inlineControls}>
           {!temperature && (
             <ResultPicker
               name={label}
@@ -70,6 +75,7 @@ export function AnswerCard({ control, index, isInline }: AnswerCardProps) {
               placeholder={t('hygiene.temperature.placeholder')}
             />
           )}
+          <FieldError message={(showsInput ? reading : ok).fieldState.error?.message} />
           {temperature && (!showsInput || answer.reading === '') && (
             <Row justify={isInline ? 'flex-end' : 'flex-start'} style={styles.readingSwitch}>
               <Button
@@ -81,13 +87,14 @@ export function AnswerCard({ control, index, isInline }: AnswerCardProps) {
           )}
         </Column>
       </Layout>
-      <FieldError message={(showsInput ? reading : ok).fieldState.error?.message} />
       {isOk === false && (
         <Layout gap={12} align={isInline ? 'flex-start' : undefined}>
           <Column fill={isInline}>
-            <FormTextField
-              control={control}
-              name={`answers.${index}.note`}
+            <TextField
+              ref={noteRef}
+              value={answer.note}
+              onChangeText={changeNote}
+              error={noteError?.message}
               label={t('hygiene.checklist.note')}
               aria-label={t('hygiene.checklist.noteLabel', { name: label })}
               multiline
@@ -111,6 +118,6 @@ export function AnswerCard({ control, index, isInline }: AnswerCardProps) {
 
 const styles = StyleSheet.create({
   inlineControls: { width: 280 },
-  // The link's 44 pt target overhangs into the card's padding.
-  readingSwitch: { marginBottom: -10 },
+  // The link's 44 pt target overhangs the space around it.
+  readingSwitch: { marginTop: -8, marginBottom: -10 },
 });

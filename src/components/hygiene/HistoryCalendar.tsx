@@ -96,6 +96,7 @@ export function HistoryCalendar(props: HistoryCalendarProps) {
             label={t(`hygiene.history.statuses.${status}`)}
           />
         ))}
+        <Badge icon="clock" label={t('hygiene.late')} />
       </Row>
     </Card>
   );

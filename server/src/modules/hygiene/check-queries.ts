@@ -47,10 +47,12 @@ export async function loadCheck(context: ActorContext, id: string): Promise<Load
   return check;
 }
 
+/** Unresolved flags come first, and each group follows the order of the items. */
 export async function attachFlags(context: ActorContext, check: LoadedCheck) {
   const flags = await loadFlags(context, eq(hygieneFlags.checkId, check.id));
   const getItemIndex = (itemId: string) => check.items.findIndex((item) => item.id === itemId);
-  flags.sort((a, b) => getItemIndex(a.item.id) - getItemIndex(b.item.id));
+  flags.sort(
+ (a, b) => Number(a.resolvedAt !== null) - Number(b.resolvedAt !== null) || getItemIndex(a.item.id) - getItemIndex(b.item.id));
   return { ...check, flags };
 }
 

@@ -42,7 +42,9 @@ async function waitForSubmission(server: FakeHttpServer) {
   return server.getRequests('POST /hygiene-checks')[0]?.body;
 }
 
-afterEach(() => jest.useRealTimers());
+afterEach(() => {
+  jest.useRealTimers();
+});
 
 /** Restarts offline a day later, once the persister has written the cache. */
 async function restartOfflineNextDay(restart: () => Promise<void>) {
@@ -51,7 +53,13 @@ async function restartOfflineNextDay(restart: () => Promise<void>) {
     expect(JSON.stringify(entries)).toContain('cutoffTime');
   });
   await setOnline(false);
-  jest.useFakeTimers({ now: Date.now() + DAY_MS, advanceTimers: true });
+  // Only the date is faked: React and the write queue keep their real timers.
+  jest.useFakeTimers({
+    now: Date.now() + DAY_MS,
+    doNotFake: [
+      'cancelAnimationFrame', 'clearImmediate', 'clearInterval', 'clearTimeout', 'hrtime', 'nextTick', 'performance', 'queueMicrotask', 'requestAnimationFrame', 'setImmediate', 'setInterval', 'setTimeout',
+    ],
+  });
   await restart();
 }
 

@@ -12,17 +12,20 @@ export const demoItems: DemoItem[] = [
   { key: 'health', label: 'Nobody on shift is unwell' },
   { key: 'hands', label: 'Handwashing sinks have soap and towels' },
   { key: 'deliveries', label: 'Deliveries arrived cold, sealed and in date' },
-  { key: 'fridge',
+  {
+    key: 'fridge',
     label: 'Walk-in fridge',
     temperature: { bound: 'max', limit: 5, unit: 'C' },
     usualReading: 2.8,
   },
-  { key: 'freezer',
+  {
+    key: 'freezer',
     label: 'Freezer',
     temperature: { bound: 'max', limit: -15, unit: 'C' },
     usualReading: -19.5,
   },
-  { key: 'hotHolding',
+  {
+    key: 'hotHolding',
     label: 'Soup and sauce hot holding',
     temperature: { bound: 'min', limit: 63, unit: 'C' },
     usualReading: 71,

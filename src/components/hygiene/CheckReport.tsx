@@ -8,7 +8,7 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import type { Schemas } from '@/services/api/types';
 import type { Tone } from '@/theme/colors';
-import { formatInstantDate, formatInstantTime, joinDetails } from '@/utils/format';
+import { formatInstantDate, formatInstantTime } from '@/utils/format';
 import { formatAuthor } from '@/utils/hygiene';
 import { dayStyles } from './dayStyles';
 import { FlagCard } from './FlagCard';
@@ -57,13 +57,12 @@ interface CheckReportProps {
 export function CheckReport({ check, isAnonymous }: CheckReportProps) {
   const { t } = useTranslation();
   const { submittedAt, timeZone, flags } = check;
-  const time = joinDetails(
-    check.isLate && formatInstantDate(submittedAt, timeZone, 'short'),
-    formatInstantTime(submittedAt, timeZone),
-  );
+  const clockTime = formatInstantTime(submittedAt, timeZone);
+  const date = formatInstantDate(submittedAt, timeZone, 'short');
+  const time = check.isLate ? t('hygiene.check.timeOnDate', { time: clockTime, date }) : clockTime;
   const description = isAnonymous
     ? t('hygiene.check.submittedAt', { time })
-    : joinDetails(t('hygiene.check.submittedBy', { name: formatAuthor(check.author) }), time);
+    : t('hygiene.check.submittedBy', { name: formatAuthor(check.author), time });
 
   return (
     <>

@@ -1,16 +1,20 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { IDLE_TIMEOUT_MS } from '@/hooks/settings/useIdleLock';
+import { useDeviceSettings } from '@/services/deviceSettings';
 import { DAY_MS } from '@/utils/dates';
 import { FakeHttpServer } from '../../../dev/FakeHttpServer';
 import { setOnline } from '../../../test/device';
 import {
   buildCheck,
+  buildFlag,
   buildTemplate,
   buildToday,
   freezerItem,
   HYGIENE_DATE,
 } from '../../../test/factories/hygiene';
+import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
 
 const TODAY_ENDPOINT = 'GET /stores/{id}/hygiene-today';
@@ -25,11 +29,6 @@ async function openChecklist(today = buildToday()) {
   const app = await renderApp(server, { path: 'tabs/hygiene' });
   await screen.findByText(/^Riverside · /);
   return { server, ...app };
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await act(async () => {});
 }
 
 function markNg(note: string) {
@@ -57,7 +56,18 @@ async function restartOfflineNextDay(restart: () => Promise<void>) {
   jest.useFakeTimers({
     now: Date.now() + DAY_MS,
     doNotFake: [
-      'cancelAnimationFrame', 'clearImmediate', 'clearInterval', 'clearTimeout', 'hrtime', 'nextTick', 'performance', 'queueMicrotask', 'requestAnimationFrame', 'setImmediate', 'setInterval', 'setTimeout',
+      'cancelAnimationFrame',
+      'clearImmediate',
+      'clearInterval',
+      'clearTimeout',
+      'hrtime',
+      'nextTick',
+      'performance',
+      'queueMicrotask',
+      'requestAnimationFrame',
+      'setImmediate',
+      'setInterval',
+      'setTimeout',
     ],
   });
   await restart();
@@ -142,7 +152,7 @@ describe('filling in', () => {
   it('shows who submitted, once it is done', async () => {
     await openChecklist(buildToday({ check: buildCheck() }));
 
-    expect(screen.getByText('Submitted by Kei Tanaka · 10:00')).toBeOnTheScreen();
+    expect(screen.getByText('Submitted by Kei Tanaka at 10:00')).toBeOnTheScreen();
   });
 
   it('tells staff whom to ask when the store has no template', async () => {
@@ -236,5 +246,38 @@ describe('a second check of the day', () => {
     await pressButton('Add as follow-ups');
 
     await waitFor(() => expect(screen.queryByText(/not saved/)).not.toBeOnTheScreen());
+  });
+});
+
+describe('on a locked shared tablet', () => {
+  async function lockTabletOffline(today = buildToday()) {
+    jest.useFakeTimers();
+    const { server } = await openChecklist(today);
+    await act(async () => useDeviceSettings.setState({ isSharedTablet: true }));
+    await setOnline(false);
+    await act(() => jest.advanceTimersByTimeAsync(IDLE_TIMEOUT_MS + 5000));
+    await screen.findByText('Tablet locked');
+    return server;
+  }
+
+  it('shows a submitted check without its names and notes', async () => {
+    await lockTabletOffline(buildToday({ check: buildCheck({ flags: [buildFlag()] }) }));
+
+    expect(screen.getByText('1 item flagged')).toBeOnTheScreen();
+    expect(screen.queryByText(/Kei|No soap/)).not.toBeOnTheScreen();
+  });
+
+  it('credits the check to the tablet and the typed name', async () => {
+    const server = await lockTabletOffline();
+    markNg('No soap');
+    fireEvent.changeText(screen.getByLabelText('Your name (optional)'), 'Jun');
+
+    await pressButton('Submit checklist');
+    await setOnline(true);
+
+    expect(await waitForSubmission(server)).toMatchObject({
+      isFromSharedTablet: true,
+      typedName: 'Jun',
+    });
   });
 });

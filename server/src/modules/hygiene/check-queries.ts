@@ -52,7 +52,10 @@ export async function attachFlags(context: ActorContext, check: LoadedCheck) {
   const flags = await loadFlags(context, eq(hygieneFlags.checkId, check.id));
   const getItemIndex = (itemId: string) => check.items.findIndex((item) => item.id === itemId);
   flags.sort(
- (a, b) => Number(a.resolvedAt !== null) - Number(b.resolvedAt !== null) || getItemIndex(a.item.id) - getItemIndex(b.item.id));
+    (a, b) =>
+      Number(a.resolvedAt !== null) - Number(b.resolvedAt !== null) ||
+      getItemIndex(a.item.id) - getItemIndex(b.item.id),
+  );
   return { ...check, flags };
 }
 

@@ -8,12 +8,14 @@ import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { useDevices, useDeviceWrites } from '@/hooks/auth/useDevices';
+import { useSignOut } from '@/hooks/settings/useSignOut';
 import type { Schemas } from '@/services/api/types';
 
 export function DevicesScreen() {
   const { t } = useTranslation();
   const { query, currentDevice, otherDevices } = useDevices();
   const { signOutDevice, signOutOtherDevices } = useDeviceWrites();
+  const signOut = useSignOut();
 
   function renderSignOutButton(device: Schemas['Device']) {
     const name = getDeviceName(device);
@@ -22,7 +24,7 @@ export function DevicesScreen() {
         label={t('auth.devices.signOut')}
         accessibilityLabel={t('auth.devices.signOutNamed', { name })}
         variant="link"
-        onPress={() => signOutDevice(device.id, name)}
+        onPress={() => (device.isCurrent ? signOut() : signOutDevice(device.id, name))}
       />
     );
   }
@@ -50,7 +52,7 @@ export function DevicesScreen() {
           <>
             {currentDevice && (
               <Section title={t('auth.devices.current')}>
-                <DeviceCard device={currentDevice} trailing={null} />
+                <DeviceCard device={currentDevice} trailing={renderSignOutButton(currentDevice)} />
               </Section>
             )}
             {otherDevices.length === 0 ? (

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { AuthScreen } from '@/components/auth/AuthScreen';
 import { EmailField, PasswordField } from '@/components/auth/CredentialFields';
@@ -55,9 +55,7 @@ export function SignInScreen() {
   return (
     <AuthScreen>
       <Column gap={12} align="center" style={styles.brand}>
-        <View aria-hidden>
-          <BrandMark />
-        </View>
+        <BrandMark />
         <Column gap={2} align="center">
           <Text role="heading" variant="figure">
             {t('common.appName')}

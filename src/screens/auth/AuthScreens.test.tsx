@@ -4,6 +4,7 @@ import { FakeHttpServer } from '../../../dev/FakeHttpServer';
 import { setOnline } from '../../../test/device';
 import { buildInvitePreview, LINK_TOKEN } from '../../../test/factories/invites';
 import { buildCurrentUser } from '../../../test/factories/session';
+import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
 
 const PASSWORD = 'tomato-ladle-27';
@@ -20,11 +21,6 @@ function createServer() {
     .on('POST /auth/forgot-password', { status: 204 })
     .on('POST /invites/preview', { body: buildInvitePreview() })
     .on('POST /invites/accept', { body: newSession });
-}
-
-async function pressButton(name: string | RegExp) {
-  await screen.findAllByRole('button', { name });
-  await act(async () => screen.getAllByRole('button', { name }).slice(-1).forEach(fireEvent.press));
 }
 
 async function fillField(label: string, text: string) {

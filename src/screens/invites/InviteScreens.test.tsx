@@ -9,6 +9,7 @@ import {
   LINK_TOKEN,
 } from '../../../test/factories/invites';
 import { buildOrganization } from '../../../test/factories/session';
+import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
@@ -24,24 +25,15 @@ function createServer(invite = buildInvite()) {
     .on('POST /invites', { body: { ...invite, inviteUrl } });
 }
 
-/** Lets the requests that the press starts settle inside act. */
-async function pressElement(element: Parameters<typeof within>[0]) {
-  await act(async () => fireEvent.press(element));
-}
-
-async function pressButton(name: string | RegExp) {
-  await pressElement(await screen.findByRole('button', { name }));
-}
-
 async function confirmDialog(name: string) {
-  await pressElement(
-    within(await screen.findByTestId('confirm-dialog')).getByRole('button', { name }),
-  );
+  const button = within(await screen.findByTestId('confirm-dialog')).getByRole('button', { name });
+  await act(async () => void fireEvent.press(button));
 }
 
-async function chooseOption(fieldName: RegExp, option: string) {
+async function chooseOption(fieldName: RegExp, name: string) {
   await pressButton(fieldName);
-  await pressElement(await screen.findByRole('radio', { name: option }));
+  const option = await screen.findByRole('radio', { name });
+  await act(async () => void fireEvent.press(option));
 }
 
 describe('the list', () => {

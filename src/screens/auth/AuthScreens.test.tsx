@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { FakeHttpServer } from '../../../dev/FakeHttpServer';
 import { setOnline } from '../../../test/device';
@@ -284,7 +284,8 @@ it('signs another device out after a confirmation', async () => {
   await renderApp(server, { path: 'devices' });
 
   await pressButton('Sign out iPad');
-  await pressButton('Sign out');
+  const dialog = within(screen.getByTestId('confirm-dialog'));
+  await act(async () => void fireEvent.press(dialog.getByRole('button', { name: 'Sign out' })));
 
   await waitFor(() =>
     expect(server.getRequests('DELETE /me/devices/{id}')).toMatchObject([

@@ -17,7 +17,6 @@ export function NewPosts({ posts }: { posts: Schemas['HomePost'][] }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { timeZone } = useCurrentUser();
-  if (posts.length === 0) return null;
   return (
     <Section
       title={t('home.posts.title')}

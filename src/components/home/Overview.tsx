@@ -40,7 +40,6 @@ export function Overview({
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isAdmin = useCurrentUser().role === 'admin';
-  if (periods.length === 0 && hygiene.storeCount === 0) return null;
 
   const isEveryStoreChecked = hygiene.submittedCount === hygiene.storeCount;
   const storeValue = t(isEveryStoreChecked ? 'home.overview.checkDone' : 'home.overview.checkOpen');

@@ -23,7 +23,7 @@ export function describeTask(task: Schemas['HomeTask'], t: TFunction): TaskDescr
         icon: 'edit-3',
         tone: 'info',
         title: t(doneCount > 0 ? 'home.tasks.selfStarted' : 'home.tasks.self'),
-        description: t('home.tasks.scored', { doneCount, totalCount }),
+        description: doneCount > 0 ? t('home.tasks.scored', { doneCount, totalCount }) : name,
       };
     case 'first':
     case 'final':

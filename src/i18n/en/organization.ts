@@ -6,10 +6,10 @@ export const organization = {
     evaluation: 'Evaluation',
     operations: 'Daily operations',
     description: 'Invites, criteria, periods and stores',
-    invites: { title: 'Invites', description: 'Bring people in, and see who has not joined' },
-    access: { title: 'People', description: 'Change roles and stores, or turn access off' },
-    accessLog: { title: 'Access log', description: 'Who invited, changed or disabled whom' },
-    criteria: { title: 'Criteria', description: 'What each grade and course is scored on' },
+    invites: { title: 'Invites', description: 'See who has not joined yet' },
+    access: { title: 'People', description: 'Roles, stores and leavers' },
+    accessLog: { title: 'Access log', description: 'Who changed whose access' },
+    criteria: { title: 'Criteria', description: 'What people are scored on' },
     periods: { title: 'Evaluation periods', description: 'Deadlines, progress and results' },
     hygieneTemplates: {
       title: 'Hygiene checklists',
@@ -38,7 +38,7 @@ export const organization = {
   },
   course: {
     title: 'Courses',
-    description: 'Career paths, such as kitchen and floor',
+    description: 'Paths, such as kitchen and floor',
     add: 'Add course',
     emptyTitle: 'No courses yet',
     emptyMessage: 'Courses are the paths people grow along, such as Kitchen and Floor.',

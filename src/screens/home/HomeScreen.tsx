@@ -13,6 +13,7 @@ import { Screen } from '@/components/ui/Screen';
 import { useCurrentUser } from '@/contexts/SessionContext';
 import { useHome, useOfflinePrefetch } from '@/hooks/home/useHome';
 import { useAppNavigation } from '@/navigation/types';
+import type { Schemas } from '@/services/api/types';
 
 function AdminSettingsCard() {
   const { t } = useTranslation();
@@ -28,39 +29,48 @@ function AdminSettingsCard() {
   );
 }
 
-export function HomeScreen() {
+function HomePrimary({ shifts, tasks, setup }: Schemas['Home']) {
   const isAdmin = useCurrentUser().role === 'admin';
+  const isSettingUp = setup !== undefined && !isSetupComplete(setup);
+  return (
+    <>
+      <UpcomingShift shifts={shifts} />
+      {isAdmin && <AdminSettingsCard />}
+      {isSettingUp && <SetupChecklist setup={setup} />}
+      {(tasks.length > 0 || !isSettingUp) && <TaskList tasks={tasks} />}
+    </>
+  );
+}
+
+export function HomeScreen() {
   const query = useHome();
   useOfflinePrefetch(query.data);
+  const { posts = [], overview, unreadCount = 0 } = query.data ?? {};
+  const hasOverview = overview !== undefined && (overview.periods.length > 0 || overview.hygiene.storeCount > 0);
+  const hasSecondColumn = hasOverview || posts.length > 0;
 
   return (
     <Screen
-      header={<HomeHeader unreadCount={query.data?.unreadCount ?? 0} />}
-      maxWidth={COLUMNS_MAX_WIDTH}
+      header={<HomeHeader unreadCount={unreadCount} />}
+      maxWidth={hasSecondColumn || !query.data ? COLUMNS_MAX_WIDTH : undefined}
       onRefresh={query.refetch}
     >
       <QueryView query={query}>
-        {({ shifts, tasks, posts, overview, setup }) => {
-          const isSettingUp = setup !== undefined && !isSetupComplete(setup);
-          return (
+        {(home) =>
+          hasSecondColumn ? (
             <Columns
-              first={
-                <>
-                  <UpcomingShift shifts={shifts} />
-                  {isAdmin && <AdminSettingsCard />}
-                  {isSettingUp && <SetupChecklist setup={setup} />}
-                  {(tasks.length > 0 || !isSettingUp) && <TaskList tasks={tasks} />}
-                </>
-              }
+              first={<HomePrimary {...home} />}
               second={
                 <>
-                  {overview && <Overview overview={overview} />}
-                  <NewPosts posts={posts} />
+                  {hasOverview && <Overview overview={overview} />}
+                  {posts.length > 0 && <NewPosts posts={posts} />}
                 </>
               }
             />
-          );
-        }}
+          ) : (
+            <HomePrimary {...home} />
+          )
+        }
       </QueryView>
     </Screen>
   );

@@ -16,6 +16,8 @@ export function createRequestMiddleware(dependencies: Dependencies) {
     const requestId = randomUUID();
     c.set('requestId', requestId);
     c.set('context', createContext(dependencies));
+    // Keeps responses out of the phone's HTTP cache, which would outlast a sign-out.
+    c.env.outgoing.setHeader('Cache-Control', 'no-store');
     await next();
     const durationMs = Math.round(performance.now() - startTime);
     dependencies.logger.info({

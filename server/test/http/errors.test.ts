@@ -65,3 +65,11 @@ it('describes a failed query without its bound parameters', async () => {
   expect(description).toContain('22P02');
   expect(description).not.toContain('Confidential');
 });
+
+it('keeps responses out of HTTP caches', async () => {
+  const { staff } = await createTestCompany(server);
+
+  const response = await staff.api.get('/me');
+
+  expect(response.headers.get('Cache-Control')).toBe('no-store');
+});

@@ -46,5 +46,5 @@ export const setupSteps = selectJsonObject({
   grades: sql`${matchAnyRow('grades')} and ${matchAnyRow('courses')}`,
   criteria: matchAnyRow('criteria_versions'),
   invites: sql`exists (select from users as person where person.company_id = users.company_id and person.id <> users.id)`,
-  period: matchAnyRow('periods'),
+  period: matchAnyRow('evaluations'),
 });

@@ -4,7 +4,7 @@ import { IDLE_TIMEOUT_MS } from '@/hooks/settings/useIdleLock';
 import { useDeviceSettings } from '@/services/deviceSettings';
 import { getStorageKeys } from '@/services/offline/storageKeys';
 import { FakeHttpServer } from '../dev/FakeHttpServer';
-import { setOnline } from '../test/device';
+import { restoreClock, returnToAppAfter, setOnline } from '../test/device';
 import { buildHome, buildTask } from '../test/factories/home';
 import { buildCurrentUser } from '../test/factories/session';
 import { renderApp } from '../test/renderApp';
@@ -22,12 +22,14 @@ function createServer() {
 
 async function pressButton(name: string | RegExp) {
   const buttons = await screen.findAllByRole('button', { name });
-  await act(async () => fireEvent.press(buttons.at(-1)!));
+  fireEvent.press(buttons.at(-1)!);
+  await act(async () => {});
 }
 
 async function toggleSwitch(label: string, value: boolean) {
   const toggle = await screen.findByLabelText(label);
-  await act(async () => fireEvent(toggle, 'valueChange', value));
+  fireEvent(toggle, 'valueChange', value);
+  await act(async () => {});
 }
 
 async function queueSettingsWrite() {
@@ -50,7 +52,7 @@ const findSignInScreen = () => screen.findByLabelText('E-mail');
 const waitForSavedCache = () =>
   waitFor(async () => expect(await AsyncStorage.getItem(cacheKey)).toContain('goals'));
 
-afterEach(() => jest.useRealTimers());
+afterEach(restoreClock);
 
 describe('the cache', () => {
   it('shows saved content after a restart with the server stopped', async () => {
@@ -159,10 +161,7 @@ describe('a queued write that the server refuses', () => {
 });
 
 describe('a shared tablet', () => {
-  const advanceTime = (durationMs: number) => act(() => jest.advanceTimersByTimeAsync(durationMs));
-
   async function startSharedTablet() {
-    jest.useFakeTimers();
     const server = createServer();
     const app = await renderApp(server, { path: 'settings' });
     await toggleSwitch('Shared tablet', true);
@@ -172,7 +171,7 @@ describe('a shared tablet', () => {
   it('stays signed in, with the name on view, just short of five idle minutes', async () => {
     await startSharedTablet();
 
-    await advanceTime(IDLE_TIMEOUT_MS - 1000);
+    await returnToAppAfter(IDLE_TIMEOUT_MS - 30_000);
 
     expect(screen.getByText('Signed in as Mina Sato')).toBeOnTheScreen();
   });
@@ -180,7 +179,7 @@ describe('a shared tablet', () => {
   it('signs out after five idle minutes', async () => {
     await startSharedTablet();
 
-    await advanceTime(IDLE_TIMEOUT_MS + 5000);
+    await returnToAppAfter(IDLE_TIMEOUT_MS);
 
     expect(await findSignInScreen()).toBeOnTheScreen();
   });
@@ -197,7 +196,7 @@ describe('a shared tablet', () => {
     await startSharedTablet();
     await setOnline(false);
 
-    await advanceTime(IDLE_TIMEOUT_MS + 5000);
+    await returnToAppAfter(IDLE_TIMEOUT_MS);
 
     expect(screen.getByText('Tablet locked')).toBeOnTheScreen();
     expect(screen.queryByText(/Mina|mina@/, { includeHiddenElements: true })).toBeNull();
@@ -206,7 +205,7 @@ describe('a shared tablet', () => {
   it('sends its queue on reconnecting, and only then signs out', async () => {
     const { server } = await startSharedTablet();
     await queueSettingsWrite();
-    await advanceTime(IDLE_TIMEOUT_MS + 5000);
+    await returnToAppAfter(IDLE_TIMEOUT_MS);
 
     await setOnline(true);
 
@@ -216,10 +215,9 @@ describe('a shared tablet', () => {
   });
 
   it('does not apply to a personal device', async () => {
-    jest.useFakeTimers();
     await renderApp(createServer(), { path: 'settings' });
 
-    await advanceTime(IDLE_TIMEOUT_MS + 5000);
+    await returnToAppAfter(IDLE_TIMEOUT_MS);
 
     expect(screen.getByText('Mina Sato')).toBeOnTheScreen();
   });

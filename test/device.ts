@@ -1,4 +1,4 @@
-import { onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { act } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
@@ -11,4 +11,15 @@ export function setWindowSize(size: keyof typeof windowSizes): void {
 
 export async function setOnline(isOnline: boolean): Promise<void> {
   await act(async () => onlineManager.setOnline(isOnline));
+}
+
+/** Leaves the app in the background for `durationMs` by the clock, and returns to it. Timers stay real. */
+export async function returnToAppAfter(durationMs: number): Promise<void> {
+  act(() => focusManager.setFocused(false));
+  jest.spyOn(Date, 'now').mockImplementation(() => new Date().getTime() + durationMs);
+  await act(async () => focusManager.setFocused(true));
+}
+
+export function restoreClock(): void {
+  jest.spyOn(Date, 'now').mockRestore();
 }

@@ -64,7 +64,7 @@ export const home = {
     stores: { title: 'Add your stores', description: 'Each with its own time zone' },
     grades: {
       title: 'Add grades and courses',
-      description: 'Or let the criteria template add them',
+      description: 'The criteria template adds them too',
     },
     criteria: { title: 'Publish criteria', description: 'Start from the template in one step' },
     invites: { title: 'Invite your people', description: 'One by one, or from a spreadsheet' },

@@ -1,8 +1,7 @@
-import { focusManager } from '@tanstack/react-query';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { HOUR_MS } from '@/utils/dates';
 import { FakeHttpServer } from '../../../dev/FakeHttpServer';
-import { setOnline } from '../../../test/device';
+import { restoreClock, returnToAppAfter, setOnline } from '../../../test/device';
 import { buildHome, buildNotification, buildTask } from '../../../test/factories/home';
 import { renderApp } from '../../../test/renderApp';
 
@@ -12,7 +11,7 @@ function createServer(home: Parameters<typeof buildHome>[0] = {}) {
 
 const listPaths = (server: FakeHttpServer) => server.getRequests().map(({ path }) => path);
 
-afterEach(() => jest.useRealTimers());
+afterEach(restoreClock);
 
 describe('Home', () => {
   it('says so when nothing is waiting', async () => {
@@ -101,15 +100,12 @@ describe('Home', () => {
   });
 
   it('refreshes when the app returns to the foreground', async () => {
-    jest.useFakeTimers();
     const server = createServer();
     await renderApp(server);
     await screen.findByText('To do');
     server.on('GET /home', { body: buildHome({ tasks: [buildTask('goals')] }) });
 
-    act(() => focusManager.setFocused(false));
-    await act(() => jest.advanceTimersByTimeAsync(10_000));
-    act(() => focusManager.setFocused(true));
+    await returnToAppAfter(10_000);
 
     expect(await screen.findByText('Set your goals')).toBeOnTheScreen();
   });

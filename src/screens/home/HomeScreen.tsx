@@ -46,7 +46,8 @@ export function HomeScreen() {
   const query = useHome();
   useOfflinePrefetch(query.data);
   const { posts = [], overview, unreadCount = 0 } = query.data ?? {};
-  const hasOverview = overview !== undefined && (overview.periods.length > 0 || overview.hygiene.storeCount > 0);
+  const hasOverview =
+    overview !== undefined && (overview.periods.length > 0 || overview.hygiene.storeCount > 0);
   const hasSecondColumn = hasOverview || posts.length > 0;
 
   return (

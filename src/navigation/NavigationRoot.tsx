@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import {
   DefaultTheme,
   NavigationContainer,
@@ -7,6 +6,7 @@ import {
 } from '@react-navigation/native';
 import { use, useMemo, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SheetProvider } from '@/components/ui/SheetProvider';
 import { FeedbackProvider } from '@/contexts/FeedbackContext';
 import { ColorSchemeContext, useColors } from '@/theme/useColors';
 
@@ -41,7 +41,7 @@ export function NavigationRoot({
       documentTitle={{ formatter: () => t('common.appName') }}
     >
       <FeedbackProvider>
-        <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+        <SheetProvider>{children}</SheetProvider>
       </FeedbackProvider>
     </NavigationContainer>
   );

@@ -1,23 +1,23 @@
 import {
   BottomSheetBackdrop,
   BottomSheetModal,
-  BottomSheetScrollView,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, useId, useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AccessibilityInfo, Keyboard, useWindowDimensions, View } from 'react-native';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
-import { GUTTER, radius } from '@/theme/metrics';
+import { radius } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
 import { IconButton } from './Button';
 import { Column, Row } from './Layout';
+import { useSheetHost } from './SheetProvider';
+import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';
 
 const MAX_WIDTH = 560;
+const HANDLE_HEIGHT = 24;
 
 export interface SheetProps {
   title: string;
@@ -25,6 +25,15 @@ export interface SheetProps {
   /** The main actions, laid out in a row after the content. */
   footer?: ReactNode;
   onClose(): void;
+}
+
+/** A sibling of the screens and of other sheets, which `accessibilityViewIsModal` hides from VoiceOver. */
+function SheetContainer({ children }: PropsWithChildren) {
+  return (
+    <View accessibilityViewIsModal style={useStyles().container}>
+      {children}
+    </View>
+  );
 }
 
 function SheetBackdrop(props: BottomSheetBackdropProps) {
@@ -62,22 +71,31 @@ export function Sheet({
   children,
 }: PropsWithChildren<SheetProps>) {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const { maxHeight, presentedIds, setPresented } = useSheetHost();
+  const id = useId();
   const sheetRef = useRef<BottomSheetModal>(null);
   const isMountedRef = useRef(false);
 
   useAndroidBack(onClose);
   useEffect(() => {
+    const sheet = sheetRef.current;
     isMountedRef.current = true;
     Keyboard.dismiss();
-    sheetRef.current?.present();
+    sheet?.present();
     return () => {
       isMountedRef.current = false;
+      setPresented(id, false);
+      // Unmounting alone leaves a sheet in the portal if its opening animation has not started.
+      sheet?.dismiss();
     };
-  }, []);
+  }, [id, setPresented]);
+
+  function handleIndexChange(index: number) {
+    const isPresented = index === 0 && isMountedRef.current;
+    setPresented(id, isPresented);
+    if (isPresented) AccessibilityInfo.announceForAccessibility(title);
+  }
 
   return (
     <BottomSheetModal
@@ -86,25 +104,29 @@ export function Sheet({
       accessible={false}
       accessibilityRole="none"
       accessibilityLabel={null}
-      topInset={insets.top + 24}
-      bottomInset={keyboardHeight}
+      // Not `topInset`: the library ignores changes to it, and cannot move a sheet up to it after a rotation.
+      maxDynamicContentSize={maxHeight}
+      // The pan would lock scrolling while the sheet resizes, and take drags from inputs and chip rows on Android.
+      enableContentPanningGesture={false}
       style={{ marginHorizontal: Math.max(0, (width - MAX_WIDTH) / 2) }}
+      containerComponent={SheetContainer}
       backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
+      onChange={handleIndexChange}
       // Unmounting also dismisses the sheet, after an animation. By then `onClose` may belong to the next sheet.
       onDismiss={() => isMountedRef.current && onClose()}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <SheetScrollView
+        maxHeight={(maxHeight ?? Infinity) - HANDLE_HEIGHT}
+        isCovered={presentedIds.slice(0, -1).includes(id)}
+      >
         <Column
           role="dialog"
           aria-modal
           aria-label={title}
           gap={16}
-          style={[
-            styles.content,
-            { paddingBottom: GUTTER + (keyboardHeight > 0 ? 0 : insets.bottom) },
-          ]}
+          onAccessibilityEscape={onClose}
         >
           <Row>
             <Column gap={2} fill>
@@ -118,12 +140,13 @@ export function Sheet({
           {children}
           {footer ? <Row gap={12}>{footer}</Row> : null}
         </Column>
-      </BottomSheetScrollView>
+      </SheetScrollView>
     </BottomSheetModal>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   background: {
     borderTopLeftRadius: radius.group,
     borderTopRightRadius: radius.group,
@@ -134,9 +157,8 @@ const useStyles = createThemedStyles((colors) => ({
     alignSelf: 'center',
     width: 36,
     height: 4,
-    marginVertical: 10,
+    marginVertical: (HANDLE_HEIGHT - 4) / 2,
     borderRadius: radius.round,
     backgroundColor: colors.tones.neutral.edge,
   },
-  content: { paddingHorizontal: GUTTER },
 }));

@@ -7,12 +7,14 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useCurrentUser } from '@/contexts/SessionContext';
 import { useTabBadgeCounts } from '@/hooks/home/useTabBadgeCounts';
-import { radius } from '@/theme/metrics';
+import { radius, TAB_BAR_HEIGHT } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
 import { filterByRole, tabs } from './routes';
 
 /** The width of the longest label at the default text size. */
 const LABEL_WIDTH = 70;
+/** The bar's tabs take widths in proportion to their labels, so on average each needs less than the longest. */
+const MEAN_TAB_WIDTH = 58;
 const RAIL_WIDTH = 92;
 
 interface TabBarProps {
@@ -29,8 +31,9 @@ export function TabBar({ position, activeName, onSelect }: TabBarProps) {
   const roleTabs = filterByRole(tabs, useCurrentUser().role);
   const badgeCounts = useTabBadgeCounts();
   const isSide = position === 'side';
-  const showsLabels =
-    (isSide ? RAIL_WIDTH - 12 : width / roleTabs.length) >= LABEL_WIDTH * fontScale;
+  const showsLabels = isSide
+    ? RAIL_WIDTH - 12 >= LABEL_WIDTH * fontScale
+    : width / roleTabs.length >= MEAN_TAB_WIDTH * fontScale;
 
   const items = roleTabs.map(({ name, icon, labelKey }) => {
     const isActive = name === activeName;
@@ -68,7 +71,10 @@ export function TabBar({ position, activeName, onSelect }: TabBarProps) {
     <ScrollView
       role="tablist"
       style={styles.rail}
-      contentContainerStyle={[styles.railContent, { paddingTop: insets.top + 20 }]}
+      contentContainerStyle={[
+        styles.railContent,
+        { paddingTop: insets.top + 20, paddingBottom: insets.bottom + 6 },
+      ]}
     >
       {items}
     </ScrollView>
@@ -95,7 +101,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   railContent: { gap: 8, padding: 6 },
   item: { alignItems: 'center', justifyContent: 'center', gap: 4 },
-  barItem: { flex: 1, minHeight: 60 },
+  barItem: { flexGrow: 1, minHeight: TAB_BAR_HEIGHT },
   railItem: { minHeight: 64, borderRadius: radius.card },
   activeRailItem: { backgroundColor: colors.tones.info.fill },
 }));

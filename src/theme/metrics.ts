@@ -2,6 +2,8 @@ import type { TextStyle } from 'react-native';
 
 export const GUTTER = 20;
 export const TOUCH_TARGET = 44;
+/** Without the bottom inset. */
+export const TAB_BAR_HEIGHT = 60;
 export const TWO_PANE_MIN_WIDTH = 768;
 export const CONTENT_MAX_WIDTH = 760;
 

@@ -1,8 +1,9 @@
+import { StatusBar } from 'expo-status-bar';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
@@ -46,8 +47,6 @@ export function MediaModal({
 }: PropsWithChildren<MediaModalProps>) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const paddingHorizontal = GUTTER + Math.max(insets.left, insets.right);
   return (
     <Modal
       statusBarTranslucent
@@ -56,18 +55,21 @@ export function MediaModal({
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
     >
-      {/* On Android, a modal is outside the app's own gesture root. */}
-      <GestureHandlerRootView
-        style={[styles.root, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
-      >
-        <Row style={[styles.bar, { paddingHorizontal }]}>
-          <Text role="heading" variant="section" color="onPrimary" fill>
-            {title}
-          </Text>
-          <MediaButton icon="x" label={t('common.close')} onPress={onClose} />
-        </Row>
-        <View style={styles.content}>{children}</View>
-        <View style={[styles.bar, { paddingHorizontal }]}>{footer}</View>
+      <StatusBar style="light" />
+      {/* A modal is outside the app's gesture root on Android, and covers the bar that consumes the top inset. */}
+      <GestureHandlerRootView style={styles.root}>
+        <SafeAreaProvider>
+          <SafeAreaView style={styles.root}>
+            <Row style={styles.bar}>
+              <Text role="heading" variant="section" color="onPrimary" fill>
+                {title}
+              </Text>
+              <MediaButton icon="x" label={t('common.close')} onPress={onClose} />
+            </Row>
+            <View style={styles.content}>{children}</View>
+            <View style={styles.bar}>{footer}</View>
+          </SafeAreaView>
+        </SafeAreaProvider>
       </GestureHandlerRootView>
     </Modal>
   );
@@ -75,7 +77,7 @@ export function MediaModal({
 
 const useStyles = createThemedStyles((colors) => ({
   root: { flex: 1, backgroundColor: colors.mediaDark },
-  bar: { paddingVertical: 16 },
+  bar: { paddingHorizontal: GUTTER, paddingVertical: 16 },
   content: { flex: 1, overflow: 'hidden' },
   button: {
     width: TOUCH_TARGET,

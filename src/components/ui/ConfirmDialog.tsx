@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Modal, View } from 'react-native';
+import { Modal, ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, radius } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
 import { Button } from './Button';
@@ -18,6 +19,8 @@ export function ConfirmDialog(props: ConfirmOptions & { onClose(isConfirmed: boo
   const { title, message, confirmLabel, cancelLabel, isDestructive, onClose } = props;
   const { t } = useTranslation();
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const paddingVertical = GUTTER + Math.max(insets.top, insets.bottom);
   return (
     <Modal
       transparent
@@ -27,7 +30,12 @@ export function ConfirmDialog(props: ConfirmOptions & { onClose(isConfirmed: boo
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={() => onClose(false)}
     >
-      <View style={styles.scrim}>
+      <ScrollView
+        style={styles.scrim}
+        contentContainerStyle={[styles.content, { paddingVertical }]}
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+      >
         <Column testID="confirm-dialog" gap={8} style={styles.dialog}>
           <Text role="heading" variant="section">
             {title}
@@ -46,18 +54,18 @@ export function ConfirmDialog(props: ConfirmOptions & { onClose(isConfirmed: boo
             />
           </Column>
         </Column>
-      </View>
+      </ScrollView>
     </Modal>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  scrim: {
-    flex: 1,
+  scrim: { backgroundColor: colors.scrim },
+  content: {
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: GUTTER,
-    backgroundColor: colors.scrim,
+    paddingHorizontal: GUTTER,
   },
   dialog: {
     width: '100%',

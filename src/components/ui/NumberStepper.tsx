@@ -42,6 +42,8 @@ export function NumberStepper({
         <TextInput
           aria-label={label}
           inputMode="numeric"
+          // Adds a Done button to iOS's number pad, which has no return key.
+          enterKeyHint="done"
           selectTextOnFocus
           maxFontSizeMultiplier={1.2}
           value={String(value)}

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PaneContext } from '@/contexts/PaneContext';
 import { SessionContext } from '@/contexts/SessionContext';
 import { useMeasuredWidth } from '@/hooks/useMeasuredWidth';
-import { CONTENT_MAX_WIDTH, GUTTER } from '@/theme/metrics';
+import { CONTENT_MAX_WIDTH, GUTTER, TAB_BAR_HEIGHT } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
 import { ConnectionNotice } from './ConnectionNotice';
 import { Column, Row } from './Layout';
@@ -45,6 +45,8 @@ export function Screen(props: PropsWithChildren<ScreenProps>) {
   const gutter = width > 0 && width < NARROW_PANE_WIDTH ? 16 : GUTTER;
   const horizontal = Math.max(gutter, (width - maxWidth) / 2);
   const bottomInset = pane.isAboveTabBar ? 0 : insets.bottom;
+  // The keyboard covers the tab bar and the inset, so the footer rises only by the rest of its height.
+  const footerOffset = insets.bottom + (pane.isAboveTabBar ? TAB_BAR_HEIGHT : 0);
   const bottom = GUTTER + (footer ? 0 : bottomInset);
   const padding = useMemo(() => ({ horizontal, bottom }), [horizontal, bottom]);
 
@@ -78,7 +80,7 @@ export function Screen(props: PropsWithChildren<ScreenProps>) {
         )}
       </ScreenPaddingContext>
       {footer ? (
-        <KeyboardStickyView offset={{ opened: bottomInset }}>
+        <KeyboardStickyView offset={{ opened: footerOffset }}>
           <Row
             gap={12}
             justify="flex-end"
@@ -98,7 +100,7 @@ export function Screen(props: PropsWithChildren<ScreenProps>) {
 
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  top: { paddingTop: 12, paddingBottom: 8 },
+  top: { paddingTop: 16, paddingBottom: 10 },
   body: { flex: 1 },
   content: { flexGrow: 1, gap: 16, paddingTop: 4 },
   footer: {

@@ -44,6 +44,7 @@ export function TextField({
         {icon && <Icon name={icon} />}
         <TextInput
           aria-label={label}
+          accessibilityHint={error ?? hint}
           maxFontSizeMultiplier={2}
           placeholderTextColor={colors.inputBorder}
           secureTextEntry={secureTextEntry && !isRevealed}

@@ -1,5 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { Button, IconButton } from '@/components/ui/Button';
 import { ItemCard } from '@/components/ui/Card';
@@ -78,6 +79,15 @@ export function VideoUploadField({
         >
           <ProgressBar label={t('learning.upload.progress')} fraction={fraction} />
         </ItemCard>
+      );
+    }
+    if (state.status === 'picking') {
+      return (
+        <ItemCard
+          title={t('learning.upload.preparing')}
+          leading={<IconTile name="film" />}
+          trailing={<ActivityIndicator aria-hidden />}
+        />
       );
     }
     if (uploadedFileName !== undefined) {

@@ -12,7 +12,8 @@ import { savePhoto } from './usePhotoPicker';
 const MAX_VIDEO_BYTES = 2 * 1024 ** 3;
 
 export type VideoUploadState =
-  | { status: 'idle' | 'permissionRefused' }
+  /** `picking` lasts until the system has copied or converted the video, which can take minutes. */
+  | { status: 'idle' | 'picking' | 'permissionRefused' }
   | { status: 'uploading'; video: PickedVideo; fraction: number }
   /** `video` is set when sending it again may succeed. */
   | { status: 'failed'; message: string; video?: PickedVideo };
@@ -73,8 +74,9 @@ export function useVideoUpload({ onUploaded, onCover }: VideoUploadCallbacks) {
     try {
       if (!(await photos.requestPermission('library')))
         return setState({ status: 'permissionRefused' });
+      setState({ status: 'picking' });
       const video = await videos.pickFromLibrary();
-      if (!video) return;
+      if (!video) return setState({ status: 'idle' });
       if (video.byteCount <= MAX_VIDEO_BYTES) await uploadVideo(video);
       else setState({ status: 'failed', message: t('errors.video_too_large') });
     } catch {

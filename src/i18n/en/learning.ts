@@ -55,6 +55,7 @@ export const learning = {
     required: 'Choose a video to upload.',
     progress: 'Upload progress',
     sent: '{{sent}} of {{total}} MB',
+    preparing: 'Preparing the video…',
     finishing: 'Finishing…',
     done: 'Uploaded',
     cancel: 'Cancel upload',

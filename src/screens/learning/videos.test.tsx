@@ -172,6 +172,12 @@ describe('uploading', () => {
     expect(screen.getByText('Stop the upload?')).toBeOnTheScreen();
   });
 
+  it('says that the video is being prepared while the system converts it', async () => {
+    await chooseVideo({ pickFromLibrary: () => new Promise(() => {}) });
+
+    expect(screen.getByText('Preparing the video…')).toBeOnTheScreen();
+  });
+
   it('refuses a file over 2 GB without sending it', async () => {
     const upload = jest.fn();
     const video = { uri: 'file:///big.mp4', name: 'big.mp4', byteCount: 2 * 1024 ** 3 + 1 };

@@ -1,8 +1,5 @@
 import { File, UploadType } from 'expo-file-system';
-import {
-  launchImageLibraryAsync,
-  UIImagePickerPreferredAssetRepresentationMode,
-} from 'expo-image-picker';
+import { launchImageLibraryAsync, VideoExportPreset } from 'expo-image-picker';
 import { createVideoPlayer, type VideoPlayer } from 'expo-video';
 import type { VideoServices } from './MediaServices';
 import { renderJpeg } from './renderJpeg';
@@ -25,9 +22,8 @@ export const deviceVideos: VideoServices = {
   async pickFromLibrary() {
     const { assets } = await launchImageLibraryAsync({
       mediaTypes: 'videos',
-      shouldDownloadFromNetwork: true,
-      // Asks iOS for H.264 in place of HEVC, which some Android devices cannot play.
-      preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
+      // Without a preset, iOS returns the original HEVC, which some Android devices cannot play.
+      videoExportPreset: VideoExportPreset.H264_1920x1080,
     });
     const asset = assets?.[0];
     if (!asset) return undefined;

@@ -3,10 +3,37 @@ export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
+/** Returns a function that formats an instant in a time zone. Constructing a formatter is slow on Hermes, so each is kept. */
+function createZonedFormatter(locale: string, options: Intl.DateTimeFormatOptions) {
+  const formatters = new Map<string, Intl.DateTimeFormat>();
+
+  function createFormatter(timeZone: string): Intl.DateTimeFormat {
+    try {
+      return new Intl.DateTimeFormat(locale, { ...options, timeZone });
+    } catch {
+      // An old system lacks recent zones, such as America/Ciudad_Juarez. Its own zone is most often the store's.
+      return new Intl.DateTimeFormat(locale, options);
+    }
+  }
+
+  return (instant: Date, timeZone: string): string => {
+    const formatter = formatters.get(timeZone) ?? createFormatter(timeZone);
+    formatters.set(timeZone, formatter);
+    return formatter.format(instant);
+  };
+}
+
+const formatUsDate = createZonedFormatter('en-US', {
+  year: 'numeric',
+  month: '2-digit',
+  day: '2-digit',
+});
+
+/** Returns `HH:mm`. */
+export const getLocalTime = createZonedFormatter('en-GB', { hour: '2-digit', minute: '2-digit' });
+
 export function getLocalDate(instant: Date, timeZone: string): string {
-  const [month, day, year] = instant
-    .toLocaleDateString('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' })
-    .split('/');
+  const [month, day, year] = formatUsDate(instant, timeZone).split('/');
   return `${year}-${month}-${day}`;
 }
 

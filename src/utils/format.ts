@@ -1,6 +1,6 @@
 import { getLocales } from 'expo-localization';
 import { i18n } from '@/i18n';
-import { countDaysBetween, getLocalDate, HOUR_MS, MINUTE_MS } from './dates';
+import { countDaysBetween, getLocalDate, getLocalTime, HOUR_MS, MINUTE_MS } from './dates';
 
 const locale = getLocales()[0].languageTag;
 
@@ -34,7 +34,8 @@ const numberFormatter = new Intl.NumberFormat(locale, { maximumFractionDigits: 1
 export function formatDate(date: string, style: DateStyle = 'short'): string {
   const formatter =
     dateFormatters.get(style) ??
-    new Intl.DateTimeFormat(locale, { ...dateStyles[style], timeZone: 'UTC' });
+    // Some locales default to another calendar, such as fa-IR, whose months would not match the grids.
+    new Intl.DateTimeFormat(locale, { ...dateStyles[style], calendar: 'gregory', timeZone: 'UTC' });
   dateFormatters.set(style, formatter);
   return formatter.format(new Date(date));
 }
@@ -55,11 +56,7 @@ export function formatInstantDate(
 }
 
 export function formatInstantTime(instant: string, timeZone: string): string {
-  return new Date(instant).toLocaleTimeString('en-GB', {
-    timeZone,
-    hour: '2-digit',
-    minute: '2-digit',
-  });
+  return getLocalTime(new Date(instant), timeZone);
 }
 
 export function formatTimeAgo(instant: string, timeZone: string, now = new Date()): string {

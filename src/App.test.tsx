@@ -45,6 +45,12 @@ async function signIn(server: FakeHttpServer, id: string) {
   fireEvent.changeText(await screen.findByLabelText('E-mail'), user.email);
   fireEvent.changeText(screen.getByLabelText('Password'), 'tomato-ladle-27');
   await pressButton('Sign in');
+  await screen.findByText('Set your goals');
+}
+
+async function signInAndOpenSettings(server: FakeHttpServer, id: string) {
+  await signIn(server, id);
+  await pressButton('Settings');
   await screen.findByText('Unsent changes');
 }
 
@@ -99,7 +105,7 @@ describe('a write that is queued at sign-out', () => {
   it('is neither shown to nor sent as the next user', async () => {
     const server = await signOutWithQueuedWrite();
 
-    await signIn(server, 'user-2');
+    await signInAndOpenSettings(server, 'user-2');
 
     expect(screen.getByText('Everything has been sent')).toBeOnTheScreen();
     expect(server.getRequests(SETTINGS_WRITE)).toEqual([]);
@@ -107,7 +113,7 @@ describe('a write that is queued at sign-out', () => {
 
   it("goes out at its author's next sign-in", async () => {
     const server = await signOutWithQueuedWrite();
-    await signIn(server, 'user-2');
+    await signInAndOpenSettings(server, 'user-2');
     await pressButton(/^Sign out/);
 
     await signIn(server, 'user-1');
@@ -232,4 +238,23 @@ it('keeps the chosen appearance on the device', async () => {
   expect(await AsyncStorage.getItem(useDeviceSettings.persist.getOptions().name!)).toContain(
     '"appearance":"dark"',
   );
+});
+
+it('applies the chosen appearance to native controls', async () => {
+  const app = await renderApp(createServer(), { path: 'settings' });
+
+  await pressButton(/^Appearance/);
+  await act(async () => fireEvent.press(screen.getByRole('radio', { name: 'Dark' })));
+
+  expect(app.services.setAppearance).toHaveBeenLastCalledWith('dark');
+});
+
+it('does not open the launch link again for the next user', async () => {
+  const server = createServer();
+  await renderApp(server, { path: 'settings' });
+  await pressButton(/^Sign out/);
+
+  await signIn(server, 'user-2');
+
+  expect(screen.queryByText('Unsent changes')).toBeNull();
 });

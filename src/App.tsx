@@ -11,6 +11,7 @@ import { PlatformContext } from '@/contexts/PlatformContext';
 import { SessionManagerContext, SessionProvider } from '@/contexts/SessionContext';
 import { ThemeProvider } from '@/contexts/ThemeProvider';
 import { IncomingLinkProvider } from '@/navigation/IncomingLinkProvider';
+import { createLinking } from '@/navigation/linking';
 import { NavigationRoot } from '@/navigation/NavigationRoot';
 import { SignedInRoot } from '@/navigation/SignedInRoot';
 import { SignedOutNavigator } from '@/navigation/SignedOutNavigator';
@@ -30,6 +31,7 @@ async function startApp(sessionManager: SessionManager): Promise<void> {
 
 export function App({ services }: { services: PlatformServices }) {
   const [sessionManager] = useState(() => new SessionManager(services));
+  const [linking] = useState(createLinking);
   const { status, session } = useStore(sessionManager.state);
 
   useEffect(() => {
@@ -41,9 +43,9 @@ export function App({ services }: { services: PlatformServices }) {
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
         <KeyboardProvider>
-          <ThemeProvider>
-            <ErrorBoundary>
-              <PlatformContext value={services}>
+          <PlatformContext value={services}>
+            <ThemeProvider>
+              <ErrorBoundary>
                 <SessionManagerContext value={sessionManager}>
                   <IncomingLinkProvider>
                     {status === 'signedOut' && (
@@ -53,14 +55,14 @@ export function App({ services }: { services: PlatformServices }) {
                     )}
                     {session && (
                       <SessionProvider key={session.token} session={session}>
-                        <SignedInRoot />
+                        <SignedInRoot linking={linking} />
                       </SessionProvider>
                     )}
                   </IncomingLinkProvider>
                 </SessionManagerContext>
-              </PlatformContext>
-            </ErrorBoundary>
-          </ThemeProvider>
+              </ErrorBoundary>
+            </ThemeProvider>
+          </PlatformContext>
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

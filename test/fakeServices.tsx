@@ -21,6 +21,7 @@ export function createFakeServices(
       write: async (value) => void (stored = value),
       erase: async () => void (stored = null),
     },
+    setAppearance: jest.fn(),
     DateTimePicker: FakeDateTimePicker,
     files: { pickSpreadsheet: jest.fn(), share: jest.fn() },
     photos: createFakePhotos(),

@@ -15,6 +15,10 @@ export function createBrowserServices(serverPort: number): PlatformServices {
       write: async (value) => localStorage.setItem(SESSION_KEY, value),
       erase: async () => localStorage.removeItem(SESSION_KEY),
     },
+    setAppearance(appearance) {
+      document.documentElement.style.colorScheme =
+        appearance === 'system' ? 'light dark' : appearance;
+    },
     DateTimePicker: BrowserDateTimePicker,
     files: browserFiles,
     photos: browserPhotos,

@@ -1,3 +1,4 @@
+import type { LinkingOptions, ParamListBase } from '@react-navigation/native';
 import { onlineManager } from '@tanstack/react-query';
 import { StyleSheet, View } from 'react-native';
 import { CurrentUserBar } from '@/components/settings/CurrentUserBar';
@@ -7,7 +8,6 @@ import { useSignOut } from '@/hooks/settings/useSignOut';
 import { LockedTabletScreen } from '@/screens/settings/LockedTabletScreen';
 import { clearActivity, recordActivity } from '@/services/activity';
 import { useDeviceSettings } from '@/services/deviceSettings';
-import { linking } from './linking';
 import { NavigationRoot } from './NavigationRoot';
 import { SignedInNavigator } from './SignedInNavigator';
 
@@ -35,7 +35,7 @@ function UnlockedApp({ onLock }: { onLock(): void }) {
   );
 }
 
-export function SignedInRoot() {
+export function SignedInRoot({ linking }: { linking: LinkingOptions<ParamListBase> }) {
   const { isLocked, lock } = useIdleLock();
   return (
     <View style={styles.root} onStartShouldSetResponderCapture={observeTouch}>

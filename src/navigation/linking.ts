@@ -1,5 +1,5 @@
 import type { LinkingOptions, ParamListBase } from '@react-navigation/native';
-import { createURL } from 'expo-linking';
+import { createURL, getInitialURL } from 'expo-linking';
 import { screens, tabs } from './routes';
 
 /** A tab's path is the first segment of its screen's path, under `tabs/`. */
@@ -8,7 +8,16 @@ const tabPaths = Object.fromEntries(
 );
 const screenPaths = Object.fromEntries(screens.map(({ name, path }) => [name, path]));
 
-export const linking = {
-  prefixes: [createURL('/')],
-  config: { initialRouteName: 'Tabs', screens: { Tabs: { screens: tabPaths }, ...screenPaths } },
-} as LinkingOptions<ParamListBase>;
+export function createLinking() {
+  let hasReadLaunchUrl = false;
+  return {
+    prefixes: [createURL('/')],
+    config: { initialRouteName: 'Tabs', screens: { Tabs: { screens: tabPaths }, ...screenPaths } },
+    // The navigator mounts again at each sign-in and unlock, and the system keeps returning the launch URL.
+    getInitialURL() {
+      if (hasReadLaunchUrl) return null;
+      hasReadLaunchUrl = true;
+      return getInitialURL();
+    },
+  } as LinkingOptions<ParamListBase>;
+}

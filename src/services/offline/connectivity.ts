@@ -10,9 +10,11 @@ export function watchConnectivity(): void {
     NetInfo.addEventListener((state) => setOnline(state.isConnected !== false)),
   );
   focusManager.setEventListener((setFocused) => {
-    const subscription = AppState.addEventListener('change', (state) =>
-      setFocused(state === 'active'),
-    );
+    const subscription = AppState.addEventListener('change', (state) => {
+      // iOS reports no network change that happened while the app was in the background.
+      if (state === 'active') void NetInfo.refresh();
+      setFocused(state === 'active');
+    });
     return () => subscription.remove();
   });
 }

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { DeviceSettings } from '@/services/deviceSettings';
 import type { PhotoServices, VideoServices } from './MediaServices';
 
 export interface TokenStorage {
@@ -32,6 +33,8 @@ export interface PlatformServices {
   fetch(url: string, init: RequestInit): Promise<Response>;
   deviceName: string;
   tokenStorage: TokenStorage;
+  /** Sets the appearance of the keyboard, the system dialogs and the navigation bar. */
+  setAppearance(appearance: DeviceSettings['appearance']): void;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   files: FileServices;
   photos: PhotoServices;

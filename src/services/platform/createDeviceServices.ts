@@ -1,6 +1,6 @@
 import * as Device from 'expo-device';
 import * as SecureStore from 'expo-secure-store';
-import { Platform } from 'react-native';
+import { Appearance, Platform } from 'react-native';
 import { DeviceDateTimePicker } from './DeviceDateTimePicker';
 import { deviceFiles } from './deviceFiles';
 import { devicePhotos } from './devicePhotos';
@@ -20,6 +20,8 @@ export function createDeviceServices(apiUrl: string): PlatformServices {
       write: (value) => SecureStore.setItemAsync(SESSION_KEY, value, keychainOptions),
       erase: () => SecureStore.deleteItemAsync(SESSION_KEY, keychainOptions),
     },
+    setAppearance: (appearance) =>
+      Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
     DateTimePicker: DeviceDateTimePicker,
     files: deviceFiles,
     photos: devicePhotos,

@@ -98,6 +98,16 @@ describe('submit', () => {
     expect(retry).toMatchObject({ status: 200, body: firstResponse.body });
     expect(await listNotificationTitles(manager)).toHaveLength(1);
   });
+
+  it('marks the notification that asked for the step as read', async () => {
+    const { evaluation, staff, manager } = await createEvaluationFixture(server, { stage: 'self' });
+    await evaluation.submit(staff);
+
+    await evaluation.submit(manager);
+
+    const { body } = await manager.api.get('/notifications');
+    expect(body).toMatchObject({ items: [{ readAt: expect.any(String) }], unreadCount: 0 });
+  });
 });
 
 describe('send-back', () => {

@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 import type { ActorContext } from '../../context.js';
+import { markSubjectRead } from '../notifications/inbox.js';
 import { sendNotifications } from '../notifications/send-notifications.js';
 import { lockAssignments, repairAssignments } from '../periods/assignments.js';
 import type { EvaluationDetail } from './detail-schemas.js';
@@ -14,11 +15,12 @@ import { buildStepChanges, buildStepContent } from './submissions.js';
 import { evaluationEvents, evaluations, type Evaluation } from './tables.js';
 
 async function applyTransition(
-  { db, actor, now }: ActorContext,
+  context: ActorContext,
   record: EvaluationRecord,
   action: 'submitted' | 'sent_back',
   changes: Partial<Evaluation> & Pick<Evaluation, 'stage' | 'returnReason'>,
 ): Promise<void> {
+  const { db, actor, now } = context;
   await db
     .update(evaluations)
     .set({ ...changes, version: record.version + 1, updatedAt: now })
@@ -33,6 +35,7 @@ async function applyTransition(
     reason: changes.returnReason,
     createdAt: now,
   });
+  await markSubjectRead(context, record.id);
 }
 
 export async function submitEvaluation(

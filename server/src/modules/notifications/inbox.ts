@@ -56,3 +56,20 @@ export async function markAllNotificationsRead(
       ),
     );
 }
+
+/** For an actor who has just done what the notifications about `subjectId` asked for. */
+export async function markSubjectRead(
+  { db, actor, now }: ActorContext,
+  subjectId: string,
+): Promise<void> {
+  await db
+    .update(notifications)
+    .set({ readAt: now })
+    .where(
+      and(
+        eq(notifications.userId, actor.id),
+        isNull(notifications.readAt),
+        eq(notifications.subjectId, subjectId),
+      ),
+    );
+}

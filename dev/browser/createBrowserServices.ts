@@ -13,7 +13,11 @@ export function createBrowserServices(serverPort: number): PlatformServices {
     tokenStorage: {
       read: async () => localStorage.getItem(SESSION_KEY),
       write: async (value) => localStorage.setItem(SESSION_KEY, value),
-      erase: async () => localStorage.removeItem(SESSION_KEY),
+      async erase() {
+        localStorage.removeItem(SESSION_KEY);
+        // The browser's URL would otherwise open the next session on this session's last screen.
+        history.replaceState(null, '', '/');
+      },
     },
     setAppearance(appearance) {
       document.documentElement.style.colorScheme =

@@ -53,7 +53,7 @@ test('a new store starts from the usual checks', async ({ page, emptyCompany }) 
   await getButton(page, 'Set up the checklist').click();
   await getButton(page, 'Start from the usual checks').click();
   await getButton(page, 'Save').click();
-  await expect(getVisibleText(page, 'Template saved')).toBeVisible();
+  await expect(getVisibleText(page, 'Checklist saved')).toBeVisible();
   await getButton(page, 'Back').click();
 
   await expect(getVisibleText(page, '0 of 8')).toBeVisible();

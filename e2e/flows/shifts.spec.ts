@@ -46,7 +46,7 @@ test('a copied and confirmed month reaches the inbox and My shifts', async ({ pa
   await openCollectingBoard(page, demo);
   await getButton(page, 'Copy').click();
   await getButton(page, /^Copy \d+ shifts/).click();
-  await expect(getVisibleText(page, 'Shifts copied.')).toBeVisible();
+  await expect(getVisibleText(page, 'Shifts copied')).toBeVisible();
 
   await getButton(page, 'Confirm month').click();
   await getButton(page, 'Confirm and notify').click();

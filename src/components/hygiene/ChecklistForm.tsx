@@ -83,6 +83,7 @@ function Form({ frame, today, date, isAnonymous, onRefresh, children }: Checklis
       onRefresh={onRefresh}
     >
       {children}
+      <Hint message={t('hygiene.checklist.ngHint')} />
       <Column onLayout={onLayout}>
         {form.getValues('answers').map(({ item }, index) => (
           <AnswerCard

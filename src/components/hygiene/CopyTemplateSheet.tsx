@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Hint } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { Column } from '@/components/ui/Layout';
@@ -43,7 +42,6 @@ export function CopyTemplateSheet({ template, onClose }: CopyTemplateSheetProps)
 
   const renderTargets = () => (
     <Column gap={2}>
-      {targets.length === 0 && <Hint message={t('hygiene.templates.noOtherStores')} />}
       {targets.length > 1 && (
         <ChoiceRow
           role="checkbox"

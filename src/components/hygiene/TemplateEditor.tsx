@@ -11,6 +11,7 @@ import { useSession } from '@/contexts/SessionContext';
 import { templateFormSchema, type TemplateFormValues } from '@/forms/hygieneTemplateForm';
 import { useDraft, useDraftForm } from '@/hooks/api/useDraft';
 import { useIsPending } from '@/hooks/api/usePendingWrites';
+import { useStoreStatuses } from '@/hooks/hygiene/useStoreStatuses';
 import { getTemplateKey, useTemplate, useTemplateWrites } from '@/hooks/hygiene/useTemplates';
 import type { Schemas } from '@/services/api/types';
 import { CopyTemplateSheet } from './CopyTemplateSheet';
@@ -46,6 +47,7 @@ function TemplateForm({ template, draft }: TemplateFormProps) {
   const draftKey = getTemplateKey(storeId);
   const isPending = useIsPending(draftKey);
   const { saveTemplate, isSending } = useTemplateWrites(template);
+  const hasOtherStores = useStoreStatuses().statuses.some((status) => status.storeId !== storeId);
   const [isCopying, setIsCopying] = useState(false);
   const savedValues = { baseVersion: version, cutoffTime, items };
   const form = useDraftForm({ draftKey, schema: templateFormSchema, defaultValues: savedValues });
@@ -84,7 +86,8 @@ function TemplateForm({ template, draft }: TemplateFormProps) {
             />
           </>
         ) : (
-          version > 0 && (
+          version > 0 &&
+          hasOtherStores && (
             <Button
               variant="tinted"
               icon="copy"

@@ -5,6 +5,7 @@ import type { ErrorTargetForm } from '@/forms/showFormError';
 import { useApiPages } from '@/hooks/api/useApiQuery';
 import { usePendingWrites } from '@/hooks/api/usePendingWrites';
 import { useWrite } from '@/hooks/api/useWrite';
+import { useToday } from '@/hooks/useNow';
 import type { Schemas } from '@/services/api/types';
 import { formatDate, formatMonth } from '@/utils/format';
 
@@ -55,6 +56,7 @@ export function useIsMonthPending(shiftMonthId: string): boolean {
 export function useMonthWrites(shiftMonth: Schemas['ShiftMonth']) {
   const { t } = useTranslation();
   const { send, isSending } = useWrite();
+  const today = useToday(shiftMonth.timeZone);
   const path = { id: shiftMonth.id };
   const month = formatMonth(shiftMonth.month);
   const describeWrite = (label: string, successMessage: string) => ({
@@ -72,7 +74,9 @@ export function useMonthWrites(shiftMonth: Schemas['ShiftMonth']) {
         {
           ...describeWrite(
             t('shifts.deadline.writeLabel', { month }),
-            t('shifts.deadline.moved', { date: formatDate(prefDeadline) }),
+            prefDeadline < today
+              ? t('shifts.deadline.closed')
+              : t('shifts.deadline.moved', { date: formatDate(prefDeadline) }),
           ),
           form,
         },

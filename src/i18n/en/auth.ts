@@ -106,7 +106,7 @@ export const auth = {
 
 export const authErrors = {
   account_not_found: 'Account not found',
-  wrong_credentials: 'That password doesn’t match, or the account is turned off.',
+  wrong_credentials: 'That password doesn’t match, or the account is disabled.',
   wrong_current_password: 'That isn’t your current password.',
   password_too_common: 'That password is too easy to guess. Choose another.',
   too_many_attempts: 'Too many attempts. Try again in {{retryAfterMinutes}} min.',

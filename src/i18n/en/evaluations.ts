@@ -92,9 +92,8 @@ export const evaluations = {
   draft: {
     saved: 'Draft saved',
     statuses: {
-      empty: 'No changes',
       local: 'Saved on device',
-      pending: 'Sync pending',
+      pending: 'Saving…',
       synced: 'Synced',
       conflict: 'Not synced',
     },
@@ -122,8 +121,9 @@ export const evaluations = {
     missing_one: '{{count}} criterion still needs a score.',
     missing_other: '{{count}} criteria still need a score.',
     readers: {
-      goals: '{{evaluator}}, your store’s managers and administrators can read your goals.',
-      self: 'Once you submit, {{evaluator}}, your store’s managers and administrators can read this.',
+      goals:
+        'Your evaluator ({{evaluator}}), store managers and administrators can read your goals.',
+      self: 'Once you submit, your evaluator ({{evaluator}}), store managers and administrators can read this.',
       first:
         'Administrators and the store’s managers can read this once you submit. {{name}} reads it after it is finalized.',
       final: '{{name}} and {{evaluator}} can read all scores, comments and notes once you submit.',

@@ -49,7 +49,7 @@ export const invites = {
       expired: 'The link has run out. Resend it to give them another seven days.',
       revoked: 'The link no longer works. Resend it if they should join after all.',
       disabled:
-        'This person’s access is turned off. Turn it on in their profile to invite them again.',
+        'This person’s access is disabled. Enable it in their profile to invite them again.',
     },
     steps: {
       invited: 'Invited',
@@ -104,7 +104,7 @@ export const invites = {
       manager: 'Also evaluates their store’s staff and builds its shifts.',
       admin: 'Sees every store and person, and manages the company’s settings.',
     },
-    unitsHint: 'Grade and course decide which criteria they are evaluated on.',
+    unitsHint: 'Without a grade and a course, they are left out of evaluations.',
     noStores: 'Staff and managers belong to a store, and you have none yet.',
     addStore: 'Add a store',
     submit: 'Send invite',
@@ -171,7 +171,7 @@ export const invitesErrors = {
   invite_store_required: 'Choose the store where they work.',
   invite_email_active: '{{name}} has already joined with this address.',
   invite_email_waiting: '{{name}} already has an invite. You can resend it from the list.',
-  invite_email_disabled: 'This is {{name}}, whose access is turned off. Turn it on in People.',
+  invite_email_disabled: 'This is {{name}}, whose access is disabled. Enable it in People.',
   import_email_missing: 'The e-mail address is missing.',
   import_email_invalid: '“{{value}}” isn’t an e-mail address.',
   import_name_invalid: 'The name must be plain text of at most 100 characters.',

@@ -76,6 +76,7 @@ export const periods = {
     remindMessage:
       'Whoever’s turn it is gets one notification, even if several evaluations wait for them.',
     calibrationHint: 'Compare stores and evaluators',
+    finalizeHint_zero: 'Nothing is waiting',
     finalizeHint_one: '{{count}} evaluation is waiting',
     finalizeHint_other: '{{count}} evaluations are waiting',
     export: 'Export results',

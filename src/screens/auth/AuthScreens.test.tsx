@@ -71,7 +71,7 @@ describe('sign-in', () => {
 
   it.each([
     [404, 'account_not_found', 'Account not found'],
-    [401, 'wrong_credentials', 'That password doesn’t match, or the account is turned off.'],
+    [401, 'wrong_credentials', 'That password doesn’t match, or the account is disabled.'],
     [429, 'too_many_attempts', 'Too many attempts. Try again in 12 min.'],
   ])('explains %i %s', async (status, code, expectedText) => {
     const error = { code, details: { retryAfterMinutes: 12 } };

@@ -38,7 +38,7 @@ function acceptDraft(request: RecordedRequest) {
 async function openEvaluation(evaluation = scored) {
   const server = new FakeHttpServer().on(DETAIL, { body: evaluation }).on(DRAFT, acceptDraft);
   const app = await renderApp(server, { path: 'evaluations/evaluation-1' });
-  await screen.findByRole('button', { name: 'Save draft' });
+  await screen.findByRole('button', { name: /^(Start|Save draft)$/ });
   return { server, ...app };
 }
 
@@ -73,7 +73,7 @@ describe('drafts', () => {
     fireEvent.press(screen.getByRole('radio', { name: /Strong/ }));
 
     expect(screen.getByRole('radio', { name: /Strong/ })).toBeChecked();
-    expect(screen.getByText('Sync pending')).toBeOnTheScreen();
+    expect(screen.getByText('Saving…')).toBeOnTheScreen();
   });
 
   it('syncs an edit without being asked', async () => {

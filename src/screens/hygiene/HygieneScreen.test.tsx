@@ -198,7 +198,7 @@ describe('the template editor', () => {
 
     await press('Save');
 
-    expect(await screen.findByText('Someone else saved this template')).toBeOnTheScreen();
+    expect(await screen.findByText('Someone else saved this checklist')).toBeOnTheScreen();
     expect(screen.getByText('Freezer')).toBeOnTheScreen();
   });
 

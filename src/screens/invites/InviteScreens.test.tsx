@@ -131,8 +131,20 @@ describe('the form', () => {
     return app;
   }
 
-  it('requires a store for staff', async () => {
+  function createTwoStoreServer() {
+    const [riverside] = buildOrganization().stores;
+    const stores = [riverside!, { ...riverside!, id: 'store-2', name: 'Old Town' }];
+    return createServer().on('GET /organization', { body: buildOrganization({ stores }) });
+  }
+
+  it('preselects a company’s only store', async () => {
     await openFormWithAddress(createServer());
+
+    expect(await screen.findByRole('button', { name: 'Store: Riverside' })).toBeOnTheScreen();
+  });
+
+  it('requires a store for staff', async () => {
+    await openFormWithAddress(createTwoStoreServer());
 
     await pressButton('Send invite');
 
@@ -140,7 +152,7 @@ describe('the form', () => {
   });
 
   it('keeps only the store for the next invite', async () => {
-    await openFormWithAddress(createServer());
+    await openFormWithAddress(createTwoStoreServer());
     await chooseOption(/^Store/, 'Riverside');
     await pressButton('Send invite');
 

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Introduction } from '@/components/auth/AuthScreen';
 import { InviteFormFields } from '@/components/invites/InviteFormFields';
@@ -10,7 +10,7 @@ import { Screen } from '@/components/ui/Screen';
 import { inviteFormSchema, type InviteFormValues } from '@/forms/inviteForm';
 import { useDraftForm } from '@/hooks/api/useDraft';
 import { useInviteLinkRequests } from '@/hooks/invites/useInviteWrites';
-import { useOrganization } from '@/hooks/organization/useOrganization';
+import { buildUnitOptions, useOrganization } from '@/hooks/organization/useOrganization';
 import { useAppNavigation } from '@/navigation/types';
 import type { Schemas } from '@/services/api/types';
 import { playTapHaptic } from '@/utils/haptics';
@@ -37,6 +37,12 @@ export function NewInviteScreen() {
     schema: inviteFormSchema,
     defaultValues: emptyValues,
   });
+
+  const storeOptions = buildUnitOptions(organizationQuery.data?.stores);
+  const onlyStoreId = storeOptions.length === 1 ? storeOptions[0]?.value : undefined;
+  useEffect(() => {
+    if (onlyStoreId && form.getValues('role') !== 'admin') form.setValue('storeId', onlyStoreId);
+  }, [form, onlyStoreId]);
 
   const submit = form.handleSubmit(async (values) => {
     const createdInvite = await createInvite(values, form);

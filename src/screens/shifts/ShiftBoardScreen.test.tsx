@@ -43,7 +43,7 @@ describe('assigning', () => {
     await press(/^Ana Lima/);
     await press('Assign');
 
-    await screen.findByText('Shift assigned.');
+    await screen.findByText('Shift assigned');
     expect(server.getRequests('POST /shifts')).toMatchObject([
       {
         body: {
@@ -116,7 +116,7 @@ describe('assigning', () => {
     await screen.findByText('Remove this shift?');
     await press('Remove');
 
-    await screen.findByText('Shift removed.');
+    await screen.findByText('Shift removed');
     expect(server.getRequests('DELETE /shifts/{id}')).toMatchObject([{ path: '/shifts/shift-1' }]);
   });
 
@@ -177,7 +177,7 @@ describe('month actions', () => {
     await press('0 of 1 submitted');
     await press('Remind them');
 
-    expect(await screen.findByText('Reminder sent.')).toBeOnTheScreen();
+    expect(await screen.findByText('Reminder sent')).toBeOnTheScreen();
   });
 });
 

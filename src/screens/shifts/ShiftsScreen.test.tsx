@@ -70,6 +70,14 @@ describe('My shifts', () => {
     expect(await screen.findByText('Shift month not opened yet')).toBeOnTheScreen();
   });
 
+  it('opens the calendar on the next shift when this month has none', async () => {
+    await renderMyShifts({
+      shifts: [buildMyShift({ date: '2021-04-05', startsAt: '2021-04-05T21:00:00Z' })],
+    });
+
+    expect(await screen.findByText('April 2021')).toBeOnTheScreen();
+  });
+
   it('stays readable after a restart offline', async () => {
     const { restart } = await renderMyShifts({ shifts: [buildMyShift()] });
     await screen.findByText('On shift now');
@@ -107,7 +115,7 @@ describe('preferences', () => {
     const app = await renderApp(server, { path: 'shift-months/month-1/preferences' });
     async function submitDays() {
       await press(/^Submit/);
-      await screen.findByText('Your preferences are sent.');
+      await screen.findByText('Preferences submitted');
       const [request] = server.getRequests('PUT /shift-months/{id}/preference');
       return (request?.body as Pick<Schemas['ShiftPreference'], 'days'>).days;
     }
@@ -189,7 +197,7 @@ describe('team', () => {
     await press('Open a month');
     await press('Open April');
 
-    await screen.findByText('April 2021 is open.');
+    await screen.findByText('April 2021 is open');
     expect(server.getRequests('POST /shift-months')).toMatchObject([
       { body: { storeId: 'store-1', month: '2021-04', prefDeadline: '2021-04-03' } },
     ]);

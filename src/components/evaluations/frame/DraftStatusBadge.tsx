@@ -3,8 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Badge, type BadgeProps } from '@/components/ui/Badge';
 import type { DraftStatus } from '@/hooks/evaluations/useDraftSync';
 
-const appearances: Record<DraftStatus, Omit<BadgeProps, 'label'>> = {
-  empty: { tone: 'neutral' },
+const appearances: Record<Exclude<DraftStatus, 'empty'>, Omit<BadgeProps, 'label'>> = {
   local: { tone: 'warning' },
   pending: { tone: 'neutral', icon: 'upload-cloud' },
   synced: { tone: 'success', icon: 'check' },
@@ -15,7 +14,9 @@ export function DraftStatusBadge({ status }: { status: DraftStatus }) {
   const { t } = useTranslation();
   return (
     <View style={styles.container}>
-      <Badge label={t(`evaluations.draft.statuses.${status}`)} {...appearances[status]} />
+      {status !== 'empty' && (
+        <Badge label={t(`evaluations.draft.statuses.${status}`)} {...appearances[status]} />
+      )}
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { ButtonProps } from '@/components/ui/Button';
+import { Button, type ButtonProps } from '@/components/ui/Button';
 import { useSelfPage } from '@/hooks/evaluations/useSelfPage';
 import { useStepForm } from '@/hooks/evaluations/useStepForm';
 import { countScored } from '@/utils/scores';
@@ -49,7 +49,13 @@ export function SelfStep(props: EvaluationViewProps) {
       {...props}
       stepForm={stepForm}
       scrollKey={page}
-      footer={<StepActions stepForm={stepForm} isWide={isWide} primary={getPrimaryAction()} />}
+      footer={
+        page === 'intro' ? (
+          <Button {...getPrimaryAction()} fill={!isWide} />
+        ) : (
+          <StepActions stepForm={stepForm} isWide={isWide} primary={getPrimaryAction()} />
+        )
+      }
     >
       {page === 'intro' && <SelfIntro evaluation={evaluation} />}
       {typeof page === 'number' && <SelfCriterionPage {...pageProps} index={page} />}

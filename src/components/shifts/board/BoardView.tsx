@@ -134,7 +134,13 @@ export function BoardView({ storedBoard, onRefresh }: BoardViewProps) {
       {sheetName === 'copy' && (
         <CopySheet board={board} selectedDate={selectedDate} onClose={closeSheet} />
       )}
-      {sheetName === 'submissions' && <SubmissionsSheet board={board} onClose={closeSheet} />}
+      {sheetName === 'submissions' && (
+        <SubmissionsSheet
+          board={board}
+          onOpenDeadline={() => setSheetName('deadline')}
+          onClose={closeSheet}
+        />
+      )}
       {sheetName === 'deadline' && <DeadlineSheet shiftMonth={shiftMonth} onClose={closeSheet} />}
       {sheetName === 'confirm' && <ConfirmMonthSheet board={board} onClose={closeSheet} />}
     </>

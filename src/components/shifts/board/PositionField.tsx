@@ -17,7 +17,14 @@ export function PositionField({ control, positions }: PositionFieldProps) {
   const { field } = useController({ control, name: 'position' });
   const label = t('shifts.position');
   if (positions.length === 0) {
-    return <FormTextField control={control} name="position" label={label} autoCapitalize="words" />;
+    return (
+      <FormTextField
+        control={control}
+        name="position"
+        label={t('common.optionalLabel', { label })}
+        autoCapitalize="words"
+      />
+    );
   }
   // A shift keeps a position that was since removed from the set-up.
   const names = [...new Set([...positions, field.value])].filter(Boolean);

@@ -9,7 +9,13 @@ import { useMonthWrites } from '@/hooks/shifts/useShiftMonths';
 import { formatDate, formatTimeAgo } from '@/utils/format';
 import type { Board } from '@/utils/shiftBoard';
 
-export function SubmissionsSheet({ board, onClose }: { board: Board; onClose(): void }) {
+interface SubmissionsSheetProps {
+  board: Board;
+  onOpenDeadline(): void;
+  onClose(): void;
+}
+
+export function SubmissionsSheet({ board, onOpenDeadline, onClose }: SubmissionsSheetProps) {
   const { shiftMonth, people } = board;
   const { submittedCount, memberCount, prefDeadline, remindedAt, timeZone } = shiftMonth;
   const { t } = useTranslation();
@@ -30,14 +36,24 @@ export function SubmissionsSheet({ board, onClose }: { board: Board; onClose(): 
       subtitle={t('shifts.preferences.due', { date: formatDate(prefDeadline, 'long') })}
       onClose={onClose}
       footer={
-        canRemind && (
-          <Button
-            label={t('shifts.submissions.remind')}
-            icon="bell"
-            fill
-            isLoading={isSending}
-            onPress={remind}
-          />
+        shiftMonth.status === 'collecting' && (
+          <>
+            <Button
+              label={t('shifts.submissions.closeEarly')}
+              variant={canRemind ? 'secondary' : 'primary'}
+              fill
+              onPress={onOpenDeadline}
+            />
+            {canRemind && (
+              <Button
+                label={t('shifts.submissions.remind')}
+                icon="bell"
+                fill
+                isLoading={isSending}
+                onPress={remind}
+              />
+            )}
+          </>
         )
       }
     >

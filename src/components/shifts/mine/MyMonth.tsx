@@ -55,13 +55,13 @@ function ShiftDay({ date, today, shifts }: ShiftDayProps) {
 }
 
 /** One month's calendar, hours and past shifts. */
-export function MyMonth() {
+export function MyMonth({ initialMonth }: { initialMonth: string }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const now = useNow();
   const today = useToday();
   const thisMonth = getMonth(today);
-  const [month, setMonth] = useState(thisMonth);
+  const [month, setMonth] = useState(initialMonth);
   const query = useMyShifts(month < addMonths(thisMonth, -1) ? month : undefined);
 
   const { shifts: loadedShifts = [], earlierMonth } = query.data ?? {};

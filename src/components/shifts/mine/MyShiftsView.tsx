@@ -30,6 +30,9 @@ export function MyShiftsView({ shifts, changes, preferenceMonths }: Schemas['MyS
   const [nextShift, ...laterShifts] = shifts.filter(
     (shift) => getShiftPhase(shift, now) !== 'past',
   );
+  // A newcomer's first shifts are usually in the next month, where this one's calendar would be blank.
+  const calendarMonth =
+    nextShift && monthShifts.length === 0 ? getMonth(nextShift.date) : thisMonth;
 
   const schedule = (
     <>
@@ -42,7 +45,7 @@ export function MyShiftsView({ shifts, changes, preferenceMonths }: Schemas['MyS
         <FigureCard label={t('shifts.mine.upcoming')} value={upcomingCount} />
       </Row>
       {nextShift && <NextShiftCard shift={nextShift} />}
-      <PreferenceMonthCards months={preferenceMonths} />
+      <PreferenceMonthCards months={preferenceMonths} hasShifts={shifts.length > 0} />
       {changes.length > 0 && (
         <Section title={t('shifts.mine.changes')}>
           <CappedList
@@ -82,5 +85,10 @@ export function MyShiftsView({ shifts, changes, preferenceMonths }: Schemas['MyS
     </>
   );
 
-  return <TwoColumns first={schedule} second={<MyMonth />} />;
+  return (
+    <TwoColumns
+      first={schedule}
+      second={<MyMonth key={calendarMonth} initialMonth={calendarMonth} />}
+    />
+  );
 }

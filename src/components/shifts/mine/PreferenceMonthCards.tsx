@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { Badge, DueBadge, PendingBadge } from '@/components/ui/Badge';
 import { ItemCard } from '@/components/ui/Card';
-import { IconTile } from '@/components/ui/Icon';
+import { Icon, IconTile } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/Layout';
+import { useCurrentUser } from '@/contexts/SessionContext';
 import { useIsPending } from '@/hooks/api/usePendingWrites';
 import { getPreferenceKey } from '@/hooks/shifts/useShiftPreference';
 import { useToday } from '@/hooks/useNow';
@@ -55,20 +56,36 @@ function PreferenceMonthCard({ id, month, status, prefDeadline, submittedAt }: P
   );
 }
 
-export function PreferenceMonthCards({ months }: { months: PreferenceMonth[] }) {
+/** Staff wait for a month to open. Whoever can open one is led to the team view. */
+function NotOpenedCard({ hasShifts }: { hasShifts: boolean }) {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const canOpenMonth = useCurrentUser().role !== 'staff';
+  return (
+    <ItemCard
+      title={t(hasShifts ? 'shifts.mine.nextNotOpened' : 'shifts.notOpened')}
+      description={t(
+        `shifts.mine.${canOpenMonth ? 'notOpenedManagerMessage' : 'notOpenedMessage'}`,
+      )}
+      leading={<IconTile name="calendar" tone="neutral" />}
+      trailing={canOpenMonth && <Icon name="chevron-right" />}
+      onPress={canOpenMonth ? () => navigation.setParams({ view: 'team' }) : undefined}
+    />
+  );
+}
+
+interface PreferenceMonthCardsProps {
+  months: PreferenceMonth[];
+  hasShifts: boolean;
+}
+
+export function PreferenceMonthCards({ months, hasShifts }: PreferenceMonthCardsProps) {
   return (
     <Column gap={8}>
       {months.map((month) => (
         <PreferenceMonthCard key={month.id} {...month} />
       ))}
-      {months.length === 0 && (
-        <ItemCard
-          title={t('shifts.notOpened')}
-          description={t('shifts.mine.notOpenedMessage')}
-          leading={<IconTile name="calendar" tone="neutral" />}
-        />
-      )}
+      {months.length === 0 && <NotOpenedCard hasShifts={hasShifts} />}
     </Column>
   );
 }

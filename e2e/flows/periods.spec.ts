@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expect, getButton, getField, getVisibleText, test } from '../support/fixtures';
 import { openPeriodAs, scoreEveryCriterion } from '../support/periods';
 
@@ -47,4 +48,26 @@ test('a monthly evaluation saved offline reaches the server on reconnecting', as
     .toContainEqual(
       expect.objectContaining({ userName: 'Ana Lima', weightedScore: 4, note: 'Written offline' }),
     );
+});
+
+test('a second monthly evaluation for the same person and month is rejected', async ({
+  page,
+  demo,
+}) => {
+  await demo.openAppAs(page, 'sam', 'monthly-evaluations');
+  await getButton(page, 'Ana Lima').click();
+  await scoreEveryCriterion(page, 4);
+  // Repeats the request under another id first, as the manager's other device would have sent it.
+  await page.route('**/monthly-evaluations', async (route) => {
+    const { authorization = '' } = route.request().headers();
+    const data = { ...route.request().postDataJSON(), id: randomUUID() };
+    await page.request.post(route.request().url(), { headers: { authorization }, data });
+    await route.continue();
+  });
+
+  await getButton(page, 'Save and next').click();
+
+  await expect(
+    getVisibleText(page, 'This person already has an evaluation for that month.'),
+  ).toBeVisible();
 });

@@ -2,12 +2,15 @@ import type { Page } from '@playwright/test';
 import { listMails, type Company } from './company';
 import { expect, getButton } from './fixtures';
 
-/** Waits for the SMTP server to receive a link, and returns its path, which the preview opens like the app. */
-export async function waitForMailedPath(email: string): Promise<string> {
+/** Waits for the SMTP server to receive a mail, and returns the link of the latest one. */
+export async function waitForMailedLink(email: string): Promise<string> {
   await expect.poll(() => listMails(email)).not.toEqual([]);
-  const { pathname, hash } = new URL(
-    (await listMails(email)).at(-1)?.text.match(/http\S+/)?.[0] ?? '',
-  );
+  return (await listMails(email)).at(-1)?.text.match(/http\S+/)?.[0] ?? '';
+}
+
+/** Returns the path of the mailed link, which the preview opens like the app. */
+export async function waitForMailedPath(email: string): Promise<string> {
+  const { pathname, hash } = new URL(await waitForMailedLink(email));
   return pathname + hash;
 }
 

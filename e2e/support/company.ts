@@ -8,7 +8,7 @@ import { apiUrl } from './addresses';
 export class Company {
   constructor(readonly emailDomain: string) {}
 
-  static async create(kind: 'demo' | 'empty'): Promise<Company> {
+  static async create(kind: 'demo' | 'empty' | 'invited'): Promise<Company> {
     const response = await fetch(`${apiUrl}/dev/${kind}-companies`, { method: 'POST' });
     return new Company((await response.json()).emailDomain);
   }

@@ -1,4 +1,4 @@
-import { and, desc, eq, isNull, lte, sql } from 'drizzle-orm';
+import { and, desc, eq, isNull, lte, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { ActorContext } from '../../context.js';
 import { createNotFoundError } from '../../errors.js';
@@ -41,35 +41,18 @@ export async function markNotificationRead(
   if (!rowCount) throw createNotFoundError('Notification', id);
 }
 
-export async function markAllNotificationsRead(
-  { db, actor, now }: ActorContext,
-  createdUntil: Date,
-): Promise<void> {
+async function markMatchingRead({ db, actor, now }: ActorContext, condition: SQL): Promise<void> {
   await db
     .update(notifications)
     .set({ readAt: now })
-    .where(
-      and(
-        eq(notifications.userId, actor.id),
-        isNull(notifications.readAt),
-        lte(notifications.createdAt, createdUntil),
-      ),
-    );
+    .where(and(eq(notifications.userId, actor.id), isNull(notifications.readAt), condition));
+}
+
+export function markAllNotificationsRead(context: ActorContext, createdUntil: Date): Promise<void> {
+  return markMatchingRead(context, lte(notifications.createdAt, createdUntil));
 }
 
 /** For an actor who has just done what the notifications about `subjectId` asked for. */
-export async function markSubjectRead(
-  { db, actor, now }: ActorContext,
-  subjectId: string,
-): Promise<void> {
-  await db
-    .update(notifications)
-    .set({ readAt: now })
-    .where(
-      and(
-        eq(notifications.userId, actor.id),
-        isNull(notifications.readAt),
-        eq(notifications.subjectId, subjectId),
-      ),
-    );
+export function markSubjectRead(context: ActorContext, subjectId: string): Promise<void> {
+  return markMatchingRead(context, eq(notifications.subjectId, subjectId));
 }

@@ -1,5 +1,9 @@
 import { randomBytes } from 'node:crypto';
+import { existsSync } from 'node:fs';
 import { connectToDatabase } from '../src/db/client.js';
+
+const environmentFile = new URL('../.env', import.meta.url);
+if (existsSync(environmentFile)) process.loadEnvFile(environmentFile);
 
 export const developmentDatabaseUrl =
   process.env.DATABASE_URL ?? 'postgres://postgres:postgres@127.0.0.1:5432/noren_dev';

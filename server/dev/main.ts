@@ -1,14 +1,9 @@
 import { networkInterfaces } from 'node:os';
 import { runCommand } from '../src/cli/run-command.js';
-import { createContext } from '../src/context.js';
-import { migrateDatabase } from '../src/db/migrate.js';
 import { createDependencies } from '../src/dependencies.js';
-import { companies } from '../src/modules/organization/tables.js';
 import { startServer, waitForShutdownSignal } from '../src/server.js';
 import { createBrowserApp } from './browser-app.js';
-import { createDatabaseIfMissing } from './databases.js';
 import { DEMO_EMAIL_DOMAIN, DEMO_PASSWORD, demoLogins } from './demo/logins.js';
-import { seedDemoCompany } from './demo/seed-demo-company.js';
 import { createDevelopmentConfig } from './development-config.js';
 import { FakeMailer } from './FakeMailer.js';
 import { FakePushGateway } from './FakePushGateway.js';
@@ -28,17 +23,11 @@ await runCommand(async () => {
     PUBLIC_URL: `http://${getLanAddress()}:${process.env.PORT ?? 3000}`,
     ...process.env,
   });
-  await createDatabaseIfMissing(config.DATABASE_URL);
-  await migrateDatabase(config.DATABASE_URL);
-
   const dependencies = {
     ...createDependencies(config),
     mailer: new FakeMailer(console.log),
     pushGateway: new FakePushGateway(),
   };
-  if ((await dependencies.database.$count(companies)) === 0) {
-    await seedDemoCompany(createContext(dependencies), DEMO_EMAIL_DOMAIN);
-  }
   const server = await startServer(createBrowserApp(dependencies).fetch, dependencies);
 
   console.log(

@@ -8,6 +8,13 @@ function findChromium(): string {
   );
 }
 
+export const previewServer = {
+  command: `npx serve dev/dist --single --no-clipboard --no-compression --no-request-logging --listen tcp://127.0.0.1:${previewPort}`,
+  env: { NO_UPDATE_CHECK: '1' },
+  url: previewUrl,
+  timeout: 180_000,
+};
+
 export default defineConfig({
   fullyParallel: true,
   workers: 2,
@@ -39,11 +46,6 @@ export default defineConfig({
       timeout: 180_000,
       gracefulShutdown: { signal: 'SIGTERM', timeout: 20_000 },
     },
-    {
-      command: `npx serve dev/dist --single --no-clipboard --no-compression --no-request-logging --listen tcp://127.0.0.1:${previewPort}`,
-      env: { NO_UPDATE_CHECK: '1' },
-      url: previewUrl,
-      timeout: 180_000,
-    },
+    previewServer,
   ],
 });

@@ -1,6 +1,6 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- jest.mock factories run before imports. */
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { notifyManager, onlineManager } from '@tanstack/react-query';
+import { notifyManager, onlineManager, timeoutManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
 import { defaultDeviceSettings, useDeviceSettings } from '@/services/deviceSettings';
 import { setWindowSize } from './device';
@@ -40,6 +40,15 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 configure({ asyncUtilTimeout: 10_000 });
 notifyManager.setNotifyFunction((notify) => act(notify));
+
+// When a faked clock is restored, the cache persister waits out the difference, which would keep Jest from exiting.
+timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
+  setTimeout: (callback, delayMs) =>
+    (setTimeout(callback, delayMs) as unknown as NodeJS.Timeout).unref(),
+  clearTimeout: (timeout) => clearTimeout(timeout),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs) as unknown as NodeJS.Timeout,
+  clearInterval: (interval) => clearInterval(interval),
+});
 
 beforeEach(async () => {
   useDeviceSettings.setState(defaultDeviceSettings);

@@ -6,7 +6,10 @@ import { apiUrl } from './addresses';
 
 /** A company on the flows' server. People are named by the local part of their address, such as `mina`. */
 export class Company {
-  constructor(readonly emailDomain: string) {}
+  constructor(
+    readonly emailDomain: string,
+    private readonly password = DEMO_PASSWORD,
+  ) {}
 
   static async create(kind: 'demo' | 'empty' | 'invited'): Promise<Company> {
     const response = await fetch(`${apiUrl}/dev/${kind}-companies`, { method: 'POST' });
@@ -19,7 +22,7 @@ export class Company {
 
   /** Signs in over HTTP, for arranging data and looking up ids. */
   async connectAs(localPart: string) {
-    const body = { email: this.getEmail(localPart), password: DEMO_PASSWORD };
+    const body = { email: this.getEmail(localPart), password: this.password };
     const session = await new ApiClient({ baseUrl: apiUrl, fetch }).request('POST /auth/login', {
       body,
     });

@@ -91,6 +91,18 @@ describe('evaluation tasks', () => {
     expect(await findTask(admin, 'final')).toBeUndefined();
   });
 
+  it('tells an admin about people with criteria who are missing from the running period', async () => {
+    const { admin, period, addUser, addEvaluation } = await createCompanyWithPeriod();
+    await addEvaluation({});
+    await addUser({ gradeId: null });
+    await addUser({ status: 'invited' });
+
+    expect(await findTask(admin, 'missing_participants')).toMatchObject({
+      subjectId: period.id,
+      totalCount: 1,
+    });
+  });
+
   it("counts a manager's monthly evaluations as the roster does", async () => {
     const { manager, staff, addUser, criteriaVersion } = await createCompanyWithPeriod();
     await addUser();
@@ -155,6 +167,13 @@ describe('shifts', () => {
     const { manager, month } = await createCompanyWithShift('2027-02-20');
 
     expect(await findTask(manager, 'shift_board')).toMatchObject({ subjectId: month.id });
+  });
+
+  it('asks the manager of a store with a shift set-up to open next month', async () => {
+    const { manager, store } = await createCompanyWithShift('2027-02-20');
+    await manager.api.put(`/stores/${store.id}/shift-setup`, { slots: [], positions: ['Grill'] });
+
+    expect(await findTask(manager, 'open_shift_month')).toMatchObject({ name: '2027-04' });
   });
 
   it('hides the shifts of an unconfirmed month', async () => {

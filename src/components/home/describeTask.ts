@@ -55,6 +55,20 @@ export function describeTask(task: Schemas['HomeTask'], t: TFunction): TaskDescr
         title: t('home.tasks.shiftBoard', { month: formatMonth(name, 'month') }),
         description: t('home.tasks.shiftBoardDescription'),
       };
+    case 'open_shift_month':
+      return {
+        icon: 'calendar',
+        tone: 'violet',
+        title: t('home.tasks.openShiftMonth', { month: formatMonth(name, 'month') }),
+        description: t('home.tasks.openShiftMonthDescription'),
+      };
+    case 'missing_participants':
+      return {
+        icon: 'user-plus',
+        tone: 'info',
+        title: t('home.tasks.missingParticipants', { count }),
+        description: name,
+      };
     case 'hygiene_check':
       return {
         icon: 'check-square',

@@ -44,6 +44,10 @@ export function useOpenTask() {
         return navigation.navigate('ShiftPreferences', { shiftMonthId: id });
       case 'shift_board':
         return navigation.navigate('ShiftBoard', { shiftMonthId: id });
+      case 'open_shift_month':
+        return navigation.navigate('Shifts', { view: 'team' });
+      case 'missing_participants':
+        return navigation.navigate('PeriodEnrollment', { periodId: id });
       case 'hygiene_check':
         return navigation.navigate('Hygiene', { view: 'today', storeId: id });
       case 'hygiene_flags':

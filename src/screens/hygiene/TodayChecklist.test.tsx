@@ -1,5 +1,4 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { timeoutManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { IDLE_TIMEOUT_MS } from '@/hooks/settings/useIdleLock';
@@ -41,15 +40,6 @@ async function waitForSubmission(server: FakeHttpServer) {
   await waitFor(() => expect(server.getRequests('POST /hygiene-checks')).toHaveLength(1));
   return server.getRequests('POST /hygiene-checks')[0]?.body;
 }
-
-// When a faked clock is restored, the cache persister waits out the difference, which would keep Jest from exiting.
-timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
-  setTimeout: (callback, delayMs) =>
-    (setTimeout(callback, delayMs) as unknown as NodeJS.Timeout).unref(),
-  clearTimeout: (timeout) => clearTimeout(timeout),
-  setInterval: (callback, delayMs) => setInterval(callback, delayMs) as unknown as NodeJS.Timeout,
-  clearInterval: (interval) => clearInterval(interval),
-});
 
 afterEach(() => {
   jest.useRealTimers();

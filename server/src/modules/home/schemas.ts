@@ -10,6 +10,8 @@ export const taskKinds = [
   'first',
   'final',
   'shift_board',
+  'open_shift_month',
+  'missing_participants',
   'failed_invites',
   'monthly_evaluations',
   'own_qualification',

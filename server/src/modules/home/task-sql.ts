@@ -6,6 +6,7 @@ import type { Role } from '../users/tables.js';
 import { countUnresolvedFlags, selectHygieneStatuses } from './hygiene-sql.js';
 import { taskKinds, type TaskKind } from './schemas.js';
 import {
+  companyDate,
   companyScope,
   selectLocalDate,
   storeScope,
@@ -89,6 +90,16 @@ const shiftBoards = selectTask(
   sql`from ${unconfirmedMonths} and pref_deadline < ${viewerDate} and month >= to_char(${viewerDate}, 'YYYY-MM')`,
 );
 
+const nextMonth = sql`to_char(${viewerDate} + interval '1 month', 'YYYY-MM')`;
+
+/** Only for a store that schedules with Noren, which its set-up shows. */
+const unopenedMonth = selectTask(
+  'open_shift_month',
+  { name: nextMonth },
+  sql`from shift_setups where store_id = users.store_id
+    and not exists (select from shift_months where store_id = users.store_id and month >= ${nextMonth})`,
+);
+
 const hygieneCheck = selectTask(
   'hygiene_check',
   { subjectId: sql`status.id`, dueDate: viewerDate, totalCount: sql`status.item_count` },
@@ -121,6 +132,21 @@ function selectTeamQualifications(scope: TeamScope): SQL {
 
 const viewerMonth = sql`to_char(${viewerDate}, 'YYYY-MM')`;
 
+const matchEvaluablePerson = sql`person.status = 'active'
+  and (select true from criteria_versions where grade_id = person.grade_id and course_id = person.course_id limit 1)`;
+
+/** Leaves admins out, because one may have nobody to evaluate them. */
+const missingParticipants = selectTask(
+  'missing_participants',
+  { subjectId: sql`periods.id`, name: sql`periods.name`, totalCount: sql`count(*)` },
+  sql`from periods
+    join users as person on person.company_id = periods.company_id and person.role <> 'admin'
+      and not exists (select from evaluations where period_id = periods.id and user_id = person.id)
+    where periods.company_id = users.company_id and periods.status = 'open'
+      and ${companyDate} between periods.start and periods."end" and ${matchEvaluablePerson}
+    group by periods.id`,
+);
+
 const monthlyEvaluations = selectTask(
   'monthly_evaluations',
   {
@@ -131,8 +157,7 @@ const monthlyEvaluations = selectTask(
       select from monthly_evaluations where user_id = person.id and month = ${viewerMonth}))`,
   },
   sql`from users as person
-    where person.store_id = users.store_id and person.role = 'staff' and person.status = 'active'
-      and (select true from criteria_versions where grade_id = person.grade_id and course_id = person.course_id limit 1)`,
+    where person.store_id = users.store_id and person.role = 'staff' and ${matchEvaluablePerson}`,
 );
 
 const failedInvites = selectTask(
@@ -150,6 +175,7 @@ const tasksByRole: Record<Role, SQL[]> = {
     ...personalTasks,
     firstLevels,
     shiftBoards,
+    unopenedMonth,
     monthlyEvaluations,
     selectHygieneFlags(storeScope),
     selectTeamQualifications(storeScope),
@@ -158,6 +184,7 @@ const tasksByRole: Record<Role, SQL[]> = {
     ...personalTasks,
     firstLevels,
     finalizations,
+    missingParticipants,
     failedInvites,
     selectHygieneFlags(companyScope),
     selectTeamQualifications(companyScope),

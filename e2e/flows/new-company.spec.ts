@@ -75,8 +75,16 @@ async function submitPreferences(page: Page) {
 
 async function startPeriod(page: Page) {
   await tapButtons(page, 'Open an evaluation period', 'New period', 'Save and preview');
-  await tapButtons(page, 'Start for 1 person');
-  await expect(getButton(page, 'Everyone, Goals: 1')).toBeVisible();
+
+  // The manager was invited without a grade, and is left out until they have one.
+  await page.getByRole('radio', { name: /^Left out/ }).click();
+  await tapButtons(page, /Sam Okafor.*Set grade/);
+  await chooseOption(page, 'Grade', 'Manager');
+  await chooseOption(page, 'Course', 'Kitchen');
+  await tapButtons(page, 'Review changes', 'Save changes');
+
+  await tapButtons(page, 'Start for 2 people');
+  await expect(getButton(page, 'Everyone, Goals: 2')).toBeVisible();
 }
 
 async function setUpHygieneChecklist(page: Page) {
@@ -140,6 +148,22 @@ async function submitFirstLevel(page: Page) {
   await tapButtons(page, 'Submit', 'Confirm and submit', /^Done$/);
 }
 
+async function saveMonthlyEvaluation(page: Page) {
+  await openTab(page, 'Home');
+  await tapButtons(page, /monthly evaluations/, 'Mina Sato');
+  await scoreEveryCriterion(page, 4);
+  await tapButtons(page, /^Save$/);
+  await expect(getVisibleText(page, 'Saved for Mina Sato')).toBeVisible();
+}
+
+async function recordInterview(page: Page) {
+  await openTab(page, 'People');
+  await tapButtons(page, 'Mina Sato', 'Add interview');
+  await getField(page, 'Topic').fill('First week');
+  await tapButtons(page, /^Save$/);
+  await expect(getVisibleText(page, 'First week')).toBeVisible();
+}
+
 async function fillAndConfirmMonth(page: Page) {
   await openTab(page, 'Shifts');
   await page.getByRole('radio', { name: 'Team' }).click();
@@ -163,7 +187,7 @@ async function finalizeEvaluation(page: Page) {
   await openInboxItem(page, 'Mina Sato’s evaluation is ready to finalize');
   await tapButtons(page, 'Submit', 'Confirm and submit', /^Done$/);
   await openTab(page, 'Evaluations');
-  await expect(getVisibleText(page, '1 of 1 done')).toBeVisible();
+  await expect(getVisibleText(page, '1 of 2 done')).toBeVisible();
 }
 
 async function readResults(page: Page) {
@@ -237,6 +261,8 @@ for (const [device, viewport] of Object.entries({
       await test.step('the manager follows up, evaluates and confirms the month', async () => {
         await signIn(page, manager);
         await resolveFlag(page);
+        await saveMonthlyEvaluation(page);
+        await recordInterview(page);
         await submitFirstLevel(page);
         await fillAndConfirmMonth(page);
         await signOut(page);

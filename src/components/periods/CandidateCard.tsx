@@ -21,7 +21,7 @@ export function CandidateCard({ candidate }: { candidate: Schemas['PeriodCandida
       navigation.push('Criteria', { selectedId: `${gradeId}_${courseId}` });
     else if (reason === 'not_joined') navigation.push('Invites', { status: 'not_joined' });
     else if (reason === 'no_evaluator') navigation.push('NewInvite');
-    else navigation.push('People', { selectedId: userId });
+    else navigation.push('EditUser', { userId });
   }
 
   return (

@@ -132,7 +132,7 @@ export const users = {
     account: 'Account',
     position: 'Position',
     emailHint: 'They sign in with this address.',
-    gradeHint: 'A new grade or course applies to evaluations from the next period.',
+    gradeHint: 'An evaluation in progress keeps its grade and course.',
     roleHints: {
       staff: 'Sees their own evaluations, shifts and profile.',
       manager: 'Also evaluates, schedules and interviews their store’s staff.',

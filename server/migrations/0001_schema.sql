@@ -565,6 +565,8 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE INDEX "evaluation_events_evaluation_id_index" ON "evaluation_events" USING btree ("evaluation_id");--> statement-breakpoint
 CREATE INDEX "evaluations_period_id_stage_index" ON "evaluations" USING btree ("period_id","stage");--> statement-breakpoint
 CREATE INDEX "evaluations_evaluator_id_stage_index" ON "evaluations" USING btree ("evaluator_id","stage");--> statement-breakpoint
+CREATE INDEX "evaluations_grade_id_course_id_period_id_index" ON "evaluations" USING btree ("grade_id","course_id","period_id");--> statement-breakpoint
+CREATE INDEX "evaluations_course_id_index" ON "evaluations" USING btree ("course_id");--> statement-breakpoint
 CREATE INDEX "hygiene_flags_company_id_date_id_index" ON "hygiene_flags" USING btree ("company_id","date","id");--> statement-breakpoint
 CREATE INDEX "hygiene_flags_store_id_date_id_index" ON "hygiene_flags" USING btree ("store_id","date","id");--> statement-breakpoint
 CREATE INDEX "hygiene_flags_unresolved_index" ON "hygiene_flags" USING btree ("company_id","store_id") WHERE "hygiene_flags"."resolved_at" is null;--> statement-breakpoint
@@ -572,12 +574,15 @@ CREATE INDEX "hygiene_follow_ups_flag_id_index" ON "hygiene_follow_ups" USING bt
 CREATE INDEX "idempotency_records_created_at_index" ON "idempotency_records" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "invite_tokens_invite_id_index" ON "invite_tokens" USING btree ("invite_id");--> statement-breakpoint
 CREATE INDEX "invites_company_id_created_at_index" ON "invites" USING btree ("company_id","created_at");--> statement-breakpoint
+CREATE INDEX "invites_company_id_mail_status_index" ON "invites" USING btree ("company_id","mail_status");--> statement-breakpoint
 CREATE INDEX "knowledge_posts_company_id_created_at_id_index" ON "knowledge_posts" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "knowledge_posts_store_id_created_at_id_index" ON "knowledge_posts" USING btree ("store_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "knowledge_posts_search_text_index" ON "knowledge_posts" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "media_files_holder_id_index" ON "media_files" USING btree ("holder_id");--> statement-breakpoint
 CREATE INDEX "media_files_unheld_index" ON "media_files" USING btree ("unheld_since") WHERE "media_files"."unheld_since" is not null;--> statement-breakpoint
 CREATE INDEX "monthly_evaluations_company_id_month_id_index" ON "monthly_evaluations" USING btree ("company_id","month","id");--> statement-breakpoint
+CREATE INDEX "monthly_evaluations_grade_id_index" ON "monthly_evaluations" USING btree ("grade_id");--> statement-breakpoint
+CREATE INDEX "monthly_evaluations_course_id_index" ON "monthly_evaluations" USING btree ("course_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id") WHERE "notifications"."read_at" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "courses_name_unique" ON "courses" USING btree ("company_id",lower("name"));--> statement-breakpoint
@@ -594,6 +599,10 @@ CREATE INDEX "career_entries_store_id_index" ON "career_entries" USING btree ("s
 CREATE INDEX "interviews_user_id_date_index" ON "interviews" USING btree ("user_id","date");--> statement-breakpoint
 CREATE INDEX "qualifications_user_id_expires_index" ON "qualifications" USING btree ("user_id","expires");--> statement-breakpoint
 CREATE INDEX "qualifications_company_id_expires_index" ON "qualifications" USING btree ("company_id","expires");--> statement-breakpoint
+CREATE INDEX "users_grade_id_index" ON "users" USING btree ("grade_id");--> statement-breakpoint
+CREATE INDEX "users_course_id_index" ON "users" USING btree ("course_id");--> statement-breakpoint
+CREATE INDEX "users_company_id_role_index" ON "users" USING btree ("company_id","role");--> statement-breakpoint
+CREATE INDEX "users_company_id_display_name_id_index" ON "users" USING btree ("company_id","display_name","id");--> statement-breakpoint
 CREATE INDEX "users_company_id_search_text_id_index" ON "users" USING btree ("company_id","search_text","id");--> statement-breakpoint
 CREATE INDEX "users_store_id_search_text_id_index" ON "users" USING btree ("store_id","search_text","id");--> statement-breakpoint
 CREATE INDEX "users_search_trigram_index" ON "users" USING gin ("search_text" gin_trgm_ops) WITH (fastupdate=false);--> statement-breakpoint

@@ -10,13 +10,18 @@ export type DatabasePool = NodePgDatabase & { $client: pg.Pool };
 
 const casing = 'snake_case';
 
+/**
+ * JIT compilation costs more than any of this server's queries takes to run. The default page cost is that of a
+ * spinning disk, with which PostgreSQL reads every user rather than look up one page of them.
+ */
+export const CONNECTION_OPTIONS = '-c timezone=UTC -c jit=off -c random_page_cost=1.1';
+
 export function createDatabasePool(url: string, logger: Logger): DatabasePool {
   const pool = new pg.Pool({
     connectionString: url,
     max: 16,
     connectionTimeoutMillis: 20_000,
-    // JIT compilation costs more than any of this server's queries takes to run.
-    options: '-c timezone=UTC -c jit=off',
+    options: CONNECTION_OPTIONS,
   });
   // Without both listeners, a lost connection is an unhandled 'error' event that ends the process.
   pool.on('error', (error) => logger.warn({ error }, 'Idle database connection lost'));

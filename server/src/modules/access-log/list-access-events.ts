@@ -1,11 +1,11 @@
-import { and, desc, eq, or, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, or, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 import type { ActorContext } from '../../context.js';
-import { matchSearch } from '../../db/queries.js';
 import { buildPage, parseCursor } from '../../http/pagination.js';
 import { instantSchema } from '../../http/schemas.js';
 import { requireRole } from '../auth/actor.js';
+import { matchUserFilter } from '../users/search.js';
 import { users } from '../users/tables.js';
 import type { AccessEventQuery } from './schemas.js';
 import { accessEvents } from './tables.js';
@@ -14,8 +14,18 @@ const cursorSchema = z.tuple([instantSchema, z.int()]);
 
 const actors = alias(users, 'actors');
 
+/** Finds the people first, so that an event that does not match costs no join. */
+function matchUserOrActor(context: ActorContext, search: string) {
+  const userIds = context.db
+    .select({ id: users.id })
+    .from(users)
+    .where(matchUserFilter(context, { search }));
+  return or(inArray(accessEvents.userId, userIds), inArray(accessEvents.actorId, userIds));
+}
+
 /** Newest first. */
-export async function listAccessEvents({ db, actor }: ActorContext, query: AccessEventQuery) {
+export async function listAccessEvents(context: ActorContext, query: AccessEventQuery) {
+  const { db, actor } = context;
   requireRole(actor, 'admin');
   const cursor = parseCursor(query.cursor, cursorSchema);
   const { id, action, changes, createdAt } = accessEvents;
@@ -36,12 +46,7 @@ export async function listAccessEvents({ db, actor }: ActorContext, query: Acces
         eq(accessEvents.companyId, actor.companyId),
         query.userId ? eq(accessEvents.userId, query.userId) : undefined,
         query.action ? eq(action, query.action) : undefined,
-        query.search
-          ? or(
-              matchSearch(users.searchText, query.search),
-              matchSearch(actors.searchText, query.search),
-            )
-          : undefined,
+        query.search ? matchUserOrActor(context, query.search) : undefined,
         cursor && sql`(${createdAt}, ${id}) < (${cursor[0]}, ${cursor[1]})`,
       ),
     )

@@ -1,4 +1,4 @@
-import { and, eq, ne, sql } from 'drizzle-orm';
+import { and, eq, gte, lt, ne, type SQL } from 'drizzle-orm';
 import type { ActorContext } from '../../context.js';
 import { periods } from '../periods/tables.js';
 import { users } from '../users/tables.js';
@@ -38,9 +38,11 @@ async function listEvents(
   });
 }
 
-/** Continues by name after `record` and wraps around, so that a skipped person comes last. */
-async function listNextEvaluationIds({ db, actor }: ActorContext, record: EvaluationRecord) {
-  if (record.userId === actor.id) return [];
+async function listWaitingIds(
+  { db, actor }: ActorContext,
+  record: EvaluationRecord,
+  nameRange: SQL,
+) {
   const rows = await db
     .select({ id: evaluations.id })
     .from(evaluations)
@@ -50,14 +52,27 @@ async function listNextEvaluationIds({ db, actor }: ActorContext, record: Evalua
       and(
         matchReadableEvaluations(actor),
         matchActorTurn(actor),
+        eq(users.companyId, actor.companyId),
+        nameRange,
         eq(evaluations.periodId, record.periodId),
         ne(evaluations.userId, actor.id),
         ne(evaluations.id, record.id),
       ),
     )
-    .orderBy(sql`${users.displayName} < ${record.userName}`, users.displayName, evaluations.id)
+    .orderBy(users.displayName, users.id)
     .limit(MAX_NEXT_EVALUATION_COUNT);
   return rows.map(({ id }) => id);
+}
+
+/**
+ * Continues by name after `record` and wraps around, so that a skipped person comes last.
+ * Each half follows the name index, where one query would sort the whole period.
+ */
+async function listNextEvaluationIds(context: ActorContext, record: EvaluationRecord) {
+  if (record.userId === context.actor.id) return [];
+  const laterIds = await listWaitingIds(context, record, gte(users.displayName, record.userName));
+  const earlierIds = await listWaitingIds(context, record, lt(users.displayName, record.userName));
+  return [...laterIds, ...earlierIds].slice(0, MAX_NEXT_EVALUATION_COUNT);
 }
 
 export async function getEvaluationDetail(

@@ -76,7 +76,8 @@ async function countEvaluations(context: ActorContext, query: EvaluationQuery) {
       overdue: countWhere(matchOverdue(context)),
     })
     .from(evaluations)
-    .innerJoin(users, eq(users.id, evaluations.userId))
+    // A left join, which PostgreSQL drops when no condition reads `users`.
+    .leftJoin(users, eq(users.id, evaluations.userId))
     .innerJoin(periods, eq(periods.id, evaluations.periodId))
     .where(matchFilters(context, query));
   return getOnlyRow(rows);

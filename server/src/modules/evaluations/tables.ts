@@ -105,6 +105,8 @@ export const evaluations = pgTable(
     referenceInCompany(table, table.criteriaVersionId, criteriaVersions),
     index().on(table.periodId, table.stage),
     index().on(table.evaluatorId, table.stage),
+    index().on(table.gradeId, table.courseId, table.periodId),
+    index().on(table.courseId),
   ],
 );
 

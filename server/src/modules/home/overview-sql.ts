@@ -14,13 +14,14 @@ const stageCounts = selectJsonObject(
   ),
 );
 
+/** `person` is a left join, which PostgreSQL drops for a scope that does not read it. */
 function selectPeriodProgress(scope: TeamScope): SQL {
   return sql`
     select periods.id, periods.name, ${stageCounts} as "stageCounts",
       count(*) filter (where ${stageDueDate} < ${companyDate}) as "overdueCount"
     from periods
     join evaluations on evaluations.period_id = periods.id and evaluations.cancelled_at is null
-    join users as person on person.id = evaluations.user_id
+    left join users as person on person.id = evaluations.user_id
     where periods.company_id = users.company_id and periods.status = 'open' and ${scope.matchEvaluation}
     group by periods.id
     order by periods.start`;

@@ -118,6 +118,9 @@ const ownQualifications = selectTask(
   sql`from qualifications where user_id = users.id and expires <= ${viewerDate} + ${warningDayCount}`,
 );
 
+/** No zone is more than a day ahead of UTC. Unlike each store's own date, this bound can use an index. */
+const latestLocalDate = sql`${selectLocalDate(sql`'UTC'`)} + 1`;
+
 function selectTeamQualifications(scope: TeamScope): SQL {
   return selectTask(
     'team_qualifications',
@@ -125,7 +128,8 @@ function selectTeamQualifications(scope: TeamScope): SQL {
     sql`from qualifications
       join users as person on person.id = qualifications.user_id and person.status <> 'disabled'
       left join stores as store on store.id = person.store_id
-      where ${scope.matchStore(sql`person.store_id`, sql`person.company_id`)}
+      where ${scope.matchStore(sql`person.store_id`, sql`qualifications.company_id`)}
+        and expires <= ${latestLocalDate} + ${warningDayCount}
         and expires <= ${selectLocalDate(sql`store.time_zone`)} + ${warningDayCount}`,
   );
 }

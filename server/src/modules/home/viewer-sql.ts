@@ -27,5 +27,5 @@ export const storeScope: TeamScope = {
 
 export const companyScope: TeamScope = {
   matchStore: (_storeId, companyId) => sql`${companyId} = users.company_id`,
-  matchEvaluation: sql`person.company_id = users.company_id`,
+  matchEvaluation: sql`evaluations.company_id = users.company_id`,
 };

@@ -81,7 +81,8 @@ async function countInvitesByStatus(context: ActorContext, filter: InviteFilter)
   const rows = await context.db
     .select({ status: selectStatus(context.now), count: sql<number>`count(*)::int` })
     .from(invites)
-    .innerJoin(users, eq(users.id, invites.userId))
+    // A left join, which PostgreSQL drops when no condition reads `users`.
+    .leftJoin(users, eq(users.id, invites.userId))
     .where(matchInviteFilter(context, { ...filter, status: undefined }))
     .groupBy(sql`1`);
   const counts = {

@@ -40,6 +40,7 @@ export const invites = pgTable(
     referenceInCompany(table, table.userId, users),
     referenceInCompany(table, table.invitedById, users),
     index().on(table.companyId, table.createdAt),
+    index().on(table.companyId, table.mailStatus),
   ],
 );
 

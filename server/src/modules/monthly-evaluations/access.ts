@@ -36,6 +36,8 @@ export function matchReadableMonthlyEvaluations({ actor, now }: ActorContext): S
   const isLocked = lte(monthlyEvaluations.createdAt, new Date(now.getTime() - EDIT_WINDOW_MS));
   return and(
     eq(monthlyEvaluations.companyId, actor.companyId),
+    // Follows from the next condition, whose `or` no index can serve.
+    actor.role !== 'admin' && actor.storeId ? eq(users.storeId, actor.storeId) : undefined,
     or(and(eq(monthlyEvaluations.userId, actor.id), isLocked), matchEvaluablePeople(actor)),
   );
 }

@@ -61,7 +61,11 @@ function selectRoster({ db, actor }: ActorContext, month: string, condition?: SQ
     .from(users)
     .leftJoin(
       monthlyEvaluations,
-      and(eq(monthlyEvaluations.userId, users.id), eq(monthlyEvaluations.month, month)),
+      and(
+        eq(monthlyEvaluations.companyId, actor.companyId),
+        eq(monthlyEvaluations.userId, users.id),
+        eq(monthlyEvaluations.month, month),
+      ),
     )
     .leftJoin(
       published,
@@ -95,7 +99,18 @@ export async function getRoster(context: ActorContext, query: RosterQuery): Prom
     search ? matchSearch(users.searchText, search) : undefined,
   );
 
-  const roster = selectRoster(context, month, condition);
+  const everyone = selectRoster(context, month, condition);
+  // Cuts the page first, so that only its people are joined to their units and last month's evaluation.
+  const roster = db
+    .select()
+    .from(everyone)
+    .where(
+      after &&
+        sql`(${everyone.group}, ${everyone.userName}, ${everyone.userId}) > (${after[0]}, ${after[1]}, ${after[2]})`,
+    )
+    .orderBy(sql`${everyone.group}`, everyone.userName, everyone.userId)
+    .limit(limit + 1)
+    .as('roster_page');
   const rows = await db
     .select({
       userId: roster.userId,
@@ -120,12 +135,7 @@ export async function getRoster(context: ActorContext, query: RosterQuery): Prom
       previous,
       and(eq(previous.userId, roster.userId), eq(previous.month, addMonths(month, -1))),
     )
-    .where(
-      after &&
-        sql`(${roster.group}, ${roster.userName}, ${roster.userId}) > (${after[0]}, ${after[1]}, ${after[2]})`,
-    )
-    .orderBy(sql`${roster.group}`, roster.userName, roster.userId)
-    .limit(limit + 1);
+    .orderBy(sql`${roster.group}`, roster.userName, roster.userId);
   const page = buildPage(rows, limit, (row) => [row.group, row.userName, row.userId]);
 
   const userIds = page.items.map((row) => row.userId);

@@ -39,6 +39,8 @@ export const monthlyEvaluations = pgTable(
     referenceInCompany(table, table.courseId, courses),
     referenceInCompany(table, table.criteriaVersionId, criteriaVersions),
     index().on(table.companyId, table.month, table.id),
+    index().on(table.gradeId),
+    index().on(table.courseId),
   ],
 );
 

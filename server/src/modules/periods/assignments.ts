@@ -117,10 +117,13 @@ export async function repairAssignments(
   condition: SQL | undefined,
   { leaverId, movedUserId, demotedUserId }: RepairOptions = {},
 ): Promise<void> {
-  const pool = await loadEvaluatorPool(context);
   const assignments = await loadAssignments(
     context,
     and(eq(periods.status, 'open'), isUnfinished, condition),
+  );
+  const pool = await loadEvaluatorPool(
+    context,
+    assignments.map(({ person }) => person),
   );
 
   const cancelled: Assignment[] = [];

@@ -80,12 +80,17 @@ export async function listCandidates(
   requireRole(context.actor, 'admin');
   await getPeriod(context, periodId);
   const reason = selectExclusionReason(context);
+  // PostgreSQL expects a bare `is null` to keep few rows, and would sort the company instead of following its name index.
+  const isIncluded = sql`case when ${isNull(reason)} then true else false end`;
   const condition = and(
-    group === 'included' ? isNull(reason) : isNotNull(reason),
+    group === 'included' ? isIncluded : isNotNull(reason),
     matchAfterPerson(cursor),
   );
   const rows = await selectCandidates(context, periodId, condition).limit(limit + 1);
-  const pool = await loadEvaluatorPool(context);
+  const pool = await loadEvaluatorPool(
+    context,
+    rows.map(({ person }) => person),
+  );
 
   const candidates = rows.map(({ person, ...row }) => ({
     ...row,

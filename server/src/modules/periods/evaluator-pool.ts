@@ -1,8 +1,9 @@
-import { and, eq, ne } from 'drizzle-orm';
+import { and, eq, or } from 'drizzle-orm';
 import type { ActorContext } from '../../context.js';
+import { matchAnyId } from '../../db/queries.js';
 import { stores } from '../organization/tables.js';
 import { users } from '../users/tables.js';
-import { buildEvaluatorPool, type EvaluatorPool } from './evaluator-rules.js';
+import { buildEvaluatorPool, type EvaluatorPool, type Person } from './evaluator-rules.js';
 
 export const personFields = {
   id: users.id,
@@ -12,7 +13,16 @@ export const personFields = {
   storeId: users.storeId,
 };
 
-export async function loadEvaluatorPool({ db, actor }: ActorContext): Promise<EvaluatorPool> {
+/** Loads the admins and the managers of the stores of `people`, or of every store without it. */
+export async function loadEvaluatorPool(
+  { db, actor }: ActorContext,
+  people?: Pick<Person, 'storeId'>[],
+): Promise<EvaluatorPool> {
+  const storeIds = people?.flatMap(({ storeId }) => storeId ?? []);
+  const isStoreManager = and(
+    eq(users.role, 'manager'),
+    storeIds && matchAnyId(users.storeId, storeIds),
+  );
   const evaluators = await db
     .select(personFields)
     .from(users)
@@ -20,13 +30,13 @@ export async function loadEvaluatorPool({ db, actor }: ActorContext): Promise<Ev
       and(
         eq(users.companyId, actor.companyId),
         eq(users.status, 'active'),
-        ne(users.role, 'staff'),
+        or(eq(users.role, 'admin'), isStoreManager),
       ),
     )
     .orderBy(users.joinedAt, users.displayName, users.id);
   const storeRows = await db
     .select({ id: stores.id, evaluatorId: stores.evaluatorId })
     .from(stores)
-    .where(eq(stores.companyId, actor.companyId));
+    .where(and(eq(stores.companyId, actor.companyId), storeIds && matchAnyId(stores.id, storeIds)));
   return buildEvaluatorPool(evaluators, storeRows);
 }

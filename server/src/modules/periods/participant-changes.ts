@@ -31,11 +31,17 @@ export async function listEvaluatorOptions(
 ): Promise<EvaluatorOption[]> {
   requireRole(context.actor, 'admin');
   await getPeriod(context, periodId);
-  const pool = await loadEvaluatorPool(context);
+  const pool = await loadEvaluatorPool(context, storeId ? [{ storeId }] : undefined);
   const workloads = await context.db
     .select({ id: evaluations.evaluatorId, count: count() })
     .from(evaluations)
-    .where(and(eq(evaluations.periodId, periodId), isUnfinished))
+    .where(
+      and(
+        eq(evaluations.periodId, periodId),
+        matchAnyId(evaluations.evaluatorId, [...pool.byId.keys()]),
+        isUnfinished,
+      ),
+    )
     .groupBy(evaluations.evaluatorId);
 
   const countsById = new Map(workloads.map((row) => [row.id, row.count]));
@@ -67,8 +73,11 @@ export async function reassignEvaluations(
 ): Promise<void> {
   await lockOpenPeriod(context, periodId);
   await requireTeamEvaluations(context, periodId, evaluationIds, 'evaluationIds');
-  const pool = await loadEvaluatorPool(context);
   const assignments = await loadAssignments(context, matchAnyId(evaluations.id, evaluationIds));
+  const pool = await loadEvaluatorPool(
+    context,
+    assignments.map(({ person }) => person),
+  );
 
   for (const assignment of assignments) {
     if (assignment.stage === 'done' || assignment.cancelledAt) {
@@ -113,7 +122,7 @@ export async function cancelEvaluation(context: ActorContext, id: string): Promi
 export async function restoreEvaluation(context: ActorContext, id: string): Promise<Participant> {
   const assignment = await lockAssignment(context, id);
   if (assignment.cancelledAt) {
-    const blocker = findBlocker(await loadEvaluatorPool(context), assignment);
+    const blocker = findBlocker(await loadEvaluatorPool(context, [assignment.person]), assignment);
     if (blocker) {
       throw new DomainError(
         'conflict',

@@ -55,7 +55,7 @@ async function loadParticipants(
         eq(evaluationReminders.stage, evaluations.stage),
       ),
     )
-    .where(and(matchTeamEvaluations(actor), condition))
+    .where(and(eq(users.companyId, actor.companyId), matchTeamEvaluations(actor), condition))
     .orderBy(users.displayName, users.id)
     .limit(limit);
 

@@ -55,7 +55,8 @@ export async function listPeriods(context: ActorContext): Promise<PeriodSummary[
     .select({ periodId: periods.id, stage: evaluations.stage, ...countEvaluations(context) })
     .from(evaluations)
     .innerJoin(periods, eq(periods.id, evaluations.periodId))
-    .innerJoin(users, eq(users.id, evaluations.userId))
+    // A left join, which PostgreSQL drops when no condition reads `users`.
+    .leftJoin(users, eq(users.id, evaluations.userId))
     .where(matchTeamEvaluations(actor))
     .groupBy(periods.id, evaluations.stage);
   return periodRows.map((period) =>

@@ -52,6 +52,6 @@ async function notifyAdminsOfReturn(context: ActorContext, user: User): Promise<
       eq(periods.status, 'open'),
     ),
   );
-  const { admins } = await loadEvaluatorPool(context);
+  const { admins } = await loadEvaluatorPool(context, []);
   await sendNotifications(context, buildReturnNotifications(admins, cancelled));
 }

@@ -24,6 +24,11 @@ const personShifts = sql`
     and shift.starts_at >= to_date(${shiftMonths.month}, 'YYYY-MM') - 1
     and shift.starts_at < to_date(${shiftMonths.month}, 'YYYY-MM') + 32`;
 
+/** An array, because PostgreSQL would join a subquery to every user of the company. */
+const boardUserIds = sql`array(
+  select id from users where store_id = ${shiftMonths.storeId} and status = 'active'
+  union select user_id from shifts where shift_month_id = ${shiftMonths.id})`;
+
 const people = sql`
   select person.id, person.display_name as "displayName",
     case when ${matchMember()} then 'member'
@@ -38,11 +43,7 @@ const people = sql`
     ${selectJsonRows(sql`
       select shift.id, shift.date, shift.start, shift."end", shift.position, ${selectWarnings()} as warnings
       from ${personShifts} order by shift.starts_at`)} as shifts
-  from (
-    select id from users where store_id = ${shiftMonths.storeId} and status = 'active'
-    union select user_id from shifts where shift_month_id = ${shiftMonths.id}
-  ) as board_user
-  join users as person using (id)
+  from users as person
   left join shift_preferences as preference
     on preference.shift_month_id = ${shiftMonths.id} and preference.user_id = person.id
   cross join lateral (
@@ -50,6 +51,7 @@ const people = sql`
       coalesce(array_agg(shift.id) filter (where ${matchFlaggedShift(now)}), '{}') as "flaggedShiftIds"
     from ${personShifts}
   ) as totals
+  where person.id = any(${boardUserIds})
   order by not ${matchMember()}, person.search_text, person.id`;
 
 const getBoardQuery = definePreparedQuery((db) =>

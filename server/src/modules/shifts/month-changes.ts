@@ -121,6 +121,7 @@ export async function confirmShiftMonth(
 
 async function notifyOfConfirmation(context: ActorContext, month: MonthBasics): Promise<void> {
   const { db, actor } = context;
+  const scheduledUserIds = sql`array(select distinct user_id from shifts where shift_month_id = ${month.id})`;
   const recipients = await db
     .select({ userId: users.id, shiftCount: sql<number>`count(${shifts.id})::int` })
     .from(users)
@@ -129,7 +130,7 @@ async function notifyOfConfirmation(context: ActorContext, month: MonthBasics): 
       and(
         eq(users.companyId, actor.companyId),
         ne(users.id, actor.id),
-        or(eq(users.storeId, month.storeId), sql`${shifts.id} is not null`),
+        or(eq(users.storeId, month.storeId), sql`${users.id} = any(${scheduledUserIds})`),
       ),
     )
     .groupBy(users.id);

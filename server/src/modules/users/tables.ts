@@ -51,6 +51,11 @@ export const users = pgTable(
     referenceInCompany(table, table.storeId, stores),
     referenceInCompany(table, table.gradeId, grades),
     referenceInCompany(table, table.courseId, courses),
+    index().on(table.gradeId),
+    index().on(table.courseId),
+    index().on(table.companyId, table.role),
+    // Gives the order of a period's participants and a video's viewers.
+    index().on(table.companyId, table.displayName, table.id),
     // Two indexes give the list's order, and two find a rare name without scanning the company.
     index().on(table.companyId, table.searchText, table.id),
     index().on(table.storeId, table.searchText, table.id),

@@ -7,6 +7,9 @@ import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
 
+/** The height of a screen's standard header, whose title and actions stay visible. */
+const TOP_OFFSET = 74;
+
 const icons = { success: 'check-circle', warning: 'clock', danger: 'alert-circle' } as const;
 
 export interface ToastMessage {
@@ -14,7 +17,7 @@ export interface ToastMessage {
   tone: keyof typeof icons;
 }
 
-/** Sits at the top, clear of the keyboard and of the buttons at the bottom, and lets touches through. */
+/** Sits below the header, clear of the keyboard and of the buttons at the bottom, and lets touches through. */
 export function Toast({ message, onHide }: { message: ToastMessage; onHide(): void }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -27,7 +30,7 @@ export function Toast({ message, onHide }: { message: ToastMessage; onHide(): vo
   }, [message, onHide]);
 
   return (
-    <View style={[styles.container, { top: insets.top + 10 }]}>
+    <View style={[styles.container, { top: insets.top + TOP_OFFSET }]}>
       <Row
         role="alert"
         gap={10}

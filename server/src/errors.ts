@@ -33,6 +33,19 @@ export function createNotFoundError(entity: string, id: string): DomainError {
   return new DomainError('notFound', 'not_found', `${entity} not found, received id=${id}`);
 }
 
+export function createForbiddenError(message: string): DomainError {
+  return new DomainError('forbidden', 'forbidden', message);
+}
+
+/** For a failure that a retry may not meet. `cause` is logged and never sent to the client. */
+export function createUnavailableError(code: string, message: string, cause: unknown): DomainError {
+  return Object.assign(new DomainError('unavailable', code, message), { cause });
+}
+
+export function createDatabaseUnavailableError(cause: unknown): DomainError {
+  return createUnavailableError('unavailable', 'The database is unavailable', cause);
+}
+
 export function createFieldError(
   field: string,
   code: string,

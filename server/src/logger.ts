@@ -12,7 +12,8 @@ export function describeError(error: unknown): Record<string, unknown> {
     return { type: 'DatabaseError', code, constraint, routine };
   }
   if (error instanceof Error) {
-    return { type: error.name, stack: error.stack };
+    const cause = error.cause === undefined ? undefined : describeError(error.cause);
+    return { type: error.name, stack: error.stack, cause };
   }
   return { type: typeof error };
 }

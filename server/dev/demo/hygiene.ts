@@ -52,7 +52,6 @@ async function buildNgResult(
   const photoPath = await insertPhoto(context, author, {
     image: Buffer.from(photoSvg),
     holderId: `hygiene_check:${check.id}`,
-    storeId: check.storeId,
   });
   return { ok: false, reading, note, photoPath };
 }

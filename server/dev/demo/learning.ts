@@ -8,6 +8,7 @@ import {
   videos,
   type Video,
 } from '../../src/modules/learning/tables.js';
+import type { HolderId } from '../../src/modules/media/tables.js';
 import type { User } from '../../src/modules/users/tables.js';
 import { generatePhotoPath, insertMediaFiles, type NewMediaFile } from '../factories/media.js';
 import { demoPosts, demoVideos } from './learning-content.js';
@@ -25,7 +26,7 @@ export function readDemoAsset(fileName: string): Buffer {
   return readFileSync(new URL(`media/${fileName}`, import.meta.url));
 }
 
-function buildPhoto(uploader: User, holderId: string, asset: string): NewMediaFile {
+function buildPhoto(uploader: User, holderId: HolderId, asset: string): NewMediaFile {
   const content = readDemoAsset(`${asset}.jpg`);
   return { uploader, holderId, storagePath: generatePhotoPath(), content };
 }
@@ -35,7 +36,7 @@ async function seedVideos(context: Context, demo: DemoCompany): Promise<Video[]>
   const files: NewMediaFile[] = [];
   const rows = demoVideos.map(({ asset, ...video }, index) => {
     const id = randomUUID();
-    const holderId = `video:${id}`;
+    const holderId = `video:${id}` as const;
     const storagePath = `${id}.mp4`;
     const content = readDemoAsset(`${asset}.mp4`);
     const cover = buildPhoto(uploader, holderId, asset);

@@ -3,7 +3,7 @@ import sharp from 'sharp';
 import type { Context } from '../../src/context.js';
 import { convertPhoto } from '../../src/modules/media/formats.js';
 import { getMediaKey, getThumbnailKey } from '../../src/modules/media/media-store.js';
-import { mediaFiles } from '../../src/modules/media/tables.js';
+import { mediaFiles, type HolderId } from '../../src/modules/media/tables.js';
 import type { User } from '../../src/modules/users/tables.js';
 
 export interface NewMediaFile {
@@ -14,8 +14,7 @@ export interface NewMediaFile {
   thumbnail?: Buffer;
   /** Marks the file as a video. */
   durationSec?: number;
-  holderId?: string;
-  storeId?: string;
+  holderId?: HolderId;
 }
 
 export const generatePhotoPath = () => `${randomUUID()}.jpg`;
@@ -45,12 +44,12 @@ export async function insertMediaFiles(
 export async function insertPhoto(
   context: Context,
   uploader: User,
-  { image, ...hold }: Pick<NewMediaFile, 'holderId' | 'storeId'> & { image?: Buffer } = {},
+  { image, holderId }: { image?: Buffer; holderId?: HolderId } = {},
 ): Promise<string> {
   const storagePath = generatePhotoPath();
   const { full, thumbnail } = await convertPhoto(
     image ?? (await createPlainImage().png().toBuffer()),
   );
-  await insertMediaFiles(context, [{ uploader, storagePath, content: full, thumbnail, ...hold }]);
+  await insertMediaFiles(context, [{ uploader, storagePath, content: full, thumbnail, holderId }]);
   return storagePath;
 }

@@ -3,6 +3,7 @@ import type { PgDatabase } from 'drizzle-orm/pg-core';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { StartupError } from '../config.js';
+import { createDatabaseUnavailableError } from '../errors.js';
 
 /** The pool or a transaction. */
 export type Database = PgDatabase<NodePgQueryResultHKT>;
@@ -36,7 +37,9 @@ export async function runInTransaction<Result>(
   database: DatabasePool,
   run: (transaction: Database) => Promise<Result>,
 ): Promise<Result> {
-  const client = await database.$client.connect();
+  const client = await database.$client.connect().catch((error: unknown) => {
+    throw createDatabaseUnavailableError(error);
+  });
   try {
     return await drizzle(client, { casing }).transaction(run);
   } finally {

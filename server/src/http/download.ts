@@ -12,7 +12,6 @@ export function sendWorkbook(workbook: Buffer, fileName: string): Response {
     headers: {
       'Content-Type': XLSX_CONTENT_TYPE,
       'Content-Disposition': `attachment; filename*=UTF-8''${encodedName}`,
-      'Cache-Control': 'no-store',
     },
   });
 }

@@ -4,7 +4,7 @@ import { HTTPException } from 'hono/http-exception';
 import type { ContentfulStatusCode } from 'hono/utils/http-status';
 import type { Logger } from 'pino';
 import { getDatabaseError } from '../db/constraint-errors.js';
-import { DomainError, type ErrorKind } from '../errors.js';
+import { createDatabaseUnavailableError, DomainError, type ErrorKind } from '../errors.js';
 
 const statusByKind: Record<ErrorKind, ContentfulStatusCode> = {
   unauthenticated: 401,
@@ -41,9 +41,7 @@ function toDomainError(error: Error): DomainError | undefined {
   const isTransient = sqlState
     ? TRANSIENT_SQLSTATE.test(sqlState)
     : error instanceof DrizzleQueryError;
-  return isTransient
-    ? new DomainError('unavailable', 'unavailable', 'The database is unavailable')
-    : undefined;
+  return isTransient ? createDatabaseUnavailableError(error) : undefined;
 }
 
 export function createErrorHandler(logger: Logger): ErrorHandler {

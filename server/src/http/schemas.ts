@@ -29,10 +29,15 @@ function isSupportedYear(text: string): boolean {
   return text >= '1900' && text < '2200';
 }
 
+/**
+ * Accepts `UTC` and `Area/Location` names. PostgreSQL reads an offset's sign the other way round, and an
+ * abbreviation as another zone than `Intl` does: "IST" is Israel to one and India to the other.
+ */
 function isTimeZone(timeZone: string): boolean {
+  if (timeZone !== 'UTC' && !timeZone.includes('/')) return false;
   try {
-    // Offsets such as "+09:00" are refused: PostgreSQL reads their sign the other way round.
-    return /^[A-Za-z]/.test(new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone);
+    new Intl.DateTimeFormat('en', { timeZone });
+    return true;
   } catch {
     return false;
   }
@@ -54,7 +59,7 @@ export const timeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
 export const timeZoneSchema = z
   .string()
   .max(64)
-  .refine(isTimeZone, { error: 'Expected an IANA time zone' });
+  .refine(isTimeZone, { error: 'Expected an IANA time zone such as America/New_York' });
 export const versionSchema = z.int32().min(0);
 export const booleanQuerySchema = z.enum(['true', 'false']).transform((value) => value === 'true');
 

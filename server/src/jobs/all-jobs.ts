@@ -2,7 +2,7 @@ import { authJobs } from '../modules/auth/jobs.js';
 import { deleteOldIdempotencyRecords } from '../modules/idempotency/jobs.js';
 import { inviteJobs } from '../modules/invites/jobs.js';
 import { mediaJobs } from '../modules/media/jobs.js';
-import { deliverNotification } from '../modules/notifications/jobs.js';
+import { notificationJobs } from '../modules/notifications/jobs.js';
 import { periodJobs } from '../modules/periods/jobs.js';
 import { shiftJobs } from '../modules/shifts/jobs.js';
 import type { Job } from './job.js';
@@ -10,11 +10,11 @@ import { unlockAbandonedJobs } from './unlock-abandoned-jobs.js';
 
 export const jobs: Job[] = [
   deleteOldIdempotencyRecords,
-  deliverNotification,
   unlockAbandonedJobs,
   ...authJobs,
   ...inviteJobs,
   ...mediaJobs,
+  ...notificationJobs,
   ...periodJobs,
   ...shiftJobs,
 ];

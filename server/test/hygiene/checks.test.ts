@@ -217,6 +217,23 @@ describe('photos', () => {
     expect((await testCompany.manager.api.get(`/media/${photoPath}`)).status).toBe(200);
   });
 
+  it.each([
+    ['staff', 0, 200],
+    ['staff', 1, 404],
+    ['manager', 1, 200],
+  ] as const)(
+    'gives the store’s %s, after dayCount=%i, status %i for the photo',
+    async (role, dayCount, status) => {
+      const testCompany = await createCompanyWithTemplate();
+      const reader = await testCompany.addUser({ role });
+      const { photoPath } = await submitWithPhoto(testCompany);
+
+      server.clock.advance(dayCount * DAY_MS);
+
+      expect((await reader.api.get(`/media/${photoPath}`)).status).toBe(status);
+    },
+  );
+
   it('hides the photo from another store’s manager', async () => {
     const testCompany = await createCompanyWithTemplate();
     const otherStore = await insertStore(server.db, testCompany.company);

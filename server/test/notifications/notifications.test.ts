@@ -81,6 +81,19 @@ it('registers a push token with the gateway', async () => {
   const { staff } = await createTestCompany(server);
 
   await staff.api.patch('/me/notification-settings', { pushToken: 'device-token' });
+  await server.runJobs();
+
+  expect(server.pushGateway.tokensByUserId.get(staff.id)).toBe('device-token');
+});
+
+it('keeps a push token while the gateway fails, and registers it afterwards', async () => {
+  const { staff } = await createTestCompany(server);
+  server.pushGateway.isFailing = true;
+  await staff.api.patch('/me/notification-settings', { pushToken: 'device-token' });
+  await server.runJobs();
+
+  server.pushGateway.isFailing = false;
+  await server.runJobs();
 
   expect(server.pushGateway.tokensByUserId.get(staff.id)).toBe('device-token');
 });

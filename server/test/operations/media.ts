@@ -15,7 +15,7 @@ export const cases: OperationCases = {
     allowedRoles: everyRole,
     otherCompany: 404,
     async arrange({ server, manager }) {
-      const hold = { holderId: 'post:1' };
+      const hold = { holderId: 'post:1' } as const;
       return {
         path: `/media/${await insertPhoto(createContext(server.dependencies), manager, hold)}`,
       };

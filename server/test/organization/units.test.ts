@@ -72,13 +72,27 @@ describe('stores', () => {
     expect(response.body.timeZone).toBe('Asia/Tokyo');
   });
 
-  it.each(['Mars/Olympus', '+09:00', ''])('rejects timeZone=%j', async (timeZone) => {
-    const { admin } = await createTestCompany(server);
+  it.each(['Mars/Olympus', '+09:00', '', 'IST', 'CET', 'AET'])(
+    'rejects timeZone=%j',
+    async (timeZone) => {
+      const { admin } = await createTestCompany(server);
 
-    const response = await admin.api.post('/stores', { name: 'Ginza', timeZone });
+      const response = await admin.api.post('/stores', { name: 'Ginza', timeZone });
 
-    expect(response.body.fieldErrors).toHaveProperty('timeZone');
-  });
+      expect(response.body.fieldErrors).toHaveProperty('timeZone');
+    },
+  );
+
+  it.each(['UTC', 'Asia/Kolkata', 'America/Argentina/Ushuaia'])(
+    'accepts timeZone=%j',
+    async (timeZone) => {
+      const { admin } = await createTestCompany(server);
+
+      const response = await admin.api.post('/stores', { name: 'Ginza', timeZone });
+
+      expect(response.body.timeZone).toBe(timeZone);
+    },
+  );
 
   it('accepts a manager of the store as its evaluator', async () => {
     const { admin, manager, store } = await createTestCompany(server);

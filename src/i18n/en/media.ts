@@ -29,5 +29,6 @@ export const mediaErrors = {
   media_type_unsupported:
     'That kind of file can’t be used. Choose a photo, or an MP4 or MOV video.',
   media_unreadable: 'That file is damaged and can’t be opened. Choose another one.',
+  media_unavailable: 'The server can’t store files right now. Please try again later.',
   media_missing: 'An attached file is no longer available. Remove it and attach it again.',
 };

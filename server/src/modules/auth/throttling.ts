@@ -1,7 +1,7 @@
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import type { Context } from '../../context.js';
 import { MINUTE_MS } from '../../dates.js';
-import { DomainError } from '../../errors.js';
+import { createDatabaseUnavailableError, DomainError } from '../../errors.js';
 import { hashToken } from './tokens.js';
 
 const WINDOW_SECONDS = 15 * 60;
@@ -39,7 +39,7 @@ export async function countAttempt(context: Context, keys: AttemptKeys): Promise
   try {
     for (const { limiter, key } of listCounters(context, keys)) await limiter.consume(key);
   } catch (rejection) {
-    if (!(rejection instanceof RateLimiterRes)) throw rejection;
+    if (!(rejection instanceof RateLimiterRes)) throw createDatabaseUnavailableError(rejection);
     const retryAfterMinutes = Math.max(1, Math.ceil(rejection.msBeforeNext / MINUTE_MS));
     throw new DomainError(
       'throttled',

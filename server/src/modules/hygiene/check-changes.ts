@@ -48,7 +48,6 @@ async function holdPhotos(context: ActorContext, check: CheckView): Promise<void
   ];
   await holdMedia(context, {
     holderId: `hygiene_check:${check.id}`,
-    storeId: check.storeId,
     kind: 'photo',
     storagePaths: entries.flatMap(({ photoPath }) => photoPath ?? []),
     field: 'results',

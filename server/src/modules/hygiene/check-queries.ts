@@ -1,13 +1,14 @@
 import { and, desc, eq, gt, type SQL } from 'drizzle-orm';
 import type { ActorContext } from '../../context.js';
 import { addDays } from '../../dates.js';
-import { createNotFoundError } from '../../errors.js';
+import { createForbiddenError, createNotFoundError } from '../../errors.js';
+import { canManageStore } from '../auth/actor.js';
 import { stores } from '../organization/tables.js';
 import { users } from '../users/tables.js';
 import { selectAuthor } from './authors.js';
 import { loadFlags } from './flag-queries.js';
 import { DEFAULT_CUTOFF_TIME, getHygieneDate } from './hygiene-date.js';
-import { getMemberStore, requireStoreManager, requireStoreMember } from './store-access.js';
+import { getMemberStore } from './store-access.js';
 import { hygieneChecks, hygieneFlags, hygieneTemplates } from './tables.js';
 import { buildTemplateView, findTemplate } from './templates.js';
 
@@ -62,14 +63,20 @@ export async function attachFlags(context: ActorContext, check: LoadedCheck) {
 export type CheckView = Awaited<ReturnType<typeof attachFlags>>;
 
 /** Staff read their store's check of the current hygiene day. Earlier ones are for its managers and admins. */
+export async function canReadCheck(
+  { db, actor, now }: ActorContext,
+  check: LoadedCheck,
+): Promise<boolean> {
+  if (canManageStore(actor, check.storeId)) return true;
+  if (actor.storeId !== check.storeId) return false;
+  const cutoffTime = (await findTemplate(db, check.storeId))?.cutoffTime ?? DEFAULT_CUTOFF_TIME;
+  return check.date === getHygieneDate(now, check.timeZone, cutoffTime);
+}
+
 export async function getCheck(context: ActorContext, id: string) {
-  const { db, actor, now } = context;
   const check = await loadCheck(context, id);
-  requireStoreMember(actor, check.storeId);
-  if (actor.role === 'staff') {
-    const cutoffTime = (await findTemplate(db, check.storeId))?.cutoffTime ?? DEFAULT_CUTOFF_TIME;
-    const isCurrent = check.date === getHygieneDate(now, check.timeZone, cutoffTime);
-    if (!isCurrent) requireStoreManager(actor, check.storeId);
+  if (!(await canReadCheck(context, check))) {
+    throw createForbiddenError(`No access to this hygiene check, received id=${id}`);
   }
   return attachFlags(context, check);
 }

@@ -73,7 +73,6 @@ async function getChangeablePost(context: ActorContext, id: string) {
 function holdPhotos(context: ActorContext, postId: string, storagePaths: string[]) {
   return holdMedia(context, {
     holderId: `post:${postId}`,
-    storeId: null,
     kind: 'photo',
     storagePaths,
     field: 'photoPaths',

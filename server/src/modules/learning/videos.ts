@@ -66,7 +66,6 @@ async function resolveCategory({ db, actor }: ActorContext, videoId: string, cat
 function holdCover(context: ActorContext, videoId: string, coverPath: string | null | undefined) {
   return holdMedia(context, {
     holderId: `video:${videoId}`,
-    storeId: null,
     kind: 'photo',
     storagePaths: coverPath ? [coverPath] : [],
     field: 'coverPath',
@@ -80,7 +79,6 @@ export async function createVideo(context: ActorContext, input: CreateVideoInput
 
   const [file] = await holdMedia(context, {
     holderId: `video:${id}`,
-    storeId: null,
     kind: 'video',
     storagePaths: [input.storagePath],
     field: 'storagePath',

@@ -1,13 +1,10 @@
 import { and, eq, inArray, isNull, notInArray, or } from 'drizzle-orm';
 import type { ActorContext } from '../../context.js';
 import { createFieldError } from '../../errors.js';
-import { mediaFiles, type MediaFile, type MediaKind } from './tables.js';
+import { mediaFiles, type HolderId, type MediaFile, type MediaKind } from './tables.js';
 
 interface MediaHold {
-  /** The record that refers to the files, as `<type>:<id>`. Clients choose ids, so two types can share one. */
-  holderId: string;
-  /** The store whose people may read the files, besides admins. Null opens them to the whole company. */
-  storeId: string | null;
+  holderId: HolderId;
   kind: MediaKind;
   storagePaths: string[];
   /** The body field that an error names. */
@@ -20,7 +17,7 @@ interface MediaHold {
  */
 export async function holdMedia(
   { db, actor, now }: ActorContext,
-  { holderId, storeId, kind, storagePaths, field }: MediaHold,
+  { holderId, kind, storagePaths, field }: MediaHold,
 ): Promise<MediaFile[]> {
   const isOfKind = and(eq(mediaFiles.companyId, actor.companyId), eq(mediaFiles.kind, kind));
   const isHeld = eq(mediaFiles.holderId, holderId);
@@ -28,7 +25,7 @@ export async function holdMedia(
 
   const files = await db
     .update(mediaFiles)
-    .set({ holderId, storeId, unheldSince: null })
+    .set({ holderId, unheldSince: null })
     .where(and(isOfKind, inArray(mediaFiles.storagePath, storagePaths), or(isHeld, isOwnUpload)))
     .returning();
   const missingPath = storagePaths.find((path) => !files.some((file) => file.storagePath === path));
@@ -42,7 +39,7 @@ export async function holdMedia(
 
   await db
     .update(mediaFiles)
-    .set({ holderId: null, storeId: null, unheldSince: now })
+    .set({ holderId: null, unheldSince: now })
     .where(and(isOfKind, isHeld, notInArray(mediaFiles.storagePath, storagePaths)));
   return files;
 }
@@ -50,10 +47,10 @@ export async function holdMedia(
 /** For a deleted record. Its files become private to their uploaders until the cleanup job removes them. */
 export async function releaseMedia(
   { db, actor, now }: ActorContext,
-  holderId: string,
+  holderId: HolderId,
 ): Promise<void> {
   await db
     .update(mediaFiles)
-    .set({ holderId: null, storeId: null, unheldSince: now })
+    .set({ holderId: null, unheldSince: now })
     .where(and(eq(mediaFiles.companyId, actor.companyId), eq(mediaFiles.holderId, holderId)));
 }

@@ -10,8 +10,11 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { instantColumn, referenceInCompany } from '../../db/columns.js';
-import { stores } from '../organization/tables.js';
 import { users } from '../users/tables.js';
+
+export type HolderType = 'post' | 'video' | 'hygiene_check';
+/** Names the record that holds a file. Clients choose record ids, so two types can share one. */
+export type HolderId = `${HolderType}:${string}`;
 
 export const mediaKindEnum = pgEnum('media_kind', ['photo', 'video']);
 
@@ -24,17 +27,14 @@ export const mediaFiles = pgTable(
     kind: mediaKindEnum().notNull(),
     /** Null for a photo. */
     durationSec: integer(),
-    /** The record that holds the file, such as `post:<id>`. While null, only the uploader reads it. */
-    holderId: text(),
-    /** Limits the readers of a held file to this store's people and the admins. */
-    storeId: uuid(),
+    /** While null, only the uploader reads the file. */
+    holderId: text().$type<HolderId>(),
     /** Since when nothing has held the file. */
     unheldSince: instantColumn(),
   },
   (table) => [
     primaryKey({ columns: [table.companyId, table.storagePath] }),
     referenceInCompany(table, table.uploaderId, users),
-    referenceInCompany(table, table.storeId, stores),
     check('media_files_held', sql`(${table.holderId} is null) <> (${table.unheldSince} is null)`),
     index().on(table.holderId),
     index('media_files_unheld_index')

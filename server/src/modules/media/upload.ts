@@ -3,7 +3,7 @@ import type { IncomingMessage } from 'node:http';
 import { and, eq } from 'drizzle-orm';
 import type { ActorContext } from '../../context.js';
 import { runInTransaction } from '../../db/client.js';
-import { DomainError } from '../../errors.js';
+import { createUnavailableError, DomainError } from '../../errors.js';
 import { requireRole } from '../auth/actor.js';
 import { convertPhoto, readVideoDurationSec } from './formats.js';
 import { getMediaKey, getThumbnailKey } from './media-store.js';
@@ -13,10 +13,24 @@ import { mediaFiles, type MediaFile } from './tables.js';
 
 type NewFile = Pick<MediaFile, 'companyId' | 'storagePath' | 'kind' | 'durationSec'>;
 
-export function uploadMedia(
+export async function uploadMedia(
   context: ActorContext,
   request: IncomingMessage,
   id: string = randomUUID(),
+): Promise<UploadedMedia> {
+  try {
+    return await storeUpload(context, request, id);
+  } catch (error) {
+    // Database and request failures arrive wrapped, so a bare system error comes from the media store.
+    if (!(error instanceof Error && 'syscall' in error)) throw error;
+    throw createUnavailableError('media_unavailable', 'The media store is not writable', error);
+  }
+}
+
+function storeUpload(
+  context: ActorContext,
+  request: IncomingMessage,
+  id: string,
 ): Promise<UploadedMedia> {
   const { actor } = context;
   const { mediaStore } = context.dependencies;
@@ -35,7 +49,12 @@ export function uploadMedia(
     const { full, thumbnail } = await convertPhoto(stagingPath);
     return recordFile(context, { ...file, durationSec: null }, async () => {
       await mediaStore.writeFile(getMediaKey(file), full);
-      await mediaStore.writeFile(getThumbnailKey(file), thumbnail);
+      try {
+        await mediaStore.writeFile(getThumbnailKey(file), thumbnail);
+      } catch (error) {
+        await mediaStore.deleteFile(getMediaKey(file));
+        throw error;
+      }
     });
   });
 }

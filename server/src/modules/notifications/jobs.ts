@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';
-import { defineJob } from '../../jobs/job.js';
+import { defineJob, type Job } from '../../jobs/job.js';
+import { users } from '../users/tables.js';
 import { notifications } from './tables.js';
 
 export const deliverNotification = defineJob(
@@ -20,3 +21,17 @@ export const deliverNotification = defineJob(
     }
   },
 );
+
+export const registerPushToken = defineJob(
+  'register_push_token',
+  z.object({ userId: z.uuid() }),
+  async ({ db, dependencies }, { userId }) => {
+    const [user] = await db
+      .select({ pushToken: users.pushToken })
+      .from(users)
+      .where(eq(users.id, userId));
+    if (user?.pushToken) await dependencies.pushGateway.register(userId, user.pushToken);
+  },
+);
+
+export const notificationJobs: Job[] = [deliverNotification, registerPushToken];

@@ -16,10 +16,6 @@ import { getPlacement } from './placement.js';
 import { userSchema, type UpdateUserInput, type UserFields } from './schemas.js';
 import { users, type User } from './tables.js';
 
-const constraintErrors = {
-  users_email_unique: createFieldError('email', 'email_taken', 'Another user has this email'),
-};
-
 async function lockUser({ db, actor }: ActorContext, id: string): Promise<User> {
   const [user] = await db
     .select()
@@ -49,6 +45,17 @@ async function clearChosenEvaluator({ db }: ActorContext, user: User): Promise<s
   return cleared.map(({ name }) => name);
 }
 
+/**
+ * `email` is part of a unique key, so updating it blocks every insert that references the user. A submit makes such
+ * inserts while it holds its evaluation's lock, so this update must follow the changes to evaluations.
+ */
+async function saveEmail(context: ActorContext, { id, email }: User): Promise<void> {
+  await mapConstraintErrors(context.db.update(users).set({ email }).where(eq(users.id, id)), {
+    users_email_unique: createFieldError('email', 'email_taken', 'Another user has this email'),
+  });
+  await handleEmailChange(context, { id });
+}
+
 /** The one path by which a user's details, role or status change, with everything that follows from it. */
 export async function applyUserChange(context: ActorContext, id: string, input: UpdateUserInput) {
   const { db, actor } = context;
@@ -61,13 +68,14 @@ export async function applyUserChange(context: ActorContext, id: string, input: 
   await checkUserChange(context, before, after);
 
   const oldPlacement = await getPlacement(context, id);
-  await mapConstraintErrors(db.update(users).set(values).where(eq(users.id, id)), constraintErrors);
+  const { email, ...valuesWithoutEmail } = values;
+  await db.update(users).set(valuesWithoutEmail).where(eq(users.id, id));
   const newPlacement = await getPlacement(context, id);
 
   if (after.status === 'disabled') await endUserAccess(context, id);
-  else if (after.email !== before.email) await handleEmailChange(context, after);
   const clearedStoreNames = await clearChosenEvaluator(context, after);
   await applyUserChangeToEvaluations(context, before, after);
+  if (after.email !== before.email) await saveEmail(context, after);
 
   const careerTexts = await recordPlacementChange(context, after, oldPlacement, newPlacement);
   await recordAccessEvents(

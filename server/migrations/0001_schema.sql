@@ -264,7 +264,6 @@ CREATE TABLE "media_files" (
 	"kind" "media_kind" NOT NULL,
 	"duration_sec" integer,
 	"holder_id" text,
-	"store_id" uuid,
 	"unheld_since" timestamp (3) with time zone,
 	CONSTRAINT "media_files_company_id_storage_path_pk" PRIMARY KEY("company_id","storage_path"),
 	CONSTRAINT "media_files_held" CHECK (("media_files"."holder_id" is null) <> ("media_files"."unheld_since" is null))
@@ -524,7 +523,6 @@ ALTER TABLE "video_progress" ADD CONSTRAINT "video_progress_company_id_video_id_
 ALTER TABLE "video_progress" ADD CONSTRAINT "video_progress_company_id_user_id_users_company_id_id_fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "videos" ADD CONSTRAINT "videos_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media_files" ADD CONSTRAINT "media_files_company_id_uploader_id_users_company_id_id_fk" FOREIGN KEY ("company_id","uploader_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "media_files" ADD CONSTRAINT "media_files_company_id_store_id_stores_company_id_id_fk" FOREIGN KEY ("company_id","store_id") REFERENCES "public"."stores"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "monthly_evaluations" ADD CONSTRAINT "monthly_evaluations_company_id_user_id_users_company_id_id_fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "monthly_evaluations" ADD CONSTRAINT "monthly_evaluations_company_id_evaluator_id_users_company_id_id_fk" FOREIGN KEY ("company_id","evaluator_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "monthly_evaluations" ADD CONSTRAINT "monthly_evaluations_company_id_grade_id_grades_company_id_id_fk" FOREIGN KEY ("company_id","grade_id") REFERENCES "public"."grades"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint

@@ -6,7 +6,7 @@ import { createErrorHandler } from './http/error-handler.js';
 import { createRequestMiddleware, limitJsonBody, requireSession } from './http/middleware.js';
 import { createPublicRouter, describeJsonResponse } from './http/router.js';
 import { runWriteInTransaction } from './http/write-transaction.js';
-import { publicRouters, sessionRouters, uploadRouters } from './routers.js';
+import { manualTransactionRouters, publicRouters, sessionRouters } from './routers.js';
 
 const healthRoutes = createPublicRouter().openapi(
   createRoute({
@@ -34,7 +34,7 @@ export function createApp(dependencies: Dependencies) {
   for (const router of [healthRoutes, ...publicRouters]) app.route('/', router);
 
   app.use(requireSession);
-  for (const router of uploadRouters) app.route('/', router);
+  for (const router of manualTransactionRouters) app.route('/', router);
 
   app.use(limitJsonBody, runWriteInTransaction);
   for (const router of sessionRouters) app.route('/', router);

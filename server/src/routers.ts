@@ -1,3 +1,5 @@
+import { accessLogRoutes } from './modules/access-log/routes.js';
+import { passwordChangeRoutes } from './modules/auth/password-change-routes.js';
 import { authRoutes } from './modules/auth/routes.js';
 import { publicAuthRoutes } from './modules/auth/public-routes.js';
 import { criteriaRoutes } from './modules/criteria/routes.js';
@@ -20,11 +22,17 @@ import { userRoutes } from './modules/users/routes.js';
 /** No session. Each route limits its own body and opens its own transaction. */
 export const publicRouters = [publicAuthRoutes, publicInviteRoutes];
 
-/** A session, and a streamed body. Each route limits its own body and opens its own transaction. */
-export const uploadRouters = [criteriaUploadRoutes, inviteUploadRoutes, mediaRoutes];
+/** A session. Each route limits its own body and opens its own transaction. */
+export const manualTransactionRouters = [
+  criteriaUploadRoutes,
+  inviteUploadRoutes,
+  mediaRoutes,
+  passwordChangeRoutes,
+];
 
 /** A session and JSON. Each write runs in one transaction and honours `Idempotency-Key`. */
 export const sessionRouters = [
+  accessLogRoutes,
   authRoutes,
   criteriaRoutes,
   evaluationRoutes,

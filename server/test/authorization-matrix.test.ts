@@ -75,9 +75,9 @@ describe.each(operations.map((operation) => [operation.operationId, operation] a
 
     it(`gives another company ${otherCompany}`, async () => {
       const testCompany = await createTestCompany(server);
-      const outsider = (await createTestCompany(server))[allowedRoles.at(-1) ?? 'admin'];
+      const otherCompanyUser = (await createTestCompany(server))[allowedRoles.at(-1) ?? 'admin'];
 
-      const response = await callOperation(operation, testCompany, outsider.api);
+      const response = await callOperation(operation, testCompany, otherCompanyUser.api);
 
       if (otherCompany === 'ownData') {
         const { company, store, grade, course, admin, manager, staff } = testCompany;

@@ -10,15 +10,14 @@ export const errorSchema = z
   })
   .openapi('ApiError');
 
+export const storableTextCheck = z.refine<string>(
+  (text) => !text.includes('\0') && text.isWellFormed(),
+  { error: 'Text must not contain NUL characters or unpaired surrogates' },
+);
+
 /** Trimmed text that may be empty and that PostgreSQL can store. */
 export function createTextSchema(maxLength: number) {
-  return z
-    .string()
-    .trim()
-    .max(maxLength)
-    .refine((text) => !text.includes('\0') && text.isWellFormed(), {
-      error: 'Text must not contain NUL characters or unpaired surrogates',
-    });
+  return z.string().trim().max(maxLength).check(storableTextCheck);
 }
 
 export function createRequiredTextSchema(maxLength: number) {

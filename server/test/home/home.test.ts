@@ -256,9 +256,9 @@ describe('qualifications', () => {
 describe('overview', () => {
   it('covers one store for a manager and the company for an admin', async () => {
     const { db, company, admin, manager, addUser, addEvaluation } = await createCompanyWithPeriod();
-    const outsider = await addUser({ storeId: (await insertStore(db, company)).id });
+    const otherStoreUser = await addUser({ storeId: (await insertStore(db, company)).id });
     await addEvaluation({ stage: 'goals' });
-    await addEvaluation({ stage: 'done', userId: outsider.id, evaluatorId: admin.id });
+    await addEvaluation({ stage: 'done', userId: otherStoreUser.id, evaluatorId: admin.id });
 
     expect((await getHome(manager)).overview?.periods).toMatchObject([
       { stageCounts: { goals: 1, done: 0 }, overdueCount: 1 },

@@ -237,11 +237,11 @@ describe('photos', () => {
   it('hides the photo from another store’s manager', async () => {
     const testCompany = await createCompanyWithTemplate();
     const otherStore = await insertStore(server.db, testCompany.company);
-    const outsider = await testCompany.addUser({ role: 'manager', storeId: otherStore.id });
+    const otherStoreUser = await testCompany.addUser({ role: 'manager', storeId: otherStore.id });
 
     const { photoPath } = await submitWithPhoto(testCompany);
 
-    expect((await outsider.api.get(`/media/${photoPath}`)).status).toBe(404);
+    expect((await otherStoreUser.api.get(`/media/${photoPath}`)).status).toBe(404);
   });
 
   it('keeps the first photo readable when a second check adds its own', async () => {
@@ -274,9 +274,9 @@ describe('photos', () => {
 describe('access', () => {
   it('refuses a check from another store’s staff', async () => {
     const { company, store, addUser } = await createCompanyWithTemplate();
-    const outsider = await addUser({ storeId: (await insertStore(server.db, company)).id });
+    const otherStoreUser = await addUser({ storeId: (await insertStore(server.db, company)).id });
 
-    const response = await submitCheck(outsider, { ok: true }, { storeId: store.id });
+    const response = await submitCheck(otherStoreUser, { ok: true }, { storeId: store.id });
 
     expect(response.status).toBe(403);
   });

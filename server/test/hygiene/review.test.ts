@@ -118,17 +118,17 @@ describe('flags', () => {
   it('lists nothing for another store’s manager', async () => {
     const testCompany = await createTestCompany(server);
     await submitFlaggedCheck(testCompany);
-    const outsider = await addOtherStoreManager(testCompany);
+    const otherStoreUser = await addOtherStoreManager(testCompany);
 
-    expect((await outsider.api.get('/hygiene-flags')).body.items).toEqual([]);
+    expect((await otherStoreUser.api.get('/hygiene-flags')).body.items).toEqual([]);
   });
 
   it('refuses a follow-up from another store’s manager', async () => {
     const testCompany = await createTestCompany(server);
     const { flag } = await submitFlaggedCheck(testCompany);
-    const outsider = await addOtherStoreManager(testCompany);
+    const otherStoreUser = await addOtherStoreManager(testCompany);
 
-    expect((await addFollowUp(outsider, flag.id, 'resolved')).status).toBe(403);
+    expect((await addFollowUp(otherStoreUser, flag.id, 'resolved')).status).toBe(403);
   });
 
   it('pages through the flags, newest first', async () => {
@@ -203,9 +203,11 @@ describe('history', () => {
 
   it('is hidden from another store’s manager', async () => {
     const testCompany = await createTestCompany(server);
-    const outsider = await addOtherStoreManager(testCompany);
+    const otherStoreUser = await addOtherStoreManager(testCompany);
 
-    const response = await outsider.api.get(`/stores/${testCompany.store.id}/hygiene-history`);
+    const response = await otherStoreUser.api.get(
+      `/stores/${testCompany.store.id}/hygiene-history`,
+    );
 
     expect(response.status).toBe(403);
   });

@@ -90,8 +90,8 @@ describe('creating', () => {
 
   it("rejects another store's staff, another manager and the author themself", async () => {
     const { manager, db, company, addUser, createMonthly } = await createMonthlyCompany();
-    const outsider = await addUser({ storeId: (await insertStore(db, company)).id });
-    const people = [outsider, await addUser({ role: 'manager' }), manager];
+    const otherStoreUser = await addUser({ storeId: (await insertStore(db, company)).id });
+    const people = [otherStoreUser, await addUser({ role: 'manager' }), manager];
 
     const responses = await Promise.all(people.map(({ id }) => createMonthly({ userId: id })));
 

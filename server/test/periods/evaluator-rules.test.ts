@@ -14,7 +14,7 @@ const admin = buildEvaluator('admin', 'admin', null);
 const newAdmin = buildEvaluator('new-admin', 'admin', null);
 const senior = buildEvaluator('senior', 'manager', 'store');
 const junior = buildEvaluator('junior', 'manager', 'store');
-const outsider = buildEvaluator('outsider', 'manager', 'other-store');
+const otherStoreUser = buildEvaluator('otherStoreUser', 'manager', 'other-store');
 const staff: Person = { id: 'staff', role: 'staff', storeId: 'store' };
 
 function findEvaluator(person: Person, evaluators: Evaluator[], chosenId: string | null = null) {
@@ -31,11 +31,11 @@ it('picks the longest-serving manager when none is chosen', () => {
 });
 
 it('ignores a chosen evaluator who has moved to another store', () => {
-  expect(findEvaluator(staff, [admin, outsider, senior], outsider.id)).toBe(senior);
+  expect(findEvaluator(staff, [admin, otherStoreUser, senior], otherStoreUser.id)).toBe(senior);
 });
 
 it('picks an admin for a store without a manager', () => {
-  expect(findEvaluator(staff, [admin, outsider])).toBe(admin);
+  expect(findEvaluator(staff, [admin, otherStoreUser])).toBe(admin);
 });
 
 it('picks an admin for a manager', () => {

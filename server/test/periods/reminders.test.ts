@@ -50,8 +50,8 @@ describe('manual reminders', () => {
   it("refuse a manager another store's person", async () => {
     const { admin, manager, db, company, periodPath, addUser, addEvaluation } =
       await createPeriodCompany(server);
-    const outsider = await addUser({ storeId: (await insertStore(db, company)).id });
-    const { id } = await addEvaluation(outsider, { evaluatorId: admin.id });
+    const otherStoreUser = await addUser({ storeId: (await insertStore(db, company)).id });
+    const { id } = await addEvaluation(otherStoreUser, { evaluatorId: admin.id });
 
     const response = await manager.api.post(`${periodPath}/reminders`, { evaluationIds: [id] });
 

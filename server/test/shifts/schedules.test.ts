@@ -115,12 +115,12 @@ describe('board', () => {
 
   it("is hidden from another store's manager", async () => {
     const { db, company, monthPath, addUser } = await createShiftScenario(server);
-    const outsider = await addUser({
+    const otherStoreUser = await addUser({
       role: 'manager',
       storeId: (await insertStore(db, company)).id,
     });
 
-    expect((await outsider.api.get(`${monthPath}/board`)).status).toBe(404);
+    expect((await otherStoreUser.api.get(`${monthPath}/board`)).status).toBe(404);
   });
 
   it('reads 60 people and 31 days in one statement after the session lookup', async () => {

@@ -1,4 +1,4 @@
-import { DomainError } from '../../errors.js';
+import { createForbiddenError } from '../../errors.js';
 import type { Role } from '../users/tables.js';
 
 /** The signed-in user, read from the database on every request. */
@@ -16,9 +16,7 @@ export interface Actor {
 
 export function requireRole(actor: Actor, ...allowedRoles: Role[]): void {
   if (!allowedRoles.includes(actor.role)) {
-    throw new DomainError(
-      'forbidden',
-      'forbidden',
+    throw createForbiddenError(
       `Requires role ${allowedRoles.join(' or ')}, received role=${actor.role}`,
     );
   }

@@ -1,12 +1,12 @@
 import { createRoute } from '@hono/zod-openapi';
-import { limitJsonBody, requireSession } from '../../http/middleware.js';
+import { limitJsonBody } from '../../http/middleware.js';
 import { createRouter, describeEmptyResponse, describeJsonBody } from '../../http/router.js';
 import { changePassword } from './password-change.js';
 import { changePasswordSchema } from './schemas.js';
 
 /**
- * Requires its own session and is mounted before the write transaction: throttling needs a second
- * connection, and requests that each held one while waiting for another could exhaust the pool.
+ * Mounted outside the write transaction: throttling needs a second connection, and requests that
+ * each held one while waiting for another could exhaust the pool.
  */
 export const passwordChangeRoutes = createRouter();
 
@@ -15,7 +15,7 @@ passwordChangeRoutes.openapi(
     method: 'post',
     path: '/auth/change-password',
     operationId: 'changePassword',
-    middleware: [requireSession, limitJsonBody],
+    middleware: limitJsonBody,
     request: { body: describeJsonBody(changePasswordSchema) },
     responses: describeEmptyResponse(),
   }),

@@ -12,7 +12,6 @@ import {
 } from '../../http/router.js';
 import { linkRoutes } from './link-routes.js';
 import { logIn } from './login.js';
-import { passwordChangeRoutes } from './password-change-routes.js';
 import { previewPasswordReset, requestPasswordReset, resetPassword } from './password-reset.js';
 import {
   linkTokenSchema,
@@ -27,9 +26,7 @@ function getRequestAddress(c: HonoContext<Environment<Context>>): string {
   return getClientAddress(c.env.incoming, c.var.context.dependencies.config.TRUSTED_PROXY_COUNT);
 }
 
-export const publicAuthRoutes = createPublicRouter()
-  .route('/', linkRoutes)
-  .route('/', passwordChangeRoutes);
+export const publicAuthRoutes = createPublicRouter().route('/', linkRoutes);
 
 publicAuthRoutes.openapi(
   createRoute({

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { createFieldError } from '../../errors.js';
+import { normalizeName } from '../../names.js';
 import { TOTAL_WEIGHT, type Criterion, type NewCriterion, type SetKey } from './schemas.js';
 
 export function getSetId({ gradeId, courseId }: SetKey): string {
@@ -9,11 +10,6 @@ export function getSetId({ gradeId, courseId }: SetKey): string {
 
 export function indexBySet<Row extends SetKey>(rows: Row[]): Map<string, Row> {
   return new Map(rows.map((row) => [getSetId(row), row]));
-}
-
-/** The comparison key of a title or a unit name: case, character width and spacing are ignored. */
-export function normalizeName(name: string): string {
-  return name.normalize('NFKC').replace(/\s+/g, ' ').trim().toLowerCase();
 }
 
 export function findByName<Unit extends { name: string }>(
@@ -30,8 +26,8 @@ export function findByTitle(criteria: Criterion[], title: string): Criterion | u
   return criteria.find((criterion) => normalizeName(criterion.title) === normalizeName(title));
 }
 
-export function sumWeights(criteria: { weight: number }[]): number {
-  return criteria.reduce((total, { weight }) => total + weight, 0);
+export function sumWeights(items: { weight: number }[]): number {
+  return items.reduce((total, { weight }) => total + weight, 0);
 }
 
 function findDuplicateIndex(values: (string | undefined)[]): number {

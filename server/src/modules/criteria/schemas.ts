@@ -9,7 +9,7 @@ import {
 
 export const TOTAL_WEIGHT = 100;
 /** Each weight is at least 1. */
-export const MAX_CRITERION_COUNT = TOTAL_WEIGHT;
+const MAX_CRITERION_COUNT = TOTAL_WEIGHT;
 export const maxTextLengths = { title: 100, description: 1000, levelDescription: 500 };
 
 export const criterionSchema = z
@@ -30,7 +30,7 @@ function createCriterionTextSchema(maxLength: number) {
   );
 }
 
-export const newCriterionSchema = z.object({
+const newCriterionSchema = z.object({
   id: idSchema.optional(),
   title: createCriterionTextSchema(maxTextLengths.title).min(1),
   description: createCriterionTextSchema(maxTextLengths.description).default(''),

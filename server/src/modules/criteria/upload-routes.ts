@@ -15,6 +15,6 @@ export const criteriaUploadRoutes = createRouter().openapi(
   }),
   async (c) => {
     const readFile = () => readUploadedFile(c, MAX_TABLE_BYTES);
-    return c.json(await importCriteria(c.var.context, readFile, c.req.valid('query')), 200);
+    return c.json(await importCriteria(c.var.context, c.req.valid('query'), readFile), 200);
   },
 );

@@ -1,5 +1,5 @@
 import { z } from '@hono/zod-openapi';
-import { idSchema, instantSchema } from '../../http/schemas.js';
+import { idSchema, instantSchema, storableTextCheck } from '../../http/schemas.js';
 import {
   MAX_COMMENT_LENGTH,
   MAX_GOAL_COUNT,
@@ -14,12 +14,7 @@ const MAX_WRITER_COUNT = 200;
 
 /** Not trimmed, because the author may be in the middle of a sentence. */
 function createDraftTextSchema(maxLength: number) {
-  return z
-    .string()
-    .max(maxLength)
-    .refine((text) => !text.includes('\0') && text.isWellFormed(), {
-      error: 'Text must not contain NUL characters or unpaired surrogates',
-    });
+  return z.string().max(maxLength).check(storableTextCheck);
 }
 
 const draftContentSchema = z

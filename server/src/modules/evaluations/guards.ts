@@ -1,4 +1,4 @@
-import { DomainError } from '../../errors.js';
+import { createForbiddenError, DomainError } from '../../errors.js';
 import type { Actor } from '../auth/actor.js';
 import type { EvaluationRecord } from './records.js';
 import { listAllowedActions, type EvaluationAction } from './stages.js';
@@ -35,9 +35,7 @@ export function requireAction(
     );
   }
   if (!listAllowedActions(actor, record).includes(action)) {
-    throw new DomainError(
-      'forbidden',
-      'forbidden',
+    throw createForbiddenError(
       `Action is not allowed for this user, received action=${action}, stage=${stage}`,
     );
   }

@@ -11,6 +11,16 @@ export function computeWeightedScore(criteria: WeightedCriterion[], scores: Scor
   return criteria.reduce((sum, { id, weight }) => sum + weight * (scores[id] ?? 0), 0) / 100;
 }
 
+/** Weighted scores have two decimals, so their sum in hundredths is exact. */
+export function sumHundredths(weightedScores: number[]): number {
+  return weightedScores.reduce((sum, score) => sum + Math.round(score * 100), 0);
+}
+
+export function computeAverageScore(weightedScores: number[]): number | null {
+  if (weightedScores.length === 0) return null;
+  return Math.round(sumHundredths(weightedScores) / weightedScores.length) / 100;
+}
+
 export const ratingScale: { rating: Rating; minScore: number }[] = [
   { rating: 'S', minScore: 4.5 },
   { rating: 'A', minScore: 3.5 },

@@ -1,17 +1,19 @@
 /** Validates the input of a step and turns it into column values. */
 import { createFieldError } from '../../errors.js';
+import { sumWeights } from '../criteria/rules.js';
+import { TOTAL_WEIGHT } from '../criteria/schemas.js';
 import type { EvaluationRecord } from './records.js';
 import type { SubmitEvaluationInput } from './schemas.js';
 import { computeWeightedScore, getDefaultRating, requireScoreForEachCriterion } from './scoring.js';
 import type { DraftContent, Evaluation, Goal } from './tables.js';
 
 function requireTotalWeight(goals: Goal[]): void {
-  const totalWeight = goals.reduce((sum, { weight }) => sum + weight, 0);
-  if (totalWeight !== 100) {
+  const totalWeight = sumWeights(goals);
+  if (totalWeight !== TOTAL_WEIGHT) {
     throw createFieldError(
       'goals',
       'goal_weights_invalid',
-      `Goal weights must total 100, received totalWeight=${totalWeight}`,
+      `Goal weights must total ${TOTAL_WEIGHT}, received totalWeight=${totalWeight}`,
       { totalWeight },
     );
   }

@@ -24,7 +24,7 @@ export function canReadFirstLevel(actor: Actor, { userId, stage }: EvaluationSta
   return stage === 'done' || actor.id !== userId;
 }
 
-export function canReadFinal(actor: Actor, { userId, stage }: EvaluationState): boolean {
+function canReadFinal(actor: Actor, { userId, stage }: EvaluationState): boolean {
   return stage === 'done' || (actor.role === 'admin' && actor.id !== userId);
 }
 

@@ -1,9 +1,10 @@
-import { and, eq, or } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { ActorContext } from '../../context.js';
 import { formatDate } from '../../dates.js';
 import { getOnlyRow, matchCompanyRow } from '../../db/queries.js';
 import { createFieldError, createNotFoundError } from '../../errors.js';
 import { sendNotifications } from '../notifications/send-notifications.js';
+import { matchStoreManagers } from '../users/roles.js';
 import { users } from '../users/tables.js';
 import type { buildAuthorValues } from './authors.js';
 import { loadFlags, type FlagView } from './flag-queries.js';
@@ -65,16 +66,7 @@ async function notifyReviewers(context: ActorContext, { check, author }: Report,
   const candidates = await db
     .select({ id: users.id, role: users.role })
     .from(users)
-    .where(
-      and(
-        eq(users.companyId, actor.companyId),
-        eq(users.status, 'active'),
-        or(
-          eq(users.role, 'admin'),
-          and(eq(users.role, 'manager'), eq(users.storeId, check.storeId)),
-        ),
-      ),
-    );
+    .where(matchStoreManagers(actor.companyId, check.storeId));
   const managers = candidates.filter((user) => user.role === 'manager');
   const reviewers = managers.length > 0 ? managers : candidates;
 

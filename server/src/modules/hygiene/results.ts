@@ -4,7 +4,7 @@ import type { HygieneItem, HygieneResult, TemperatureLimit } from './tables.js';
 
 type ResultInput = Submission['results'][string];
 
-export function isWithinLimit(reading: number, { bound, limit }: TemperatureLimit): boolean {
+function isWithinLimit(reading: number, { bound, limit }: TemperatureLimit): boolean {
   return bound === 'max' ? reading <= limit : reading >= limit;
 }
 

@@ -1,14 +1,12 @@
 import type { ActorContext } from '../../context.js';
 import { matchCompanyRow } from '../../db/queries.js';
-import { createNotFoundError, DomainError } from '../../errors.js';
+import { createForbiddenError, createNotFoundError } from '../../errors.js';
 import { requireRole, type Actor } from '../auth/actor.js';
 import { stores, type Store } from '../organization/tables.js';
 
 export function requireStoreMember(actor: Actor, storeId: string): void {
   if (actor.role !== 'admin' && actor.storeId !== storeId) {
-    throw new DomainError(
-      'forbidden',
-      'forbidden',
+    throw createForbiddenError(
       `Requires a member of the store or an admin, received storeId=${storeId}`,
     );
   }

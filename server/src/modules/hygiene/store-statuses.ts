@@ -5,8 +5,8 @@ import { stores } from '../organization/tables.js';
 import { DEFAULT_CUTOFF_TIME, getHygieneDate } from './hygiene-date.js';
 import { hygieneChecks, hygieneFlags, hygieneTemplates } from './tables.js';
 
-/** Today's state of the company's stores that are not archived, or of one of them. It authorizes nothing. */
-export async function listStoreStatuses({ db, actor, now }: ActorContext, storeId?: string) {
+/** Today's state of the company's stores that are not archived, or of one of them. */
+async function listStoreStatuses({ db, actor, now }: ActorContext, storeId?: string) {
   const template = db
     .select({
       itemCount: sql<number | null>`jsonb_array_length(${hygieneTemplates.items})`.as('item_count'),

@@ -5,13 +5,13 @@ import { createFieldError } from '../../errors.js';
 import { recordAccessEvents } from '../access-log/record-access-events.js';
 import { requireRole } from '../auth/actor.js';
 import { getReferencedUnit } from '../organization/unit-queries.js';
+import { isStoreRequired } from '../users/roles.js';
 import { users } from '../users/tables.js';
 import { findOpenInvite } from './invite-details.js';
 import { renewInvites } from './invite-lifecycle.js';
 import { invitePeople } from './invite-people.js';
 import { getInvite } from './invite-queries.js';
 import { createInviteUrl } from './links.js';
-import { isStoreRequired } from './rules.js';
 import type { CreateInviteInput } from './schemas.js';
 import { invites } from './tables.js';
 

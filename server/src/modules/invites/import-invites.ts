@@ -7,6 +7,7 @@ import { writeWorkbook } from '../../spreadsheets/write-workbook.js';
 import { requireRole } from '../auth/actor.js';
 import { getOrganization } from '../organization/organization.js';
 import { getReferencedUnit } from '../organization/unit-queries.js';
+import { roleLabels } from '../users/roles.js';
 import { users } from '../users/tables.js';
 import { IMPORT_HEADERS, importColumns } from './import-columns.js';
 import { planImport } from './import-rows.js';
@@ -61,7 +62,7 @@ export async function buildImportTemplate(context: ActorContext): Promise<Buffer
   const unitNames = [stores, grades, courses].map((units) =>
     units.filter((unit) => !unit.isArchived).map((unit) => unit.name),
   );
-  const choices = [['Staff', 'Manager', 'Administrator'], ...unitNames];
+  const choices = [Object.values(roleLabels), ...unitNames];
   const rowCount = Math.max(...choices.map((names) => names.length));
   const { email, displayName, role, store, grade, course } = IMPORT_HEADERS;
   const choiceColumns = [role, store, grade, course].map((header) => ({ header }));

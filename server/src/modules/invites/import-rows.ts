@@ -1,12 +1,13 @@
 /** Decides each row's outcome. Pure, so that a dry run and a real run cannot differ. */
 import { emailSchema } from '../../http/schemas.js';
+import { normalizeName } from '../../names.js';
 import type { TableRow } from '../../spreadsheets/table.js';
 import type { Organization, Unit } from '../organization/schemas.js';
 import type { UnitKind } from '../organization/unit-kinds.js';
+import { isStoreRequired } from '../users/roles.js';
 import type { Role } from '../users/tables.js';
 import type { importColumns } from './import-columns.js';
 import type { Invitee } from './invite-people.js';
-import { isStoreRequired } from './rules.js';
 import { optionalNameSchema, type ImportRow } from './schemas.js';
 
 type PersonRow = TableRow<keyof typeof importColumns>;
@@ -46,12 +47,8 @@ const formerStatuses = [
   'left',
 ];
 
-function foldName(name: string): string {
-  return name.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ').replaceAll('’', "'");
-}
-
 function indexUnits(units: Unit[]): Map<string, Unit> {
-  return new Map(units.map((unit) => [foldName(unit.name), unit]));
+  return new Map(units.map((unit) => [normalizeName(unit.name), unit]));
 }
 
 function createRowError(code: string, message: string, value = ''): RowError {
@@ -69,7 +66,7 @@ function resolveAssignment(cells: PersonRow['cells'], units: UnitIndexes, option
   const errors: RowError[] = [];
   const resolveUnit = (kind: UnitKind) => {
     const name = cells[kind];
-    const unit = units[kind].get(foldName(name));
+    const unit = units[kind].get(normalizeName(name));
     if (name && !unit)
       errors.push(createRowError(`import_${kind}_unknown`, `Unknown ${kind}`, name));
     if (unit?.isArchived)
@@ -77,7 +74,7 @@ function resolveAssignment(cells: PersonRow['cells'], units: UnitIndexes, option
     return unit;
   };
 
-  const role = cells.role ? rolesByName.get(foldName(cells.role)) : options.defaultRole;
+  const role = cells.role ? rolesByName.get(normalizeName(cells.role)) : options.defaultRole;
   if (!role) errors.push(createRowError('import_role_unknown', 'Unknown role', cells.role));
   const needsDefaultStore = !cells.store && role !== undefined && isStoreRequired(role);
   const store = needsDefaultStore ? options.defaultStore : resolveUnit('store');
@@ -113,7 +110,7 @@ export function planImport(rows: PersonRow[], options: ImportOptions): PlannedRo
     const displayName = getDisplayName(cells).replace(/\s+/g, ' ');
     const row = { rowNumber, email, displayName, errors: [] };
     if (options.existingEmails.has(email)) return { row: { ...row, status: 'existing' } };
-    if (formerStatuses.includes(foldName(cells.status)))
+    if (formerStatuses.includes(normalizeName(cells.status)))
       return { row: { ...row, status: 'former' } };
     if (plannedEmails.has(email)) return { row: { ...row, status: 'duplicate' } };
 

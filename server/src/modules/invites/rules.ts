@@ -1,4 +1,4 @@
-import type { Role, User } from '../users/tables.js';
+import type { User } from '../users/tables.js';
 import type { InviteStatus } from './schemas.js';
 
 export type InviteAction = 'resend' | 'showLink' | 'correctAddress' | 'revoke';
@@ -13,10 +13,6 @@ export function listAllowedActions(
   if (status === 'revoked') return ['resend'];
   if (status === 'expired') return ['resend', 'correctAddress', 'revoke'];
   return ['resend', 'showLink', 'correctAddress', 'revoke'];
-}
-
-export function isStoreRequired(role: Role): boolean {
-  return role !== 'admin';
 }
 
 /** Stands in for the name of a person who was invited without one, until they accept. */

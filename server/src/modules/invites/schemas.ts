@@ -11,12 +11,12 @@ import {
 import { setPasswordSchema } from '../auth/schemas.js';
 import { roleSchema } from '../users/schemas.js';
 
-export const inviteStatusSchema = z
+const inviteStatusSchema = z
   .enum(['sending', 'sent', 'mail_failed', 'accepted', 'expired', 'revoked'])
   .openapi('InviteStatus');
 
 /** `not_joined` is every status except `accepted` and `revoked`. */
-export const statusFilterSchema = z
+const statusFilterSchema = z
   .enum(['not_joined', ...inviteStatusSchema.options])
   .openapi('InviteStatusFilter');
 

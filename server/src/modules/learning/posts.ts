@@ -3,7 +3,7 @@ import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { ActorContext } from '../../context.js';
 import { matchCompanyRow, matchSearch } from '../../db/queries.js';
-import { createNotFoundError, DomainError } from '../../errors.js';
+import { createForbiddenError, createNotFoundError } from '../../errors.js';
 import { buildPage, parseCursor } from '../../http/pagination.js';
 import { idSchema, instantSchema } from '../../http/schemas.js';
 import { requireRole, type Actor } from '../auth/actor.js';
@@ -61,11 +61,7 @@ export async function getPost(context: ActorContext, id: string) {
 async function getChangeablePost(context: ActorContext, id: string) {
   const post = await getPost(context, id);
   if (!canChangePost(context.actor, post.authorId)) {
-    throw new DomainError(
-      'forbidden',
-      'forbidden',
-      `Only the author or an admin may change a post, received id=${id}`,
-    );
+    throw createForbiddenError(`Only the author or an admin may change a post, received id=${id}`);
   }
   return post;
 }

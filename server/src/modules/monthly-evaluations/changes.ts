@@ -3,7 +3,12 @@ import type { ActorContext } from '../../context.js';
 import { getLocalDate, getMonth } from '../../dates.js';
 import { mapConstraintErrors } from '../../db/constraint-errors.js';
 import { getOnlyRow } from '../../db/queries.js';
-import { createFieldError, createUnknownReferenceError, DomainError } from '../../errors.js';
+import {
+  createFieldError,
+  createForbiddenError,
+  createUnknownReferenceError,
+  DomainError,
+} from '../../errors.js';
 import { requireRole } from '../auth/actor.js';
 import { findCriteriaVersion } from '../criteria/published-criteria.js';
 import { computeWeightedScore, requireScoreForEachCriterion } from '../evaluations/scoring.js';
@@ -107,7 +112,7 @@ export async function updateMonthlyEvaluation(
   requireRole(actor, 'manager', 'admin');
   const { evaluatorId, locked, locksAt, criteria } = await getMonthlyEvaluation(context, id);
   if (evaluatorId !== actor.id) {
-    throw new DomainError('forbidden', 'forbidden', `Only evaluatorId=${evaluatorId} may edit`);
+    throw createForbiddenError(`Only evaluatorId=${evaluatorId} may edit`);
   }
   if (locked) {
     throw new DomainError('conflict', 'monthly_locked', `The evaluation locked at ${locksAt}`);

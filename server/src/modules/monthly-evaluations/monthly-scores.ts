@@ -3,6 +3,7 @@ import { and, between, eq } from 'drizzle-orm';
 import type { ActorContext } from '../../context.js';
 import { addMonths } from '../../dates.js';
 import { monthSchema } from '../../http/schemas.js';
+import { computeAverageScore } from '../evaluations/scoring.js';
 import { users } from '../users/tables.js';
 import { matchReadableMonthlyEvaluations } from './access.js';
 import { monthlyEvaluations } from './tables.js';
@@ -38,11 +39,7 @@ export async function listMonthlyScores(
   return scores;
 }
 
-/** Leaves out months without a score, and sums hundredths so that rounding is exact. */
+/** Leaves out months without a score. */
 export function computeMonthlyAverage(scores: MonthlyScore[]): number | null {
-  const hundredths = scores.flatMap(({ weightedScore }) =>
-    weightedScore === null ? [] : Math.round(weightedScore * 100),
-  );
-  if (hundredths.length === 0) return null;
-  return Math.round(hundredths.reduce((sum, value) => sum + value) / hundredths.length) / 100;
+  return computeAverageScore(scores.flatMap(({ weightedScore }) => weightedScore ?? []));
 }

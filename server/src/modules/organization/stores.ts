@@ -1,10 +1,11 @@
-import { and, eq, or } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { ActorContext } from '../../context.js';
 import { mapConstraintErrors } from '../../db/constraint-errors.js';
 import { getOnlyRow, matchCompanyRow } from '../../db/queries.js';
 import { createFieldError, createNotFoundError } from '../../errors.js';
 import { requireRole } from '../auth/actor.js';
 import { moveShiftsToTimeZone } from '../shifts/time-zone-change.js';
+import { matchStoreManagers } from '../users/roles.js';
 import { users } from '../users/tables.js';
 import type { CreateStoreInput, StoreDetail, StoreSummary, UpdateStoreInput } from './schemas.js';
 import { stores } from './tables.js';
@@ -96,12 +97,6 @@ function listEvaluatorCandidates({ db, actor }: ActorContext, storeId: string) {
   return db
     .select({ id: users.id, name: users.displayName })
     .from(users)
-    .where(
-      and(
-        eq(users.companyId, actor.companyId),
-        eq(users.status, 'active'),
-        or(eq(users.role, 'admin'), and(eq(users.role, 'manager'), eq(users.storeId, storeId))),
-      ),
-    )
+    .where(matchStoreManagers(actor.companyId, storeId))
     .orderBy(users.role, users.displayName);
 }

@@ -4,19 +4,19 @@ import type { DeadlineStage } from './deadlines.js';
 import { groupRows, type Group } from './group-rows.js';
 import type { Period } from './tables.js';
 
-interface EvaluationSummary {
+interface NotifiedEvaluation {
   id: string;
   evaluatorId: string;
   person: { id: string; displayName: string };
   period: Pick<Period, 'id' | 'name'>;
 }
 
-function describePeople(group: Group<EvaluationSummary>): string {
+function describePeople(group: Group<NotifiedEvaluation>): string {
   return group.length === 1 ? group[0].person.displayName : `${group.length} people`;
 }
 
 /** One evaluation opens itself, and several open their period. */
-function getSubject([first, ...others]: Group<EvaluationSummary>) {
+function getSubject([first, ...others]: Group<NotifiedEvaluation>) {
   return others.length === 0
     ? { subjectType: 'evaluation' as const, subjectId: first.id }
     : { subjectType: 'period' as const, subjectId: first.period.id };
@@ -35,7 +35,7 @@ export function buildStartNotification(
   };
 }
 
-export function buildEvaluatorNotifications(assigned: EvaluationSummary[]): NewNotification[] {
+export function buildEvaluatorNotifications(assigned: NotifiedEvaluation[]): NewNotification[] {
   return groupRows(assigned, (row) => `${row.period.id} ${row.evaluatorId}`).map((group) => ({
     userId: group[0].evaluatorId,
     title: `You now evaluate ${describePeople(group)}`,
@@ -46,7 +46,7 @@ export function buildEvaluatorNotifications(assigned: EvaluationSummary[]): NewN
 
 function buildAdminNotifications(
   admins: { id: string }[],
-  rows: EvaluationSummary[],
+  rows: NotifiedEvaluation[],
   describe: (people: string, periodName: string) => { title: string; body: string },
 ): NewNotification[] {
   return groupRows(rows, (row) => row.period.id).flatMap((group) =>
@@ -61,7 +61,7 @@ function buildAdminNotifications(
 
 export function buildRepairNotifications(
   admins: { id: string }[],
-  { reassigned, cancelled }: Record<'reassigned' | 'cancelled', EvaluationSummary[]>,
+  { reassigned, cancelled }: Record<'reassigned' | 'cancelled', NotifiedEvaluation[]>,
 ): NewNotification[] {
   return [
     ...buildAdminNotifications(admins, reassigned, (people, periodName) => ({
@@ -77,7 +77,7 @@ export function buildRepairNotifications(
 
 export function buildReturnNotifications(
   admins: { id: string }[],
-  cancelled: EvaluationSummary[],
+  cancelled: NotifiedEvaluation[],
 ): NewNotification[] {
   return buildAdminNotifications(admins, cancelled, (people, periodName) => ({
     title: `${people} is back`,
@@ -86,7 +86,7 @@ export function buildReturnNotifications(
 }
 
 export function buildCancellationNotification(
-  { id, person, period }: EvaluationSummary,
+  { id, person, period }: NotifiedEvaluation,
   action: 'cancelled' | 'restored',
 ): NewNotification {
   return {
@@ -101,7 +101,7 @@ export function buildCancellationNotification(
   };
 }
 
-export interface DueEvaluation extends EvaluationSummary {
+export interface DueEvaluation extends NotifiedEvaluation {
   stage: DeadlineStage;
   dueDate: string;
 }

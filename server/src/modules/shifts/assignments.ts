@@ -14,7 +14,7 @@ import type {
   ShiftResponse,
   UpdateShiftInput,
 } from './schemas.js';
-import { checkShifts, lockUserShifts, requireStoreMember } from './shift-checks.js';
+import { checkShifts, lockUserShifts, requireSchedulableUser } from './shift-checks.js';
 import {
   computeInterval,
   countMinutes,
@@ -69,7 +69,7 @@ export async function previewShift(
   { id = randomUUID(), ...query }: ShiftPreviewQuery,
 ): Promise<ShiftPreview> {
   const month = await getReferencedMonth(context, query.shiftMonthId, 'read');
-  await requireStoreMember(context, query.userId, month.storeId);
+  await requireSchedulableUser(context, query.userId, month.storeId);
   const { preview } = await validateShift(context, month, { id, ...query });
   return preview;
 }
@@ -80,7 +80,7 @@ export async function createShift(
 ): Promise<ShiftResponse> {
   const { db, actor, now } = context;
   const month = await getReferencedMonth(context, input.shiftMonthId, 'lock');
-  await requireStoreMember(context, input.userId, month.storeId);
+  await requireSchedulableUser(context, input.userId, month.storeId);
   await lockUserShifts(context, [input.userId]);
   const shift = { id, ...input };
   const { interval, preview } = await validateShift(context, month, shift);
@@ -102,7 +102,7 @@ export async function updateShift(
   const after = { ...storedFields, ...input };
   // A person who has left keeps their shifts editable, so that the hours worked can be corrected.
   if (after.userId !== before.userId) {
-    await requireStoreMember(context, after.userId, month.storeId);
+    await requireSchedulableUser(context, after.userId, month.storeId);
   }
   await lockUserShifts(context, [before.userId, after.userId]);
   const { interval, preview } = await validateShift(context, month, after);

@@ -18,7 +18,7 @@ function hasDistinctNames(names: string[]): boolean {
   return new Set(names.map((name) => name.toLowerCase())).size === names.length;
 }
 
-export const slotSchema = z
+const slotSchema = z
   .object({
     name: createRequiredTextSchema(30),
     ...timeRangeFields,

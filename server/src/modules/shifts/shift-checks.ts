@@ -49,7 +49,7 @@ export async function lockUserShifts({ db }: Context, userIds: string[]): Promis
     from unnest(${sql.param(sortedIds)}::text[]) as user_id`);
 }
 
-export async function requireStoreMember(
+export async function requireSchedulableUser(
   { db, actor }: ActorContext,
   userId: string,
   storeId: string,

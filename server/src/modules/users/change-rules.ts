@@ -1,8 +1,9 @@
 /** What a change to a user must satisfy. The caller holds the company's lock. */
 import { and, eq, ne } from 'drizzle-orm';
 import type { ActorContext } from '../../context.js';
-import { createFieldError, DomainError } from '../../errors.js';
+import { createFieldError, createForbiddenError, DomainError } from '../../errors.js';
 import { getReferencedUnit } from '../organization/unit-queries.js';
+import { isStoreRequired } from './roles.js';
 import type { UpdateUserInput } from './schemas.js';
 import { users, type User } from './tables.js';
 
@@ -38,7 +39,7 @@ async function requireRemainingAdmin({ db }: ActorContext, before: User, after: 
 async function requireCurrentAdmin({ db, actor }: ActorContext) {
   const [current] = await db.select().from(users).where(eq(users.id, actor.id));
   if (!current || !isActiveAdmin(current)) {
-    throw new DomainError('forbidden', 'forbidden', 'The actor is no longer an active admin');
+    throw createForbiddenError('The actor is no longer an active admin');
   }
 }
 
@@ -53,7 +54,7 @@ async function requireUsableUnits(context: ActorContext, before: User, after: Us
 
 function requireStoreForRole(before: User, after: User) {
   const isChanged = before.role !== after.role || before.storeId !== after.storeId;
-  if (isChanged && after.role !== 'admin' && after.storeId === null) {
+  if (isChanged && isStoreRequired(after.role) && after.storeId === null) {
     throw createFieldError(
       'storeId',
       'store_required',

@@ -4,11 +4,11 @@ import { writeWorkbook } from '../../spreadsheets/write-workbook.js';
 import { requireRole } from '../auth/actor.js';
 import { IMPORT_HEADERS } from '../invites/import-columns.js';
 import { courses, grades, stores } from '../organization/tables.js';
+import { roleLabels } from './roles.js';
 import type { UserFilter } from './schemas.js';
 import { matchUserFilter } from './search.js';
 import { users } from './tables.js';
 
-const roleLabels = { staff: 'Staff', manager: 'Manager', admin: 'Administrator' };
 const statusLabels = { active: 'Active', invited: 'Invited', disabled: 'Disabled' };
 
 const columns = [

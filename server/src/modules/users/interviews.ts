@@ -2,7 +2,7 @@ import { and, desc, eq, ne, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { ActorContext } from '../../context.js';
 import { getOnlyRow, matchCompanyRow } from '../../db/queries.js';
-import { createNotFoundError, DomainError } from '../../errors.js';
+import { createForbiddenError, createNotFoundError } from '../../errors.js';
 import type { Actor } from '../auth/actor.js';
 import type { CreateInterviewInput, Interview, UpdateInterviewInput } from './record-schemas.js';
 import { interviews, users } from './tables.js';
@@ -66,11 +66,7 @@ export async function listRecentInterviews(
 
 async function requireInterviewAccess(context: ActorContext, userId: string): Promise<void> {
   if (!(await canAccessInterviews(context, await getVisibleUser(context, userId)))) {
-    throw new DomainError(
-      'forbidden',
-      'forbidden',
-      `No access to the interviews of this user, received id=${userId}`,
-    );
+    throw createForbiddenError(`No access to the interviews of this user, received id=${userId}`);
   }
 }
 
@@ -133,9 +129,7 @@ export async function updateInterview(
 export async function deleteInterview(context: ActorContext, id: string): Promise<void> {
   const { interviewerId } = await getAccessibleInterview(context, id);
   if (!canDeleteInterview(context.actor, interviewerId)) {
-    throw new DomainError(
-      'forbidden',
-      'forbidden',
+    throw createForbiddenError(
       `Only the interviewer or an admin may delete an interview, received id=${id}`,
     );
   }

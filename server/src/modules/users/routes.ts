@@ -3,7 +3,6 @@ import { describeWorkbookResponse, sendWorkbook } from '../../http/download.js';
 import { createPageSchema } from '../../http/pagination.js';
 import { createRouter, describeJsonBody, describeJsonResponse } from '../../http/router.js';
 import { idParamsSchema } from '../../http/schemas.js';
-import { accessLogRoutes } from '../access-log/routes.js';
 import { previewUserChange } from './change-preview.js';
 import { exportUsers } from './export-users.js';
 import { userProfileSchema } from './profile-schemas.js';
@@ -20,7 +19,7 @@ import {
 import { searchUsers } from './search.js';
 import { updateUser } from './update-user.js';
 
-export const userRoutes = createRouter().route('/', userRecordRoutes).route('/', accessLogRoutes);
+export const userRoutes = createRouter().route('/', userRecordRoutes);
 
 userRoutes.openapi(
   createRoute({

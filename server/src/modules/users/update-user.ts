@@ -16,7 +16,7 @@ import { getPlacement } from './placement.js';
 import { userSchema, type UpdateUserInput, type UserFields } from './schemas.js';
 import { users, type User } from './tables.js';
 
-async function lockUser({ db, actor }: ActorContext, id: string): Promise<User> {
+async function lockCompanyUser({ db, actor }: ActorContext, id: string): Promise<User> {
   const [user] = await db
     .select()
     .from(users)
@@ -62,7 +62,7 @@ export async function applyUserChange(context: ActorContext, id: string, input: 
   requireRole(actor, 'admin');
   // The lock covers the whole company, so two admins who act on each other are checked one after the other.
   await lockAssignments(context);
-  const before = await lockUser(context, id);
+  const before = await lockCompanyUser(context, id);
   const values = { ...input, status: resolveStatus(before, input.status) };
   const after = { ...before, ...values };
   await checkUserChange(context, before, after);

@@ -61,8 +61,8 @@ async function planImport(context: ActorContext, rows: CriteriaRow[]) {
 /** Publishes every new or changed set of the file, or nothing. `readFile` runs only for an admin. */
 export async function importCriteria(
   context: ActorContext,
-  readFile: () => Promise<Buffer>,
   { dryRun, expectedFingerprint }: ImportQuery,
+  readFile: () => Promise<Buffer>,
 ): Promise<CriteriaImport> {
   requireRole(context.actor, 'admin');
   const rows = await readTable(await readFile(), criteriaColumns);

@@ -1,4 +1,5 @@
-import { findByName, getSetId, normalizeName, sumWeights } from '../rules.js';
+import { normalizeName } from '../../../names.js';
+import { findByName, getSetId, sumWeights } from '../rules.js';
 import { maxTextLengths, TOTAL_WEIGHT, type NewCriterion, type SetKey } from '../schemas.js';
 import { criteriaColumns, SCORE_COLUMN_KEYS, type ColumnKey, type CriteriaRow } from './columns.js';
 import type { RowError } from './schemas.js';

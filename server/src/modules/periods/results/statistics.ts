@@ -1,3 +1,4 @@
+import { computeAverageScore, sumHundredths } from '../../evaluations/scoring.js';
 import { ratingEnum, type Rating } from '../../evaluations/tables.js';
 import type { Distribution, Tendency } from './schemas.js';
 
@@ -13,15 +14,13 @@ export interface Sample {
 }
 
 export function buildSample(scores: number[]): Sample {
-  const total = scores.reduce((sum, score) => sum + Math.round(score * 100), 0);
-  return { count: scores.length, total };
+  return { count: scores.length, total: sumHundredths(scores) };
 }
 
 export function buildDistribution(results: { score: number; rating: Rating }[]): Distribution {
-  const { count, total } = buildSample(results.map(({ score }) => score));
   return {
-    count,
-    averageScore: count === 0 ? null : Math.round(total / count) / 100,
+    count: results.length,
+    averageScore: computeAverageScore(results.map(({ score }) => score)),
     ratings: ratingEnum.enumValues.map((rating) => ({
       rating,
       count: results.filter((result) => result.rating === rating).length,

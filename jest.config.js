@@ -17,5 +17,6 @@ process.env.TZ = 'Pacific/Auckland';
 
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
+  maxWorkers: '100%',
   testTimeout: 60_000,
 };

@@ -33,13 +33,6 @@ export function getOnlyRow<Row>(rows: Row[]): Row {
   return row;
 }
 
-/** Splits rows for bulk inserts, keeping each statement under PostgreSQL's 65,535 parameters. */
-export function splitIntoBatches<Row>(rows: readonly Row[], batchSize = 1000): Row[][] {
-  return Array.from({ length: Math.ceil(rows.length / batchSize) }, (_, index) =>
-    rows.slice(index * batchSize, (index + 1) * batchSize),
-  );
-}
-
 /** Serializes the transactions that name the same `key`. The lock is released at commit or rollback. */
 export async function acquireTransactionLock(db: Database, key: string): Promise<void> {
   await db.execute(sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`);

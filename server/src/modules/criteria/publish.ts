@@ -1,5 +1,6 @@
+import { sql } from 'drizzle-orm';
 import type { ActorContext } from '../../context.js';
-import { acquireTransactionLock, splitIntoBatches } from '../../db/queries.js';
+import { acquireTransactionLock } from '../../db/queries.js';
 import { DomainError } from '../../errors.js';
 import { findCriteriaVersion } from './published-criteria.js';
 import { assignCriterionIds, hasSameContent, requirePublishable } from './rules.js';
@@ -22,15 +23,16 @@ export async function insertVersions(
   newVersions: NewVersion[],
 ): Promise<void> {
   const rows = newVersions.map(({ gradeId, courseId, criteria, previous }) => ({
-    companyId: actor.companyId,
     gradeId,
     courseId,
     version: (previous?.version ?? 0) + 1,
     criteria: assignCriterionIds(criteria, previous?.criteria ?? []),
-    authorId: actor.id,
-    createdAt: now,
   }));
-  for (const batch of splitIntoBatches(rows)) await db.insert(criteriaVersions).values(batch);
+  await db.execute(sql`
+    insert into ${criteriaVersions} (company_id, grade_id, course_id, version, criteria, author_id, created_at)
+    select ${actor.companyId}, "gradeId", "courseId", version, criteria, ${actor.id}, ${now}
+    from json_to_recordset(${JSON.stringify(rows)}::json)
+      as item("gradeId" uuid, "courseId" uuid, version int, criteria jsonb)`);
 }
 
 export async function publishCriteria(

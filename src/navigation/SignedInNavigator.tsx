@@ -17,7 +17,7 @@ export function SignedInNavigator() {
         screenLayout={renderStackPane}
         layout={({ children, state, navigation }) => (
           <SideRailLayout
-            tabsRoute={state.routes[0]}
+            routes={state.routes}
             onSelectTab={(screen) => navigation.navigate('Tabs', { screen }, { pop: true })}
           >
             {children}

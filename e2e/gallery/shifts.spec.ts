@@ -3,7 +3,7 @@ import { expect, getButton, getField, getVisibleText, test } from '../support/fi
 import { captureScreen } from '../support/gallery';
 import { findShiftMonths, openCollectingBoard } from '../support/shifts';
 
-const closeSheet = (page: Page) => getButton(page, 'Close').click();
+const closeSheet = (page: Page) => getButton(page, /^Close$/).click();
 
 test('my shifts and preferences', async ({ page, demo }) => {
   await demo.openAppAs(page, 'mina', 'tabs/shifts');

@@ -15,8 +15,12 @@ interface SideRailLayoutProps {
 
 /** The tab of the topmost pushed screen that has one, or else the tab below the stack. */
 function getActiveTabName([tabsRoute, ...pushedRoutes]: Route<string>[]): string {
-  const pushedTabNames = pushedRoutes.map(({ name }) => `${name}Tab`).filter((name) => tabs.some((tab) => tab.name === name));
-  return pushedTabNames.at(-1) ?? (tabsRoute && getFocusedRouteNameFromRoute(tabsRoute)) ?? 'HomeTab';
+  const pushedTabNames = pushedRoutes
+    .map(({ name }) => `${name}Tab`)
+    .filter((name) => tabs.some((tab) => tab.name === name));
+  return (
+    pushedTabNames.at(-1) ?? (tabsRoute && getFocusedRouteNameFromRoute(tabsRoute)) ?? 'HomeTab'
+  );
 }
 
 /** Wraps the whole stack, so that a tablet keeps its rail beside pushed screens too. */
@@ -30,7 +34,9 @@ export function SideRailLayout({
   const isWide = useIsWide();
   return (
     <View style={[styles.layout, { paddingLeft: insets.left, paddingRight: insets.right }]}>
-      {isWide && <TabBar position="side" activeName={getActiveTabName(routes)} onSelect={onSelectTab} />}
+      {isWide && (
+        <TabBar position="side" activeName={getActiveTabName(routes)} onSelect={onSelectTab} />
+      )}
       <View style={styles.content}>{children}</View>
     </View>
   );

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as Sentry from '@sentry/react-native';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { IDLE_TIMEOUT_MS } from '@/hooks/settings/useIdleLock';
 import { useDeviceSettings } from '@/services/deviceSettings';
@@ -227,6 +228,17 @@ describe('a shared tablet', () => {
 
     expect(screen.getByText('Mina Sato')).toBeOnTheScreen();
   });
+});
+
+it('reports a rendering error and offers to try again', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation();
+  const malformedHome = buildHome({ tasks: [buildTask('shift_preferences', { name: 'not a month' })] });
+
+  await renderApp(createServer().on('GET /home', { body: malformedHome }));
+
+  expect(await screen.findByText('Something went wrong')).toBeOnTheScreen();
+  expect(Sentry.captureException).toHaveBeenCalledWith(expect.objectContaining({ name: 'RangeError' }));
+  consoleError.mockRestore();
 });
 
 it('keeps the chosen appearance on the device', async () => {

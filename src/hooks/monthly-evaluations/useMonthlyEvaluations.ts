@@ -38,7 +38,7 @@ export function getRecordKey(entry: { userId: string; month: string }): string {
   return `monthly-evaluation:${getSelectionId(entry)}`;
 }
 
-export function isToDo({ allowedActions, pending }: RosterEntry): boolean {
+function isToDo({ allowedActions, pending }: RosterEntry): boolean {
   return allowedActions.includes('create') && !pending;
 }
 

@@ -107,6 +107,23 @@ it('holds later writes to a record behind a failing one, but not writes to other
   expect(listSentNames(server)).toEqual(['First', 'Other', 'First', 'Second']);
 });
 
+it("keeps a write that fails on the device, and sends other records' writes", async () => {
+  const queue = await WriteQueue.open({
+    userId: 'user-1',
+    drafts: await DraftStore.open('user-1'),
+    isOnline: () => true,
+    sendWrite: ({ label }) => (label === 'Photo' ? Promise.reject(new Error('Unreadable file')) : Promise.resolve()),
+    refreshQueries: async () => undefined,
+  });
+  openQueues.push(queue);
+
+  await queue.enqueue(buildWrite('Photo'));
+  await queue.enqueue(buildWrite('Other', { recordKey: 'other' }));
+  await queue.drain();
+
+  expect(queue.state.getState().pending).toMatchObject([{ label: 'Photo' }]);
+});
+
 it('sends only the latest of the waiting autosaves', async () => {
   const server = new FakeHttpServer().on('POST /courses', accepted);
   const { queue, network } = await openQueue(server, { isOnline: false });

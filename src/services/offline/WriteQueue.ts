@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { ApiError, NO_RESPONSE } from '@/services/api/ApiError';
+import { reportError } from '@/services/crashReporting';
 import type { DraftStore } from './DraftStore';
 import { getStorageKeys } from './storageKeys';
 import type { NewWrite, QueuedWrite, QueueState, WriteOutcome } from './writeTypes';
@@ -112,9 +113,13 @@ export class WriteQueue {
         const data = await this.options.sendWrite(write);
         await this.settle(write, { status: 'sent', data });
       } catch (error) {
-        if (!(error instanceof ApiError)) throw error;
-        if (error.status === NO_RESPONSE) return;
-        if (error.isRetryable) {
+        if (!(error instanceof ApiError)) {
+          // A fault on the device, such as an unreadable photo, must not hold up other records.
+          reportError(error);
+          blockedRecordKeys.add(write.recordKey);
+        } else if (error.status === NO_RESPONSE) {
+          return;
+        } else if (error.isRetryable) {
           blockedRecordKeys.add(write.recordKey);
         } else {
           if (error.status === 401) this.stop();

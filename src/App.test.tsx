@@ -232,12 +232,16 @@ describe('a shared tablet', () => {
 
 it('reports a rendering error and offers to try again', async () => {
   const consoleError = jest.spyOn(console, 'error').mockImplementation();
-  const malformedHome = buildHome({ tasks: [buildTask('shift_preferences', { name: 'not a month' })] });
+  const malformedHome = buildHome({
+    tasks: [buildTask('shift_preferences', { name: 'not a month' })],
+  });
 
   await renderApp(createServer().on('GET /home', { body: malformedHome }));
 
   expect(await screen.findByText('Something went wrong')).toBeOnTheScreen();
-  expect(Sentry.captureException).toHaveBeenCalledWith(expect.objectContaining({ name: 'RangeError' }));
+  expect(Sentry.captureException).toHaveBeenCalledWith(
+    expect.objectContaining({ name: 'RangeError' }),
+  );
   consoleError.mockRestore();
 });
 

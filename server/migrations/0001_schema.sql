@@ -603,5 +603,5 @@ CREATE INDEX "users_company_id_role_index" ON "users" USING btree ("company_id",
 CREATE INDEX "users_company_id_display_name_id_index" ON "users" USING btree ("company_id","display_name","id");--> statement-breakpoint
 CREATE INDEX "users_company_id_search_text_id_index" ON "users" USING btree ("company_id","search_text","id");--> statement-breakpoint
 CREATE INDEX "users_store_id_search_text_id_index" ON "users" USING btree ("store_id","search_text","id");--> statement-breakpoint
-CREATE INDEX "users_search_trigram_index" ON "users" USING gin ("search_text" gin_trgm_ops) WITH (fastupdate=false);--> statement-breakpoint
-CREATE INDEX "users_search_character_index" ON "users" USING gin (string_to_array("search_text", null)) WITH (fastupdate=false);
+CREATE INDEX "users_search_trigram_index" ON "users" USING gin ("search_text" gin_trgm_ops) WITH (gin_pending_list_limit=256);--> statement-breakpoint
+CREATE INDEX "users_search_character_index" ON "users" USING gin (string_to_array("search_text", null)) WITH (gin_pending_list_limit=256);

@@ -112,7 +112,8 @@ it("keeps a write that fails on the device, and sends other records' writes", as
     userId: 'user-1',
     drafts: await DraftStore.open('user-1'),
     isOnline: () => true,
-    sendWrite: ({ label }) => (label === 'Photo' ? Promise.reject(new Error('Unreadable file')) : Promise.resolve()),
+    sendWrite: ({ label }) =>
+      label === 'Photo' ? Promise.reject(new Error('Unreadable file')) : Promise.resolve(),
     refreshQueries: async () => undefined,
   });
   openQueues.push(queue);

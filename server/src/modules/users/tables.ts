@@ -59,13 +59,14 @@ export const users = pgTable(
     // Two indexes give the list's order, and two find a rare name without scanning the company.
     index().on(table.companyId, table.searchText, table.id),
     index().on(table.storeId, table.searchText, table.id),
+    // A short pending list lets an import merge its entries in bulk, and costs a search little to scan.
     index('users_search_trigram_index')
       .using('gin', table.searchText.op('gin_trgm_ops'))
-      .with({ fastupdate: false }),
+      .with({ gin_pending_list_limit: 256 }),
     // Serves searches too short for a trigram, as most Japanese and Chinese names are.
     index('users_search_character_index')
       .using('gin', sql`string_to_array(${table.searchText}, null)`)
-      .with({ fastupdate: false }),
+      .with({ gin_pending_list_limit: 256 }),
   ],
 );
 

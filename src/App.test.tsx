@@ -233,7 +233,7 @@ describe('a shared tablet', () => {
 it('reports a rendering error and offers to try again', async () => {
   const consoleError = jest.spyOn(console, 'error').mockImplementation();
   const malformedHome = buildHome({
-    tasks: [buildTask('shift_preferences', { name: 'not a month' })],
+    tasks: [buildTask('goals', { dueDate: 'invalid' })],
   });
 
   await renderApp(createServer().on('GET /home', { body: malformedHome }));

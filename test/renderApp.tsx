@@ -1,3 +1,4 @@
+import { setTimeout as delay } from 'node:timers/promises';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { App } from '@/App';
@@ -13,6 +14,16 @@ interface RenderOptions {
   /** The deep link path that the app starts at, such as `stores/store-1`. */
   path?: string;
   services?: Partial<PlatformServices>;
+}
+
+/** A screen remounts its controls when its data arrives, and a press on one found before that would be lost. */
+async function waitForRequestsToSettle(server: FakeHttpServer): Promise<void> {
+  let requestCount;
+  do {
+    requestCount = server.getRequests().length;
+    // The first timer runs after the responses, and the second after React Query's notification of them.
+    await act(() => delay(0).then(() => delay(0)));
+  } while (server.getRequests().length > requestCount);
 }
 
 /** Renders the whole app against a `FakeHttpServer`. `restart` remounts it on the same device storage. */
@@ -31,8 +42,7 @@ export async function renderApp(
   async function mount() {
     render(<App services={services} />);
     await waitFor(() => expect(screen.queryAllByText(/./).length).toBeGreaterThan(0));
-    // Lets the first requests settle inside act.
-    await act(async () => {});
+    await waitForRequestsToSettle(server);
   }
 
   await mount();

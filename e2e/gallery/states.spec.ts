@@ -36,6 +36,8 @@ for (const [path, localPart] of Object.entries(localPartsByPath)) {
     await expect(getButton(page, 'Try again')).toBeVisible();
     await captureScreen(page, `${name}-error`);
 
+    // Resizing remounts the tab bar, which requests Home again.
+    await expect(getButton(page, 'Try again')).toBeVisible();
     await page.context().setOffline(true);
     await getButton(page, 'Try again').click();
     await captureScreen(page, `${name}-offline`);

@@ -11,7 +11,9 @@ export async function tapButtons(page: Page, ...names: (string | RegExp)[]): Pro
 
 export async function chooseOption(page: Page, fieldName: string, optionName: string) {
   await getButton(page, fieldName).click();
-  await page.getByRole('radio', { name: optionName, exact: true }).last().click();
+  // The screen behind may have a radio button of the same name, which would match before the sheet opens.
+  const sheet = page.getByRole('dialog', { name: fieldName });
+  await sheet.getByRole('radio', { name: optionName, exact: true }).click();
   await expect(page.getByRole('dialog')).toHaveCount(0);
 }
 

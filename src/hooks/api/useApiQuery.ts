@@ -9,6 +9,9 @@ import { useCallback, useMemo } from 'react';
 import { useSession } from '@/contexts/SessionContext';
 import type { ApiError } from '@/services/api/ApiError';
 import type { ReadEndpoint, RequestInput, ResponseBody, UntypedInput } from '@/services/api/types';
+import { MINUTE_MS } from '@/utils/dates';
+
+const PREFETCH_MAX_AGE_MS = 10 * MINUTE_MS;
 
 interface QueryOptions {
   enabled?: boolean;
@@ -87,5 +90,20 @@ export function useSetApiData() {
       queryClient.setQueryData<unknown>([endpoint, input], data);
     },
     [queryClient],
+  );
+}
+
+/** Returns a function that caches a `useApiQuery` result in advance, so that its screen opens at once and offline. */
+export function usePrefetchApiData() {
+  const { api, queryClient } = useSession();
+  return useCallback(
+    async <E extends ReadEndpoint>(endpoint: E, input: RequestInput<E>) => {
+      const queryKey = [endpoint, input];
+      // Not `staleTime`, which each write overrides by invalidating every query. The screen refetches when it opens.
+      const updatedAt = queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0;
+      if (Date.now() - updatedAt < PREFETCH_MAX_AGE_MS) return;
+      await queryClient.prefetchQuery({ queryKey, queryFn: () => api.request(endpoint, input) });
+    },
+    [api, queryClient],
   );
 }

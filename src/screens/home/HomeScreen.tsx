@@ -44,7 +44,7 @@ function HomePrimary({ shifts, tasks, setup }: Schemas['Home']) {
 
 export function HomeScreen() {
   const query = useHome();
-  useOfflinePrefetch(query.data);
+  useOfflinePrefetch(query.data?.tasks);
   const { posts = [], overview, unreadCount = 0 } = query.data ?? {};
   const hasOverview =
     overview !== undefined && (overview.periods.length > 0 || overview.hygiene.storeCount > 0);

@@ -1,4 +1,4 @@
-import { createContext } from 'react';
+import { createContext, use, useLayoutEffect } from 'react';
 
 export interface Pane {
   /** `list` and `detail` are the two sides of the two-pane layout. `locked` is an idle shared tablet. */
@@ -7,6 +7,18 @@ export interface Pane {
   isAboveTabBar: boolean;
   /** Absent where the header has no back button. */
   onBack?: () => void;
+  /** Present in a list pane. Called through `useReportEmptyList`. */
+  onEmptyChange?: (isEmpty: boolean) => void;
 }
 
 export const PaneContext = createContext<Pane>({ kind: 'single', isAboveTabBar: false });
+
+/** While `isEmpty`, the pane beside this list does not ask for a selection. `EmptyState` calls it. */
+export function useReportEmptyList(isEmpty: boolean): void {
+  const { onEmptyChange } = use(PaneContext);
+  useLayoutEffect(() => {
+    if (!isEmpty || !onEmptyChange) return;
+    onEmptyChange(true);
+    return () => onEmptyChange(false);
+  }, [isEmpty, onEmptyChange]);
+}

@@ -8,6 +8,8 @@ import {
 import { Fragment, use, useCallback, useMemo, useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { EmptyState, type EmptyStateProps } from '@/components/ui/EmptyState';
+import { IconTile } from '@/components/ui/Icon';
+import { Column } from '@/components/ui/Layout';
 import { PaneContext, type Pane } from '@/contexts/PaneContext';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useIsWide } from '@/hooks/useIsWide';
@@ -29,10 +31,19 @@ export interface DetailProps {
 interface ListDetailProps {
   renderList(selection: Selection): ReactNode;
   renderDetail(props: DetailProps): ReactNode;
-  /** Fills the detail pane while nothing is selected. */
+  /** Fills the detail pane while nothing is selected. Beside an empty list, only its icon shows. */
   placeholder: EmptyStateProps;
   /** The list pane's share of the window's width. */
   listShare?: number;
+}
+
+function Placeholder({ isListEmpty, ...props }: EmptyStateProps & { isListEmpty: boolean }) {
+  if (!isListEmpty) return <EmptyState {...props} />;
+  return (
+    <Column align="center" justify="center" fill>
+      <IconTile name={props.icon} tone="neutral" size={64} isRound />
+    </Column>
+  );
 }
 
 /**
@@ -57,6 +68,7 @@ export function ListDetail({
   const [wasPushedForDetail] = useState(
     selectedId !== undefined && parentPane.onBack !== undefined,
   );
+  const [isListEmpty, setIsListEmpty] = useState(false);
 
   const replaceSelection = useCallback(
     (id?: string) => navigation.setParams({ selectedId: id }),
@@ -80,7 +92,7 @@ export function ListDetail({
   useAndroidBack(isFocused && showsOnlyDetail ? closeDetail : undefined);
 
   const listPane = useMemo<Pane>(
-    () => ({ ...parentPane, kind: isWide ? 'list' : 'single' }),
+    () => ({ ...parentPane, kind: isWide ? 'list' : 'single', onEmptyChange: setIsListEmpty }),
     [isWide, parentPane],
   );
   const detailPane = useMemo<Pane>(
@@ -115,7 +127,9 @@ export function ListDetail({
           </PaneContext>
         </View>
       )}
-      {selectedId === undefined && isWide && <EmptyState {...placeholder} />}
+      {selectedId === undefined && isWide && (
+        <Placeholder {...placeholder} isListEmpty={isListEmpty} />
+      )}
     </View>
   );
 }

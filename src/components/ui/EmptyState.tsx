@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { useReportEmptyList } from '@/contexts/PaneContext';
 import type { Tone } from '@/theme/colors';
 import { Button, type ButtonProps } from './Button';
 import { IconTile, type IconName } from './Icon';
@@ -14,6 +15,7 @@ export interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, message, tone = 'info', action }: EmptyStateProps) {
+  useReportEmptyList(true);
   return (
     <Column gap={16} align="center" justify="center" style={styles.container}>
       <IconTile name={icon} tone={tone} size={64} isRound />

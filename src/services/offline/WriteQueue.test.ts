@@ -180,6 +180,53 @@ describe('a queued write that the server refuses', () => {
 
     expect(queue.state.getState()).toEqual({ pending: [], refused: [] });
   });
+
+  it('leaves no draft once its retry is accepted', async () => {
+    const { queue, drafts } = await refuseQueuedWrite(
+      new FakeHttpServer().on('POST /courses', conflict, accepted),
+    );
+
+    await queue.retryRefused(queue.state.getState().refused[0]!.id);
+
+    expect(drafts.get('course')).toBeUndefined();
+  });
+
+  it('keeps a newer draft when it is retried', async () => {
+    const { queue, drafts } = await refuseQueuedWrite(
+      new FakeHttpServer().on('POST /courses', conflict, accepted),
+      'Pastry',
+    );
+
+    await queue.retryRefused(queue.state.getState().refused[0]!.id);
+
+    expect(drafts.get('course')).toBe('Pastry');
+  });
+
+  it('is not offered for a retry while it is still pending', async () => {
+    const { queue, network } = await openQueue(new FakeHttpServer().on('POST /courses', conflict), {
+      isOnline: false,
+    });
+    await queue.enqueue(buildWrite('Bar'));
+    const entryCounts = new Set<number>();
+    queue.state.subscribe(({ pending, refused }) => entryCounts.add(pending.length + refused.length));
+    network.isOnline = true;
+
+    await queue.drain();
+
+    expect([...entryCounts]).toEqual([1]);
+  });
+
+  it('returns the latest input when a later write of the same draft is refused too', async () => {
+    const server = new FakeHttpServer().on('POST /courses', conflict);
+    const { queue, drafts, network } = await openQueue(server, { isOnline: false });
+    for (const name of ['Bar', 'Pastry'])
+      await queue.enqueue(buildWrite(name, { draft: { key: 'course', value: name } }));
+    network.isOnline = true;
+
+    await queue.drain();
+
+    expect(drafts.get('course')).toBe('Pastry');
+  });
 });
 
 it('pauses at a 401 and keeps the later writes', async () => {

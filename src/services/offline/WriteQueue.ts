@@ -5,7 +5,7 @@ import { ApiError, NO_RESPONSE } from '@/services/api/ApiError';
 import { reportError } from '@/services/crashReporting';
 import type { DraftStore } from './DraftStore';
 import { getStorageKeys } from './storageKeys';
-import type { NewWrite, QueuedWrite, QueueState, WriteOutcome } from './writeTypes';
+import type { NewWrite, QueuedWrite, QueueState, RefusedWrite, WriteOutcome } from './writeTypes';
 
 const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 60_000;
@@ -63,13 +63,14 @@ export class WriteQueue {
 
   /** Keeps the write's `Idempotency-Key`, in case an earlier attempt did commit. */
   async retryRefused(id: string): Promise<void> {
+    const refusedWrite = this.state.getState().refused.find((write) => write.id === id);
+    if (!refusedWrite) return;
+    const { error, ...write } = refusedWrite;
     await this.update(({ pending, refused }) => ({
-      pending: [
-        ...pending,
-        ...refused.filter((write) => write.id === id).map(({ error, ...write }) => write),
-      ],
-      refused: refused.filter((write) => write.id !== id),
+      pending: [...pending, write],
+      refused: refused.filter((other) => other !== refusedWrite),
     }));
+    await this.removeRestoredDraft(write);
     await this.drain();
   }
 
@@ -130,25 +131,44 @@ export class WriteQueue {
   }
 
   private async refuse(write: QueuedWrite, error: ApiError): Promise<void> {
-    const { drafts } = this.options;
-    if (write.draft && drafts.get(write.draft.key) === undefined) {
-      await drafts.save(write.draft.key, write.draft.value);
-    }
+    await this.restoreDraft(write);
     // A waiting caller shows the refusal itself, unless the session has ended and taken its screen away.
     const isShownByCaller = this.waiters.has(write.id) && !this.isStopped;
-    if (!isShownByCaller && !write.isAutosave) {
-      const refusedWrite = { ...write, error: { code: error.code, details: error.details } };
-      await this.update(({ refused }) => ({ refused: [...refused, refusedWrite] }));
-    }
-    await this.settle(write, { status: 'refused', error });
+    const isListed = !isShownByCaller && !write.isAutosave;
+    const refusedWrite = { ...write, error: { code: error.code, details: error.details } };
+    await this.settle(write, { status: 'refused', error }, isListed ? refusedWrite : undefined);
   }
 
-  private async settle(write: QueuedWrite, outcome: WriteOutcome): Promise<void> {
+  /** Does nothing if there is newer input, in the draft store or in a later write. */
+  private async restoreDraft({ id, draft }: QueuedWrite): Promise<void> {
+    const { drafts } = this.options;
+    if (!draft || drafts.get(draft.key) !== undefined) return;
+    const { pending } = this.state.getState();
+    if (pending.some((other) => other.id !== id && other.draft?.key === draft.key)) return;
+    await drafts.save(draft.key, draft.value);
+  }
+
+  /** Undoes `restoreDraft`, unless the user has edited the draft since. */
+  private async removeRestoredDraft({ draft }: QueuedWrite): Promise<void> {
+    const { drafts } = this.options;
+    if (draft && JSON.stringify(drafts.get(draft.key)) === JSON.stringify(draft.value))
+      await drafts.remove(draft.key);
+  }
+
+  private async settle(
+    write: QueuedWrite,
+    outcome: WriteOutcome,
+    refusedWrite?: RefusedWrite,
+  ): Promise<void> {
     this.retryDelayMs = FIRST_RETRY_DELAY_MS;
     this.resolveWaiter(write.id, outcome);
     for (const listener of this.listeners) listener(write, outcome);
     if (!write.isAutosave && !this.isStopped) await this.options.refreshQueries();
-    await this.update(({ pending }) => ({ pending: pending.filter(({ id }) => id !== write.id) }));
+    // One update for both lists: a retry of a write that is still pending would be removed along with it.
+    await this.update(({ pending, refused }) => ({
+      pending: pending.filter(({ id }) => id !== write.id),
+      refused: refusedWrite ? [...refused, refusedWrite] : refused,
+    }));
   }
 
   private resolveWaiter(id: string, outcome: WriteOutcome): void {

@@ -7,6 +7,7 @@ import {
 } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 import { useSession } from '@/contexts/SessionContext';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import type { ApiError } from '@/services/api/ApiError';
 import type { ReadEndpoint, RequestInput, ResponseBody, UntypedInput } from '@/services/api/types';
 import { MINUTE_MS } from '@/utils/dates';
@@ -26,10 +27,12 @@ interface QueryOptions {
 /** A screen that is not focused does not refetch; it catches up when the user returns to it. */
 function useSharedOptions({ keepsPreviousData, ...options }: QueryOptions) {
   const subscribed = useIsFocused();
+  const isOnline = useIsOnline();
   return {
     ...options,
     subscribed,
-    placeholderData: keepsPreviousData ? keepPreviousData : undefined,
+    // Offline, nothing is loading, and the previous result would pass for the new one.
+    placeholderData: keepsPreviousData && isOnline ? keepPreviousData : undefined,
   };
 }
 
@@ -87,7 +90,10 @@ export function useSetApiData() {
   const queryClient = useQueryClient();
   return useCallback(
     <E extends ReadEndpoint>(endpoint: E, input: RequestInput<E>, data: ResponseBody<E>) => {
-      queryClient.setQueryData<unknown>([endpoint, input], data);
+      const queryKey = [endpoint, input];
+      // A read that started earlier would put the older data back.
+      void queryClient.cancelQueries({ queryKey, exact: true });
+      queryClient.setQueryData<unknown>(queryKey, data);
     },
     [queryClient],
   );

@@ -13,7 +13,7 @@ export interface WriteOptions<Values extends FieldValues> extends Omit<
   NewWrite,
   'endpoint' | 'input' | 'draft'
 > {
-  /** The draft that this write submits. It is removed unless the write is refused. */
+  /** The draft that this write submits. It is removed unless the write is refused or the draft is edited meanwhile. */
   draftKey?: string;
   /** Shown as a toast once the server has accepted the write. */
   successMessage?: string;
@@ -54,7 +54,7 @@ export function useWrite() {
         else if (!write.isAutosave && !(form && showFormError(form, error)))
           showToast(getErrorMessage(error), 'danger');
       } else {
-        if (draftKey) void drafts.remove(draftKey);
+        if (draft && drafts.get(draft.key) === draft.value) void drafts.remove(draft.key);
         if (outcome.status === 'sent' && successMessage) showToast(successMessage);
         if (outcome.status === 'queued' && successMessage) showToast(t('common.queued'), 'warning');
       }

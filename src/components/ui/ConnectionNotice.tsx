@@ -1,8 +1,8 @@
 import { useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
-import { useSession } from '@/contexts/SessionContext';
+import { useUnsentChanges } from '@/hooks/settings/useUnsentChanges';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { useIsServerReachable } from '@/hooks/useIsServerReachable';
 import { useAppNavigation } from '@/navigation/types';
 import { radius, TOUCH_TARGET } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
@@ -17,24 +17,20 @@ export function ConnectionNotice() {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const isOnUnsentChanges = useRoute().name === 'UnsentChanges';
-  const { queue, connection } = useSession();
   const isOnline = useIsOnline();
-  const isServerReachable = useStore(connection, (state) => state.isServerReachable);
-  const pendingCount = useStore(queue.state, ({ pending }) =>
-    isOnline ? 0 : pending.filter((write) => !write.isAutosave).length,
-  );
-  const refusedCount = useStore(queue.state, ({ refused }) => refused.length);
+  const isServerReachable = useIsServerReachable();
+  const { pending, refused } = useUnsentChanges();
 
   function getOfflineMessage() {
     if (isOnline) return t('common.connection.unreachable');
-    return pendingCount > 0
-      ? t('common.connection.pending', { count: pendingCount })
+    return pending.length > 0
+      ? t('common.connection.pending', { count: pending.length })
       : t('common.connection.offline');
   }
 
   return (
     <>
-      {!(isOnline && isServerReachable) && (
+      {!isServerReachable && (
         <Row aria-live="polite" style={[styles.notice, styles.offline]}>
           <Icon name="wifi-off" size={16} color="warning" />
           <Text variant="caption" color="warning" fill>
@@ -42,14 +38,14 @@ export function ConnectionNotice() {
           </Text>
         </Row>
       )}
-      {refusedCount > 0 && !isOnUnsentChanges && (
+      {refused.length > 0 && !isOnUnsentChanges && (
         <Touchable
           style={[styles.notice, styles.refused]}
           onPress={() => navigation.navigate('UnsentChanges')}
         >
           <Icon name="alert-circle" size={16} color="danger" />
           <Text variant="caption" color="danger" fill>
-            {t('common.connection.refused', { count: refusedCount })}
+            {t('common.connection.refused', { count: refused.length })}
           </Text>
           <Icon name="chevron-right" size={16} color="danger" />
         </Touchable>

@@ -1,21 +1,21 @@
 import { onlineManager } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '@/contexts/FeedbackContext';
-import { useSession, useSessionManager } from '@/contexts/SessionContext';
+import { useSessionManager } from '@/contexts/SessionContext';
+import { useUnsentChanges } from './useUnsentChanges';
 
 /** Returns a function that signs out, after a warning if writes are unsent or nobody could sign in again. */
 export function useSignOut(): () => Promise<void> {
   const { t } = useTranslation();
   const confirm = useConfirm();
-  const { queue } = useSession();
+  const { pending } = useUnsentChanges();
   const sessionManager = useSessionManager();
 
   function getWarning() {
-    const count = queue.state.getState().pending.filter((write) => !write.isAutosave).length;
-    if (count > 0)
+    if (pending.length > 0)
       return {
         title: t('settings.signOutTitle'),
-        message: t('settings.signOutMessage', { count }),
+        message: t('settings.signOutMessage', { count: pending.length }),
       };
     if (!onlineManager.isOnline())
       return {

@@ -8,6 +8,7 @@ import { FakeHttpServer } from '../dev/FakeHttpServer';
 import { restoreClock, returnToAppAfter, setOnline } from '../test/device';
 import { buildHome, buildTask } from '../test/factories/home';
 import { buildCurrentUser } from '../test/factories/session';
+import { pressButton, pressControl, pressDialogButton } from '../test/pressButton';
 import { renderApp } from '../test/renderApp';
 
 const SETTINGS_WRITE = 'PATCH /me/notification-settings';
@@ -21,16 +22,9 @@ function createServer() {
     .on(SETTINGS_WRITE, { status: 204 });
 }
 
-async function pressButton(name: string | RegExp) {
-  const buttons = await screen.findAllByRole('button', { name });
-  fireEvent.press(buttons.at(-1)!);
-  await act(async () => {});
-}
-
 async function toggleSwitch(label: string, value: boolean) {
   const toggle = await screen.findByLabelText(label);
-  fireEvent(toggle, 'valueChange', value);
-  await act(async () => {});
+  await act(async () => void fireEvent(toggle, 'valueChange', value));
 }
 
 async function queueSettingsWrite() {
@@ -97,7 +91,7 @@ describe('a write that is queued at sign-out', () => {
     await queueSettingsWrite();
     await pressButton(/^Sign out/);
     await screen.findByText('Sign out with unsent changes?');
-    await pressButton('Sign out');
+    await pressDialogButton('Sign out');
     await findSignInScreen();
     await setOnline(true);
     return server;
@@ -160,7 +154,7 @@ describe('a queued write that the server refuses', () => {
     const server = await openRefusedWrite();
 
     await pressButton(/^Discard/);
-    await pressButton('Discard');
+    await pressDialogButton('Discard');
 
     expect(await screen.findByText('Everything has been sent')).toBeOnTheScreen();
     expect(server.getRequests(SETTINGS_WRITE)).toHaveLength(1);
@@ -249,7 +243,7 @@ it('keeps the chosen appearance on the device', async () => {
   await renderApp(createServer(), { path: 'settings' });
 
   await pressButton(/^Appearance/);
-  await act(async () => fireEvent.press(screen.getByRole('radio', { name: 'Dark' })));
+  await pressControl('radio', 'Dark');
 
   expect(await AsyncStorage.getItem(useDeviceSettings.persist.getOptions().name!)).toContain(
     '"appearance":"dark"',
@@ -260,7 +254,7 @@ it('applies the chosen appearance to native controls', async () => {
   const app = await renderApp(createServer(), { path: 'settings' });
 
   await pressButton(/^Appearance/);
-  await act(async () => fireEvent.press(screen.getByRole('radio', { name: 'Dark' })));
+  await pressControl('radio', 'Dark');
 
   expect(app.services.setAppearance).toHaveBeenLastCalledWith('dark');
 });

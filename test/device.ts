@@ -20,6 +20,28 @@ export async function returnToAppAfter(durationMs: number): Promise<void> {
   await act(async () => focusManager.setFocused(true));
 }
 
+/** Stops `Date` at `now` until `restoreClock`. React and the write queue keep their real timers. */
+export function setClock(now: number | string): void {
+  jest.useFakeTimers({
+    now: new Date(now),
+    doNotFake: [
+      'cancelAnimationFrame',
+      'clearImmediate',
+      'clearInterval',
+      'clearTimeout',
+      'hrtime',
+      'nextTick',
+      'performance',
+      'queueMicrotask',
+      'requestAnimationFrame',
+      'setImmediate',
+      'setInterval',
+      'setTimeout',
+    ],
+  });
+}
+
 export function restoreClock(): void {
   jest.spyOn(Date, 'now').mockRestore();
+  jest.useRealTimers();
 }

@@ -7,6 +7,8 @@ export interface Pane {
   isAboveTabBar: boolean;
   /** Absent where the header has no back button. */
   onBack?: () => void;
+  /** Present in a detail pane: the width that the list beside it takes. */
+  listWidth?: number;
   /** Present in a list pane. Called through `useReportEmptyList`. */
   onEmptyChange?: (isEmpty: boolean) => void;
 }

@@ -99,9 +99,10 @@ export function ListDetail({
     () => ({
       ...parentPane,
       kind: isWide ? 'detail' : 'single',
+      listWidth: isWide ? listWidth : undefined,
       onBack: isWide ? undefined : closeDetail,
     }),
-    [closeDetail, isWide, parentPane],
+    [closeDetail, isWide, listWidth, parentPane],
   );
 
   return (

@@ -59,6 +59,10 @@ export function getMonth(date: string): string {
   return date.slice(0, 7);
 }
 
+export function getDayOfMonth(date: string): number {
+  return Number(date.slice(8));
+}
+
 export function addMonths(month: string, monthCount: number): string {
   const firstDay = new Date(`${month}-01`);
   firstDay.setUTCMonth(firstDay.getUTCMonth() + monthCount);

@@ -14,16 +14,18 @@ interface ChipProps {
   isSelected?: boolean;
   icon?: IconName;
   hasMenu?: boolean;
+  accessibilityLabel?: string;
   onPress(): void;
 }
 
-export function Chip({ label, isSelected, icon, hasMenu, onPress }: ChipProps) {
+export function Chip({ label, isSelected, icon, hasMenu, accessibilityLabel, onPress }: ChipProps) {
   const styles = useStyles();
   const color = isSelected ? 'info' : 'secondary';
   const isToggle = isSelected !== undefined && !hasMenu;
   return (
     <Touchable
       role={isToggle ? 'checkbox' : 'button'}
+      aria-label={accessibilityLabel}
       aria-checked={isToggle ? isSelected : undefined}
       style={styles.target}
       onPress={() => onPress()}

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { matchesSearch } from '@/utils/search';
 import { Hint } from './Banner';
 import { ChoiceRow } from './ChoiceRow';
 import { Column } from './Layout';
@@ -21,19 +22,10 @@ export interface OptionListProps<Value> {
   onChange(value: Value): void;
 }
 
-function foldForSearch(text: string): string {
-  return text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-}
-
 export function OptionList<Value>({ options, value, onChange }: OptionListProps<Value>) {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
-  const matches = options.filter(({ label }) =>
-    foldForSearch(label).includes(foldForSearch(search.trim())),
-  );
+  const matches = options.filter(({ label }) => matchesSearch(label, search));
   return (
     <>
       {options.length >= SEARCH_MIN_OPTION_COUNT && (

@@ -45,8 +45,10 @@ describe('useApiQuery with keepsPreviousData', () => {
 
   async function renderLoadedInbox() {
     const server = new FakeHttpServer().on('GET /notifications', { body: page });
-    const hook = await renderSignedInHook(server, (unread?: 'true') =>
-      useApiQuery('GET /notifications', { query: { unread } }, { keepsPreviousData: true }).data,
+    const hook = await renderSignedInHook(
+      server,
+      (unread?: 'true') =>
+        useApiQuery('GET /notifications', { query: { unread } }, { keepsPreviousData: true }).data,
     );
     await waitFor(() => expect(hook.result.current).toEqual(page));
     return hook;

@@ -5,7 +5,7 @@ import { evaluations, evaluationsErrors } from './evaluations';
 import { home } from './home';
 import { hygiene, hygieneErrors } from './hygiene';
 import { invites, invitesErrors } from './invites';
-import { learning, learningErrors } from './learning';
+import { learning } from './learning';
 import { media, mediaErrors } from './media';
 import { monthlyEvaluations, monthlyEvaluationsErrors } from './monthlyEvaluations';
 import { notifications } from './notifications';
@@ -41,7 +41,6 @@ export const en = {
     ...evaluationsErrors,
     ...hygieneErrors,
     ...invitesErrors,
-    ...learningErrors,
     ...mediaErrors,
     ...monthlyEvaluationsErrors,
     ...organizationErrors,

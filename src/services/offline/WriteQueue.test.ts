@@ -208,7 +208,9 @@ describe('a queued write that the server refuses', () => {
     });
     await queue.enqueue(buildWrite('Bar'));
     const entryCounts = new Set<number>();
-    queue.state.subscribe(({ pending, refused }) => entryCounts.add(pending.length + refused.length));
+    queue.state.subscribe(({ pending, refused }) =>
+      entryCounts.add(pending.length + refused.length),
+    );
     network.isOnline = true;
 
     await queue.drain();

@@ -2,7 +2,9 @@ import { useApiQuery } from '@/hooks/api/useApiQuery';
 import type { Schemas } from '@/services/api/types';
 import { MINUTE_MS } from '@/utils/dates';
 
-export type UnitKind = 'store' | 'grade' | 'course';
+export const unitKinds = ['store', 'grade', 'course'] as const;
+
+export type UnitKind = (typeof unitKinds)[number];
 
 /** The company's stores, grades and courses, archived ones included. Every role may read it. */
 export function useOrganization() {
@@ -14,4 +16,8 @@ export function buildUnitOptions(units: Schemas['Unit'][] = [], selectedId?: str
   return units
     .filter((unit) => !unit.isArchived || unit.id === selectedId)
     .map((unit) => ({ value: unit.id, label: unit.name }));
+}
+
+export function findUnitName(units: Schemas['Unit'][] | undefined, id: string | null | undefined) {
+  return units?.find((unit) => unit.id === id)?.name;
 }

@@ -6,8 +6,10 @@ import { useApiQuery } from '@/hooks/api/useApiQuery';
 import { usePendingWrites } from '@/hooks/api/usePendingWrites';
 import { useWrite } from '@/hooks/api/useWrite';
 import type { Schemas } from '@/services/api/types';
+import { applyPendingEdits } from '@/utils/pendingEdits';
 import { useOrganization, type UnitKind } from './useOrganization';
 
+export type UnitDetail = Schemas['UnitDetail'] | Schemas['StoreDetail'];
 type UnitForm = ErrorTargetForm<UnitFormValues>;
 
 /** One key for the whole kind, so that a queued reorder follows the queued creation of a unit that it names. */
@@ -15,18 +17,20 @@ const getRecordKey = (kind: UnitKind) => `${kind}s`;
 
 export const getUnitDraftKey = (id: string) => `unit:${id}`;
 
-/** The units of one kind, with queued additions and the queued order applied. */
+/** The units of one kind, with the queued additions, edits and order applied. */
 export function useUnits(kind: UnitKind) {
   const query = useOrganization();
   const creations = usePendingWrites(`POST /${kind}s`);
-  const changes = usePendingWrites(`PATCH /${kind}s/{id}`, `DELETE /${kind}s/{id}`);
-  const pendingOrder = usePendingWrites(`PUT /${kind}s/order`).at(-1)?.input.body.ids;
+  const edits = usePendingWrites(`PATCH /${kind}s/{id}`);
+  const deletions = usePendingWrites(`DELETE /${kind}s/{id}`);
+  const pendingOrder = usePendingWrites(`PUT /${kind}s/order`).at(-1)?.input.body.ids ?? [];
 
   const storedUnits: (Schemas['Unit'] & { timeZone?: string })[] = query.data?.[`${kind}s`] ?? [];
+  const changedIds = [...edits, ...deletions].map(({ input }) => input.path.id);
   const units = [
     ...storedUnits.map((unit) => ({
-      ...unit,
-      isPending: changes.some(({ input }) => input.path.id === unit.id),
+      ...applyPendingEdits(unit, edits),
+      isPending: changedIds.includes(unit.id),
       isStored: true,
     })),
     ...creations
@@ -40,12 +44,19 @@ export function useUnits(kind: UnitKind) {
         isStored: false,
       })),
   ];
-  if (pendingOrder) units.sort((a, b) => pendingOrder.indexOf(a.id) - pendingOrder.indexOf(b.id));
-  return { query, units };
+  // A unit that was added after the reorder stays last.
+  const getSortIndex = (id: string) =>
+    pendingOrder.includes(id) ? pendingOrder.indexOf(id) : pendingOrder.length;
+  return { query, units: units.sort((a, b) => getSortIndex(a.id) - getSortIndex(b.id)) };
 }
 
 export function useUnitDetail(kind: UnitKind, id: string) {
   return useApiQuery(`GET /${kind}s/{id}`, { path: { id } });
+}
+
+/** Returns `unit` with its queued edits applied. */
+export function useEditedUnit(kind: UnitKind, unit: UnitDetail): UnitDetail {
+  return applyPendingEdits(unit, usePendingWrites(`PATCH /${kind}s/{id}`));
 }
 
 export function useTimeZones() {
@@ -86,6 +97,7 @@ export function useUnitWrites(kind: UnitKind) {
           recordKey,
           label: t('organization.writeLabels.delete', { name }),
           successMessage: t('organization.deleted', { name }),
+          draftKey: getUnitDraftKey(id),
         },
       ),
     reorderUnits: (ids: string[]) =>

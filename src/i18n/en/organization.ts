@@ -62,6 +62,7 @@ export const organization = {
   archiveDescription: 'Hides it from choices and keeps its history',
   restore: 'Restore',
   restoreDescription: 'Offers it as a choice again',
+  delete: 'Delete',
   deleteDescription: 'Nothing uses it',
   inUseHint: 'Move its active people elsewhere first. Then you can archive it.',
   deleteTitle: 'Delete {{name}}?',

@@ -1,5 +1,5 @@
 import { buildProgress, buildVideo } from '../../test/factories/learning';
-import { formatPlaybackTime, getResumePositionSec, listNextVideos } from './videos';
+import { formatPlaybackTime, getResumePositionSec, listNextVideos, searchVideos } from './videos';
 
 it.each([
   [0, '0:00'],
@@ -24,4 +24,14 @@ it('suggests the uncompleted videos after the current one, wrapping around', () 
   const last = buildVideo({ id: 'last' });
 
   expect(listNextVideos([first, current, completed, last], current)).toEqual([last, first]);
+});
+
+it.each([
+  ['creme brulee', 1],
+  ['kitchen CRÈME', 1],
+  ['crème steak', 0],
+])('searching for %s finds %i videos', (search, expectedCount) => {
+  const videos = [buildVideo({ title: 'Crème brûlée', category: 'Kitchen' })];
+
+  expect(searchVideos(videos, search)).toHaveLength(expectedCount);
 });

@@ -1,4 +1,5 @@
 import type { Schemas } from '@/services/api/types';
+import { matchesSearch } from './search';
 
 type Video = Schemas['Video'];
 
@@ -15,6 +16,10 @@ export function formatPlaybackTime(totalSec: number): string {
 
 export function getResumePositionSec({ progress, durationSec }: Video): number {
   return progress.positionSec >= durationSec - END_MARGIN_SEC ? 0 : progress.positionSec;
+}
+
+export function formatRemainingTime({ progress, durationSec }: Video): string {
+  return formatPlaybackTime(durationSec - progress.positionSec);
 }
 
 export function isInProgress({ progress }: Video): boolean {
@@ -36,5 +41,13 @@ export function listNextVideos(videos: Video[], current: Video): Video[] {
   const index = videos.indexOf(current);
   return [...videos.slice(index + 1), ...videos.slice(0, index)].filter(
     (video) => !video.progress.completed,
+  );
+}
+
+/** The videos whose title, category and description together contain every word of `search`. */
+export function searchVideos(videos: Video[], search: string): Video[] {
+  const words = search.split(/\s+/);
+  return videos.filter(({ title, category, description }) =>
+    words.every((word) => matchesSearch(`${title} ${category} ${description}`, word)),
   );
 }

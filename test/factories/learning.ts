@@ -40,3 +40,13 @@ export function buildPost(
     ...overrides,
   };
 }
+
+export function buildViewer(): Schemas['VideoViewer'] {
+  return {
+    userId: 'user-2',
+    displayName: 'Kei Tanaka',
+    storeName: null,
+    positionSec: 40,
+    completedAt: null,
+  };
+}

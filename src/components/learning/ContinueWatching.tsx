@@ -7,7 +7,7 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import type { Schemas } from '@/services/api/types';
 import { joinDetails } from '@/utils/format';
-import { formatPlaybackTime, listVideosInProgress } from '@/utils/videos';
+import { formatRemainingTime, listVideosInProgress } from '@/utils/videos';
 import { PlayMark, VideoCover } from './VideoCover';
 
 const MAX_VIDEO_COUNT = 10;
@@ -25,7 +25,7 @@ export function ContinueWatching({ videos, onOpen }: ContinueWatchingProps) {
 
   const hasSeveral = startedVideos.length > 1;
   const cards = startedVideos.map((video) => {
-    const time = formatPlaybackTime(video.durationSec - video.progress.positionSec);
+    const time = formatRemainingTime(video);
     return (
       <Card
         key={video.id}
@@ -56,7 +56,7 @@ export function ContinueWatching({ videos, onOpen }: ContinueWatchingProps) {
           showsHorizontalScrollIndicator={false}
           // Reaches into the gutters, so that cards scroll out at the pane's edge.
           style={{ marginHorizontal: -paddingHorizontal }}
-          contentContainerStyle={[styles.shelf, { paddingHorizontal }]}
+          contentContainerStyle={[styles.carousel, { paddingHorizontal }]}
         >
           {cards}
         </ScrollView>
@@ -68,7 +68,7 @@ export function ContinueWatching({ videos, onOpen }: ContinueWatchingProps) {
 }
 
 const styles = StyleSheet.create({
-  shelf: { gap: 12 },
+  carousel: { gap: 12 },
   card: { gap: 0, padding: 0, maxWidth: 400 },
   narrowCard: { width: 240 },
   cover: { borderRadius: 0 },

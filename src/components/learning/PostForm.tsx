@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { Controller, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { PhotoField } from '@/components/media/PhotoField';
@@ -6,8 +7,10 @@ import { Screen } from '@/components/ui/Screen';
 import { FormSelectField } from '@/components/ui/SelectField';
 import { FormTextField } from '@/components/ui/TextField';
 import { useToast } from '@/contexts/FeedbackContext';
+import { getNextFieldProps } from '@/forms/nextFieldProps';
 import { MAX_POST_PHOTO_COUNT, postFormSchema, type PostFormValues } from '@/forms/postForm';
 import { useDraft, useDraftForm } from '@/hooks/api/useDraft';
+import { useLeaveAfterWrite } from '@/hooks/learning/useLeaveAfterWrite';
 import { buildUnitOptions, useOrganization } from '@/hooks/organization/useOrganization';
 import { useAppNavigation } from '@/navigation/types';
 import type { WriteOutcome } from '@/services/offline/writeTypes';
@@ -31,11 +34,9 @@ export function PostForm(props: PostFormProps) {
   const hasDraft = useDraft(draftKey) !== undefined;
   const form = useDraftForm({ draftKey, schema: postFormSchema, defaultValues });
 
-  const submit = form.handleSubmit(async (values) => {
-    const { status } = await onSubmit(values, form);
-    // The user may have left while the photos were uploading.
-    if (status !== 'refused' && navigation.isFocused()) navigation.goBack();
-  });
+  const [isSavingPhotos, setIsSavingPhotos] = useState(false);
+  const leaveAfterWrite = useLeaveAfterWrite();
+  const submit = form.handleSubmit((values) => onSubmit(values, form).then(leaveAfterWrite));
 
   function leaveWithDraft() {
     showToast(t('learning.posts.draftSaved'));
@@ -52,10 +53,16 @@ export function PostForm(props: PostFormProps) {
             fill
             variant="secondary"
             label={t('common.saveDraft')}
-            isDisabled={!hasDraft || isSending}
+            isDisabled={!hasDraft || isSending || isSavingPhotos}
             onPress={leaveWithDraft}
           />
-          <Button fill label={submitLabel} isLoading={isSending} onPress={submit} />
+          <Button
+            fill
+            label={submitLabel}
+            isDisabled={isSavingPhotos}
+            isLoading={isSending}
+            onPress={submit}
+          />
         </>
       }
     >
@@ -64,8 +71,7 @@ export function PostForm(props: PostFormProps) {
         name="title"
         label={t('learning.title')}
         placeholder={t('learning.posts.titlePlaceholder')}
-        enterKeyHint="next"
-        onSubmitEditing={() => form.setFocus('body')}
+        {...getNextFieldProps(form, 'body')}
       />
       <FormTextField
         control={form.control}
@@ -86,6 +92,7 @@ export function PostForm(props: PostFormProps) {
             maxCount={MAX_POST_PHOTO_COUNT}
             value={field.value}
             onChange={field.onChange}
+            onSavingChange={setIsSavingPhotos}
           />
         )}
       />

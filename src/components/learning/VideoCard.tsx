@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { useIsPending } from '@/hooks/api/usePendingWrites';
 import { getVideoRecordKey } from '@/hooks/learning/useVideos';
 import type { Schemas } from '@/services/api/types';
-import { formatPlaybackTime, isInProgress } from '@/utils/videos';
+import { formatRemainingTime, isInProgress } from '@/utils/videos';
 import { VideoCover } from './VideoCover';
 
 export function VideoStatusBadge({ video }: { video: Schemas['Video'] }) {
@@ -18,7 +18,7 @@ export function VideoStatusBadge({ video }: { video: Schemas['Video'] }) {
     return <Badge label={t('learning.videos.completed')} tone="success" icon="check" />;
   }
   if (!isInProgress(video)) return <Badge label={t('learning.videos.notStarted')} />;
-  const time = formatPlaybackTime(video.durationSec - video.progress.positionSec);
+  const time = formatRemainingTime(video);
   return <Badge label={t('learning.videos.timeLeft', { time })} tone="info" />;
 }
 

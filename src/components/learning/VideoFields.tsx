@@ -10,7 +10,7 @@ import { listCategories } from '@/utils/videos';
 
 function CategoryField({ control }: { control: Control<VideoFormValues> }) {
   const { t } = useTranslation();
-  const categories = listCategories(useVideos().data?.items ?? []);
+  const categories = listCategories(useVideos().videos);
   const { field } = useController({ control, name: 'category' });
   return (
     <Column gap={10}>

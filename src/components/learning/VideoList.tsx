@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { usePendingVideos, useVideos } from '@/hooks/learning/useVideos';
 import type { Selection } from '@/navigation/ListDetail';
 import type { Schemas } from '@/services/api/types';
-import { listCategories } from '@/utils/videos';
+import { listCategories, searchVideos } from '@/utils/videos';
 import { ChoiceChips } from './ChoiceChips';
 import { ContinueWatching } from './ContinueWatching';
 import { VideoCard } from './VideoCard';
@@ -24,14 +24,6 @@ function groupByCategory(videos: Video[]): ListEntry[] {
   });
 }
 
-function matchesSearch({ title, category, description }: Video, search: string): boolean {
-  const foldText = (text: string) => text.normalize('NFKC').toLowerCase();
-  const text = foldText(`${title} ${category} ${description}`);
-  return foldText(search)
-    .split(/\s+/)
-    .every((word) => text.includes(word));
-}
-
 interface VideoListProps extends Selection {
   search: string;
   /** Undefined for people who cannot upload. */
@@ -40,16 +32,15 @@ interface VideoListProps extends Selection {
 
 export function VideoList({ search, selectedId, onSelect, onAdd }: VideoListProps) {
   const { t } = useTranslation();
-  const query = useVideos();
-  const videos = query.data?.items ?? [];
+  const { query, videos } = useVideos();
   const pendingVideos = usePendingVideos(videos);
   const categories = listCategories(videos);
   const [chosenCategory, setChosenCategory] = useState<string>();
   // The chosen category disappears with its last video.
   const category = categories.find((name) => name === chosenCategory);
   const isFiltered = search !== '' || category !== undefined;
-  const shownVideos = videos.filter(
-    (video) => (!category || video.category === category) && matchesSearch(video, search),
+  const shownVideos = searchVideos(videos, search).filter(
+    (video) => !category || video.category === category,
   );
 
   function renderEntry(entry: ListEntry) {

@@ -3,7 +3,7 @@ import { useEvent, useEventListener } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet } from 'react-native';
-import { useSaveVideoProgress } from '@/hooks/learning/useVideos';
+import { useSaveVideoProgress } from '@/hooks/learning/useSaveVideoProgress';
 import { useKeepActive } from '@/hooks/useKeepActive';
 import type { Schemas } from '@/services/api/types';
 import { trackPlayback } from '@/services/media/trackPlayback';

@@ -1,27 +1,19 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { PermissionBanner } from '@/components/media/PermissionBanner';
+import { PickerTile } from '@/components/media/PickerTile';
 import { Banner } from '@/components/ui/Banner';
 import { Button, IconButton } from '@/components/ui/Button';
 import { ItemCard } from '@/components/ui/Card';
 import { Field } from '@/components/ui/Field';
 import { IconTile } from '@/components/ui/Icon';
-import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
-import { useConfirm } from '@/contexts/FeedbackContext';
-import { usePlatform } from '@/contexts/PlatformContext';
-import type { useVideoUpload } from '@/hooks/media/useVideoUpload';
+import type { VideoUpload } from '@/hooks/media/useVideoUpload';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { useAppNavigation } from '@/navigation/types';
-import { radius } from '@/theme/metrics';
-import { createThemedStyles } from '@/theme/useColors';
-import { formatNumber } from '@/utils/format';
-
-const formatMegabytes = (byteCount: number) => formatNumber(byteCount / 1024 ** 2);
+import { UploadProgressCard } from './UploadProgressCard';
 
 interface VideoUploadFieldProps {
-  upload: ReturnType<typeof useVideoUpload>;
+  upload: VideoUpload;
   /** Of the file that is already on the server, if there is one. */
   uploadedFileName: string | undefined;
   error: string | undefined;
@@ -35,50 +27,15 @@ export function VideoUploadField({
   onRemove,
 }: VideoUploadFieldProps) {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const navigation = useAppNavigation();
-  const confirm = useConfirm();
   const isOnline = useIsOnline();
-  const { openPermissionSettings } = usePlatform().photos;
   const { state } = upload;
   const retryableVideo = state.status === 'failed' && state.video;
-
-  usePreventRemove(state.status === 'uploading', async ({ data }) => {
-    const isConfirmed = await confirm({
-      title: t('learning.upload.leaveTitle'),
-      message: t('learning.upload.leaveMessage'),
-      confirmLabel: t('learning.upload.leave'),
-      cancelLabel: t('learning.upload.stay'),
-      isDestructive: true,
-    });
-    if (isConfirmed) navigation.dispatch(data.action);
-  });
 
   function renderFile() {
     if (state.status === 'uploading') {
       const { video, fraction } = state;
-      const sizes = {
-        sent: formatMegabytes(video.byteCount * fraction),
-        total: formatMegabytes(video.byteCount),
-      };
       return (
-        <ItemCard
-          title={video.name}
-          description={
-            fraction < 1 ? t('learning.upload.sent', sizes) : t('learning.upload.finishing')
-          }
-          leading={<IconTile name="upload-cloud" />}
-          trailing={
-            <IconButton
-              icon="x"
-              variant="secondary"
-              label={t('learning.upload.cancel')}
-              onPress={upload.cancelUpload}
-            />
-          }
-        >
-          <ProgressBar label={t('learning.upload.progress')} fraction={fraction} />
-        </ItemCard>
+        <UploadProgressCard video={video} fraction={fraction} onCancel={upload.cancelUpload} />
       );
     }
     if (state.status === 'picking') {
@@ -103,7 +60,7 @@ export function VideoUploadField({
       );
     }
     return (
-      <Touchable disabled={!isOnline} style={styles.picker} onPress={upload.pickVideo}>
+      <PickerTile disabled={!isOnline} style={styles.picker} onPress={upload.pickVideo}>
         <IconTile
           name={isOnline ? 'upload-cloud' : 'wifi-off'}
           tone={isOnline ? 'info' : 'neutral'}
@@ -116,7 +73,7 @@ export function VideoUploadField({
         <Text variant="caption" color="secondary">
           {t('learning.upload.limits')}
         </Text>
-      </Touchable>
+      </PickerTile>
     );
   }
 
@@ -137,28 +94,10 @@ export function VideoUploadField({
         </Banner>
       )}
       {state.status === 'permissionRefused' && (
-        <Banner tone="warning" message={t('learning.upload.permissionRefused')}>
-          <Button
-            isCompact
-            variant="secondary"
-            label={t('media.openSettings')}
-            onPress={openPermissionSettings}
-          />
-        </Banner>
+        <PermissionBanner message={t('learning.upload.permissionRefused')} />
       )}
     </Field>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  picker: {
-    alignItems: 'center',
-    gap: 6,
-    padding: 20,
-    borderWidth: 1,
-    borderStyle: 'dashed',
-    borderRadius: radius.card,
-    borderColor: colors.inputBorder,
-    backgroundColor: colors.card,
-  },
-}));
+const styles = StyleSheet.create({ picker: { padding: 20 } });

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Field, type FieldProps } from '@/components/ui/Field';
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -12,8 +11,10 @@ import { usePlatform } from '@/contexts/PlatformContext';
 import { usePhotoPicker } from '@/hooks/media/usePhotoPicker';
 import { radius, TOUCH_TARGET } from '@/theme/metrics';
 import { createThemedStyles, useColors } from '@/theme/useColors';
+import { PermissionBanner } from './PermissionBanner';
 import { Photo } from './Photo';
 import { PhotoViewer } from './PhotoViewer';
+import { PickerTile } from './PickerTile';
 
 const TILE_SIZE = 80;
 
@@ -27,12 +28,12 @@ interface AddTileProps {
 function AddTile({ icon, text, label, onPress }: AddTileProps) {
   const styles = useStyles();
   return (
-    <Touchable aria-label={label} style={styles.addTile} onPress={() => onPress()}>
+    <PickerTile aria-label={label} style={styles.addTile} onPress={() => onPress()}>
       <Icon name={icon} size={22} color="accent" />
       <Text variant="caption" color="accent">
         {text}
       </Text>
-    </Touchable>
+    </PickerTile>
   );
 }
 
@@ -41,15 +42,21 @@ interface PhotoFieldProps extends FieldProps {
   value: string[];
   maxCount: number;
   onChange(paths: string[]): void;
+  /** Chosen photos reach `value` only once they are resized, so a form must not be sent meanwhile. */
+  onSavingChange?(isSaving: boolean): void;
 }
 
 /** Attaches photos from the camera or the library. It needs neither a connection nor a session. */
-export function PhotoField({ value, maxCount, onChange, error, ...fieldProps }: PhotoFieldProps) {
+export function PhotoField(props: PhotoFieldProps) {
+  const { value, maxCount, onChange, onSavingChange, error, ...fieldProps } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
-  const { Camera, openPermissionSettings } = usePlatform().photos;
-  const picker = usePhotoPicker((paths) => onChange([...value, ...paths]));
+  const { Camera } = usePlatform().photos;
+  const picker = usePhotoPicker({
+    onAdd: (paths) => onChange([...value, ...paths]),
+    onSavingChange,
+  });
   const [viewedIndex, setViewedIndex] = useState<number>();
 
   return (
@@ -76,7 +83,7 @@ export function PhotoField({ value, maxCount, onChange, error, ...fieldProps }: 
           </View>
         ))}
         {picker.isSaving && (
-          <View style={styles.addTile}>
+          <View style={[styles.photo, styles.placeholder]}>
             <ActivityIndicator aria-label={t('media.preparingPhoto')} color={colors.accent} />
           </View>
         )}
@@ -98,20 +105,14 @@ export function PhotoField({ value, maxCount, onChange, error, ...fieldProps }: 
         )}
       </Row>
       {picker.refusedOrigin && (
-        <Banner tone="warning" message={t(`media.permissionRefused.${picker.refusedOrigin}`)}>
+        <PermissionBanner message={t(`media.permissionRefused.${picker.refusedOrigin}`)}>
           <Button
             isCompact
             variant="secondary"
             label={t('media.continueWithoutPhoto')}
             onPress={picker.dismissRefusal}
           />
-          <Button
-            isCompact
-            variant="secondary"
-            label={t('media.openSettings')}
-            onPress={openPermissionSettings}
-          />
-        </Banner>
+        </PermissionBanner>
       )}
       {picker.isCameraOpen && (
         <Camera onCapture={picker.addCapturedPhoto} onClose={picker.closeCamera} />
@@ -129,19 +130,8 @@ export function PhotoField({ value, maxCount, onChange, error, ...fieldProps }: 
 
 const useStyles = createThemedStyles((colors) => ({
   photo: { width: TILE_SIZE, height: TILE_SIZE, borderRadius: radius.card },
-  addTile: {
-    minWidth: TILE_SIZE,
-    minHeight: TILE_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 6,
-    padding: 8,
-    borderWidth: 1,
-    borderStyle: 'dashed',
-    borderRadius: radius.card,
-    borderColor: colors.inputBorder,
-    backgroundColor: colors.card,
-  },
+  addTile: { minWidth: TILE_SIZE, minHeight: TILE_SIZE, padding: 8 },
+  placeholder: { justifyContent: 'center', backgroundColor: colors.inset },
   removeTarget: {
     position: 'absolute',
     top: -6,

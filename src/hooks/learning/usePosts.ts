@@ -6,8 +6,10 @@ import type { ErrorTargetForm } from '@/forms/showFormError';
 import { useApiPages, useApiQuery } from '@/hooks/api/useApiQuery';
 import { usePendingWrites } from '@/hooks/api/usePendingWrites';
 import { useWrite } from '@/hooks/api/useWrite';
-import { useOrganization } from '@/hooks/organization/useOrganization';
+import { findUnitName, useOrganization } from '@/hooks/organization/useOrganization';
 import type { Schemas } from '@/services/api/types';
+import { applyPendingEdits } from '@/utils/pendingEdits';
+import { getSearchOptions } from '@/utils/searchOptions';
 
 type Post = Schemas['KnowledgePost'];
 type PostForm = ErrorTargetForm<PostFormValues>;
@@ -19,20 +21,18 @@ export const getNewPostDraftKey = (id: string) => NEW_DRAFT_PREFIX + id;
 export const getPostEditDraftKey = (id: string) => `postEdit:${id}`;
 
 /** The posts that are queued for publication, newest first, and a function that applies a post's queued edits. */
-function useQueuedPostChanges() {
+function usePendingPosts() {
   const user = useCurrentUser();
   const stores = useOrganization().data?.stores;
   const creations = usePendingWrites('POST /knowledge-posts');
   const edits = usePendingWrites('PATCH /knowledge-posts/{id}');
-  const findStoreName = (id?: string | null) =>
-    stores?.find((store) => store.id === id)?.name ?? null;
 
-  const queuedPosts = creations.map(({ id, createdAt, input: { body } }): Post => ({
+  const pendingPosts = creations.map(({ id, createdAt, input: { body } }): Post => ({
     id,
     photoPaths: [],
     storeId: null,
     ...body,
-    storeName: findStoreName(body.storeId),
+    storeName: findUnitName(stores, body.storeId) ?? null,
     authorId: user.id,
     authorName: user.displayName,
     createdAt,
@@ -41,37 +41,37 @@ function useQueuedPostChanges() {
   }));
 
   function applyEdits(post: Post): Post {
-    const body = edits.filter(({ input }) => input.path.id === post.id).at(-1)?.input.body;
-    return body ? { ...post, ...body, storeName: findStoreName(body.storeId) } : post;
+    const edited = applyPendingEdits(post, edits);
+    if (edited.storeId === post.storeId) return edited;
+    return { ...edited, storeName: findUnitName(stores, edited.storeId) ?? null };
   }
 
-  return { queuedPosts: queuedPosts.reverse(), applyEdits };
+  return { pendingPosts: pendingPosts.reverse(), applyEdits };
 }
 
 export function usePosts(filter: { search: string; storeId: string | undefined }) {
   const { query, items = [] } = useApiPages(
     'GET /knowledge-posts',
     { query: filter },
-    // Searches expire, so that they do not crowd the feed out of the persisted cache.
-    { keepsPreviousData: true, gcTime: filter.search ? 60_000 : Infinity },
+    getSearchOptions(filter.search),
   );
-  const { queuedPosts, applyEdits } = useQueuedPostChanges();
+  const { pendingPosts, applyEdits } = usePendingPosts();
   const isFiltered = filter.search !== '' || filter.storeId !== undefined;
   const unsentPosts = isFiltered
     ? []
-    : queuedPosts.filter(({ id }) => !items.some((post) => post.id === id));
+    : pendingPosts.filter(({ id }) => !items.some((post) => post.id === id));
   return { query, isFiltered, posts: [...unsentPosts, ...items].map(applyEdits) };
 }
 
 export function usePost(id: string) {
-  const { queuedPosts, applyEdits } = useQueuedPostChanges();
-  const queuedPost = queuedPosts.find((post) => post.id === id);
+  const { pendingPosts, applyEdits } = usePendingPosts();
+  const pendingPost = pendingPosts.find((post) => post.id === id);
   const { data, error, isPaused, refetch } = useApiQuery(
     'GET /knowledge-posts/{id}',
     { path: { id } },
-    { enabled: !queuedPost, staleTime: 0 },
+    { enabled: !pendingPost, staleTime: 0 },
   );
-  const post = queuedPost ?? data;
+  const post = pendingPost ?? data;
   return { data: post && applyEdits(post), error, isPaused, refetch };
 }
 

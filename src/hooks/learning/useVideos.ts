@@ -1,4 +1,3 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
 import type { ErrorTargetForm } from '@/forms/showFormError';
@@ -6,8 +5,8 @@ import type { VideoFormValues } from '@/forms/videoForm';
 import { useApiPages, useApiQuery } from '@/hooks/api/useApiQuery';
 import { usePendingWrites } from '@/hooks/api/usePendingWrites';
 import { useWrite } from '@/hooks/api/useWrite';
-import type { RequestInput, ResponseBody, Schemas } from '@/services/api/types';
-import type { PlaybackPosition } from '@/services/media/trackPlayback';
+import type { RequestInput, Schemas } from '@/services/api/types';
+import { applyPendingEdits } from '@/utils/pendingEdits';
 
 type Video = Schemas['Video'];
 type VideoForm = ErrorTargetForm<VideoFormValues>;
@@ -15,9 +14,15 @@ type VideoForm = ErrorTargetForm<VideoFormValues>;
 export const getVideoRecordKey = (id: string) => `video:${id}`;
 export const getVideoDraftKey = (id = 'new') => `video:${id}`;
 
-/** The whole library. Each screen that opens refetches it, to resume where another device stopped. */
+/**
+ * The whole library, with the queued edits applied. Each screen that opens refetches it, to resume where another
+ * device stopped.
+ */
 export function useVideos() {
-  return useApiQuery('GET /videos', {}, { staleTime: 0 });
+  const query = useApiQuery('GET /videos', {}, { staleTime: 0 });
+  const edits = usePendingWrites('PATCH /videos/{id}');
+  const videos = query.data?.items.map((video) => applyPendingEdits(video, edits)) ?? [];
+  return { query, videos };
 }
 
 /** The queued publications that `videos` does not hold yet. */
@@ -36,37 +41,6 @@ export function useVideoViewers(
     { path: { id }, query },
     { keepsPreviousData: true },
   );
-}
-
-/** Returns a function that shows the position at once and queues it for the server. */
-export function useSaveVideoProgress({ id, title }: Video) {
-  const { t } = useTranslation();
-  const { send } = useWrite();
-  const queryClient = useQueryClient();
-
-  function updateCachedProgress(change: Partial<Schemas['VideoProgress']>) {
-    const updateVideo = (video: Video) =>
-      video.id === id ? { ...video, progress: { ...video.progress, ...change } } : video;
-    queryClient.setQueryData<ResponseBody<'GET /videos'>>(
-      ['GET /videos', {}],
-      (page) => page && { ...page, items: page.items.map(updateVideo) },
-    );
-  }
-
-  return async function saveProgress(position: PlaybackPosition) {
-    const watchedAt = new Date().toISOString();
-    updateCachedProgress({ positionSec: position.positionSec, watchedAt });
-    const outcome = await send(
-      'PUT /videos/{id}/progress',
-      { path: { id }, body: { ...position, watchedAt } },
-      {
-        recordKey: getVideoRecordKey(id),
-        label: t('learning.writeLabels.progress', { title }),
-        isAutosave: true,
-      },
-    );
-    if (outcome.status === 'sent') updateCachedProgress(outcome.data);
-  };
 }
 
 export function useVideoWrites() {

@@ -1,17 +1,15 @@
-import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { usePlatform } from '@/contexts/PlatformContext';
-import type { PhotoFiles, PhotoOrigin } from '@/services/platform/MediaServices';
+import { savePhoto } from '@/services/media/savePhoto';
+import type { PhotoOrigin } from '@/services/platform/MediaServices';
 
-/** Stores an image on the device, and returns the storage path that it will have on the server. */
-export async function savePhoto(photoFiles: PhotoFiles, sourceUri: string): Promise<string> {
-  const path = `${randomUUID()}.jpg`;
-  await photoFiles.save(path, sourceUri);
-  return path;
+interface PhotoPickerCallbacks {
+  onAdd(paths: string[]): void;
+  onSavingChange?(isSaving: boolean): void;
 }
 
 /** Gets photos from the camera or the library, asking for the permission only at that moment. */
-export function usePhotoPicker(onAdd: (paths: string[]) => void) {
+export function usePhotoPicker({ onAdd, onSavingChange }: PhotoPickerCallbacks) {
   const { photos } = usePlatform();
   const [isCameraOpen, setIsCameraOpen] = useState(false);
   const [isSaving, setIsSaving] = useState(false);
@@ -30,13 +28,15 @@ export function usePhotoPicker(onAdd: (paths: string[]) => void) {
     try {
       const uris = await getUris();
       setIsSaving(true);
+      onSavingChange?.(true);
       // One at a time, because each decoded photo takes tens of megabytes.
       for (const uri of uris) paths.push(await savePhoto(photos.files, uri));
     } catch {
       setHasFailed(true);
     }
-    setIsSaving(false);
     if (paths.length > 0) onAdd(paths);
+    setIsSaving(false);
+    onSavingChange?.(false);
   }
 
   return {

@@ -4,14 +4,14 @@ import { usePlatform } from '@/contexts/PlatformContext';
 import { useSession } from '@/contexts/SessionContext';
 import { useKeepActive } from '@/hooks/useKeepActive';
 import { buildMediaSource } from '@/services/media/buildMediaSource';
+import { savePhoto } from '@/services/media/savePhoto';
 import type { PickedVideo } from '@/services/platform/MediaServices';
 import { translateErrorCode } from '@/utils/errorMessages';
-import { savePhoto } from './usePhotoPicker';
 
 /** The server's limit, checked here because iOS copies the whole file before it sends the first byte. */
 const MAX_VIDEO_BYTES = 2 * 1024 ** 3;
 
-export type VideoUploadState =
+type VideoUploadState =
   /** `picking` lasts until the system has copied or converted the video, which can take minutes. */
   | { status: 'idle' | 'picking' | 'permissionRefused' }
   | { status: 'uploading'; video: PickedVideo; fraction: number }
@@ -91,3 +91,5 @@ export function useVideoUpload({ onUploaded, onCover }: VideoUploadCallbacks) {
 
   return { state, pickVideo, uploadVideo, cancelUpload };
 }
+
+export type VideoUpload = ReturnType<typeof useVideoUpload>;

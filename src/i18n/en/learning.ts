@@ -106,5 +106,3 @@ export const learning = {
     storeTagHint: 'A tag helps people filter. Everyone in the company can read the post.',
   },
 };
-
-export const learningErrors = {};

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DiscardDraftButton } from '@/components/learning/DiscardDraftButton';
@@ -8,18 +9,11 @@ import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { videoFormSchema } from '@/forms/videoForm';
 import { useDraftForm } from '@/hooks/api/useDraft';
+import { useLeaveAfterWrite } from '@/hooks/learning/useLeaveAfterWrite';
 import { getVideoDraftKey, useVideoWrites } from '@/hooks/learning/useVideos';
 import { useVideoUpload } from '@/hooks/media/useVideoUpload';
-import { useAppNavigation, useRouteParams } from '@/navigation/types';
+import { useRouteParams } from '@/navigation/types';
 import type { Schemas } from '@/services/api/types';
-import type { WriteOutcome } from '@/services/offline/writeTypes';
-
-function useLeaveAfterWrite() {
-  const navigation = useAppNavigation();
-  return ({ status }: WriteOutcome) => {
-    if (status !== 'refused' && navigation.isFocused()) navigation.goBack();
-  };
-}
 
 export function NewVideoScreen() {
   const { t } = useTranslation();
@@ -39,15 +33,25 @@ export function NewVideoScreen() {
     },
   });
   const { field, fieldState } = useController({ control: form.control, name: 'storagePath' });
+  const [capturedCoverPath, setCapturedCoverPath] = useState<string>();
   const upload = useVideoUpload({
     onUploaded(storagePath, fileName) {
       form.setValue('fileName', fileName);
       field.onChange(storagePath);
     },
-    onCover: (path) => form.setValue('coverPath', form.getValues('coverPath') ?? path),
+    onCover(path) {
+      setCapturedCoverPath(path);
+      if (form.getValues('coverPath') === null) form.setValue('coverPath', path);
+    },
   });
   const isUploading = upload.state.status === 'uploading';
   const publish = form.handleSubmit((values) => createVideo(values, form).then(leaveAfterWrite));
+
+  function removeVideo() {
+    field.onChange('');
+    // A cover that the admin chose is kept.
+    if (form.getValues('coverPath') === capturedCoverPath) form.setValue('coverPath', null);
+  }
 
   return (
     <Screen
@@ -67,7 +71,7 @@ export function NewVideoScreen() {
         upload={upload}
         uploadedFileName={field.value ? form.getValues('fileName') : undefined}
         error={fieldState.error?.message}
-        onRemove={() => field.onChange('')}
+        onRemove={removeVideo}
       />
       <VideoFields control={form.control} />
     </Screen>

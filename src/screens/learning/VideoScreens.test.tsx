@@ -3,11 +3,11 @@ import type { Schemas } from '@/services/api/types';
 import type { VideoServices, VideoUploadOptions } from '@/services/platform/MediaServices';
 import { FAKE_API_URL, FakeHttpServer } from '../../../dev/FakeHttpServer';
 import { setOnline } from '../../../test/device';
-import { buildProgress, buildVideo } from '../../../test/factories/learning';
+import { buildProgress, buildVideo, buildViewer } from '../../../test/factories/learning';
 import { buildOrganization } from '../../../test/factories/session';
 import { createFakeVideos } from '../../../test/fakeMedia';
 import { FakeVideoPlayer } from '../../../test/fakeVideoPlayer';
-import { pressButton } from '../../../test/pressButton';
+import { pressButton, pressDialogButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
 
 const admin = { role: 'admin' } as const;
@@ -126,7 +126,7 @@ describe('uploading', () => {
     return app;
   }
 
-  async function startEndlessUpload(): Promise<VideoUploadOptions> {
+  async function startUnfinishedUpload(): Promise<VideoUploadOptions> {
     const upload = jest.fn().mockReturnValue(new Promise(() => {}));
     await chooseVideo({ upload });
     return upload.mock.calls[0][2];
@@ -142,6 +142,7 @@ describe('uploading', () => {
 
     await pressButton('Publish');
 
+    await screen.findByText('Video published');
     const coverPath = `${server.getRequests('POST /media')[0]?.query.id}.jpg`;
     expect(server.getRequests('POST /videos')).toMatchObject([
       { body: { title: 'Knife basics', storagePath: 'clip.mp4', coverPath } },
@@ -149,7 +150,7 @@ describe('uploading', () => {
   });
 
   it('shows the progress', async () => {
-    const { onProgress } = await startEndlessUpload();
+    const { onProgress } = await startUnfinishedUpload();
 
     act(() => onProgress(0.4));
 
@@ -157,7 +158,7 @@ describe('uploading', () => {
   });
 
   it('aborts the request on cancel', async () => {
-    const { signal } = await startEndlessUpload();
+    const { signal } = await startUnfinishedUpload();
 
     await pressButton('Cancel upload');
 
@@ -165,7 +166,7 @@ describe('uploading', () => {
   });
 
   it('asks before leaving', async () => {
-    await startEndlessUpload();
+    await startUnfinishedUpload();
 
     await pressButton('Back');
 
@@ -207,6 +208,15 @@ describe('uploading', () => {
     expect(screen.getByText('Uploaded')).toBeOnTheScreen();
   });
 
+  it('removes the captured cover with its video', async () => {
+    await chooseVideo();
+    await screen.findByRole('button', { name: 'View photo 1' });
+
+    await pressButton('Remove video');
+
+    expect(screen.queryByRole('button', { name: 'View photo 1' })).not.toBeOnTheScreen();
+  });
+
   it('keeps a finished upload across a restart', async () => {
     const { restart } = await chooseVideo();
 
@@ -227,9 +237,22 @@ describe('managing', () => {
 
     await pressButton('Save');
 
+    await screen.findByText('Saved');
     expect(server.getRequests('PATCH /videos/{id}')).toMatchObject([
       { body: { title: 'Knife skills' } },
     ]);
+  });
+
+  it('reopens the form with an edit that was saved offline', async () => {
+    await renderApp(createServer(video), { user: admin, path: videoPath });
+    await pressButton('Edit video');
+    await setOnline(false);
+    fireEvent.changeText(screen.getByLabelText('Title'), 'Knife skills');
+    await pressButton('Save');
+
+    await pressButton('Edit video');
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Knife skills');
   });
 
   it('deletes after a confirmation', async () => {
@@ -237,29 +260,35 @@ describe('managing', () => {
     await renderApp(server, { user: admin, path: videoPath });
     await pressButton('Delete video');
 
-    await pressButton('Delete');
+    await pressDialogButton('Delete');
 
+    await screen.findByText('Video deleted');
     expect(server.getRequests('DELETE /videos/{id}')).toHaveLength(1);
   });
+});
+
+describe('who has watched', () => {
+  async function openViewers() {
+    const page = { items: [buildViewer()], nextCursor: null, userCount: 3, completedCount: 2 };
+    const server = createServer(buildVideo({ allowedActions: ['viewCompletions'] }));
+    server.on('GET /videos/{id}/viewers', { body: page });
+    await renderApp(server, { user: { role: 'manager' }, path: videoPath });
+    await pressButton(/^Who has watched/);
+  }
 
   it('shows a manager how far each person has watched', async () => {
-    const viewer = {
-      userId: 'user-2',
-      displayName: 'Kei Tanaka',
-      storeName: null,
-      positionSec: 40,
-      completedAt: null,
-    };
-    const server = createServer(buildVideo({ allowedActions: ['viewCompletions'] })).on(
-      'GET /videos/{id}/viewers',
-      {
-        body: { items: [viewer], nextCursor: null, userCount: 3, completedCount: 2 },
-      },
-    );
-    await renderApp(server, { user: { role: 'manager' }, path: videoPath });
-
-    await pressButton(/^Who has watched/);
+    await openViewers();
 
     expect(await screen.findByText('40% watched')).toBeOnTheScreen();
+  });
+
+  it('lists nobody as completed while offline without a cached result', async () => {
+    await openViewers();
+    await screen.findByText('Kei Tanaka');
+    await setOnline(false);
+
+    fireEvent.press(screen.getByRole('radio', { name: 'Completed' }));
+
+    expect(await screen.findByText('You are offline')).toBeOnTheScreen();
   });
 });

@@ -5,7 +5,7 @@ import { setOnline } from '../../../test/device';
 import { buildPost } from '../../../test/factories/learning';
 import { buildOrganization } from '../../../test/factories/session';
 import { createFakePhotos } from '../../../test/fakeMedia';
-import { pressButton } from '../../../test/pressButton';
+import { pressButton, pressDialogButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
 
 const path = 'tabs/learn?view=posts';
@@ -88,7 +88,7 @@ describe('writing', () => {
 
     await pressButton('Publish');
 
-    expect(screen.getAllByText('Fill this in.')).toHaveLength(2);
+    expect(await screen.findAllByText('Fill this in.')).toHaveLength(2);
   });
 
   it('publishes without a photo after the camera is refused', async () => {
@@ -101,9 +101,21 @@ describe('writing', () => {
 
     await pressButton('Publish');
 
+    await screen.findByText('Post published');
     expect(server.getRequests('POST /knowledge-posts')).toMatchObject([
       { body: { title: 'Closing the bar', storeId: 'store-1', photoPaths: [] } },
     ]);
+  });
+
+  it('cannot be published while a photo is being prepared', async () => {
+    const photos = createFakePhotos();
+    photos.files.save = () => new Promise(() => {});
+    await renderApp(createServer(), { user, path, services: { photos } });
+    await writePost();
+
+    await pressButton(/^Library/);
+
+    expect(screen.getByRole('button', { name: 'Publish' })).toBeDisabled();
   });
 
   it('reopens a draft with its photo after a restart', async () => {
@@ -123,7 +135,7 @@ describe('writing', () => {
     await writePost();
     await pressButton('Discard');
 
-    await pressButton('Discard draft');
+    await pressDialogButton('Discard draft');
 
     expect(screen.queryByText('Closing the bar')).not.toBeOnTheScreen();
   });
@@ -193,8 +205,9 @@ describe('changing', () => {
     await renderApp(server, { user, path: 'learn/post_post-1' });
     await pressButton('Delete post');
 
-    await pressButton('Delete');
+    await pressDialogButton('Delete');
 
+    await screen.findByText('Post deleted');
     expect(server.getRequests('DELETE /knowledge-posts/{id}')).toHaveLength(1);
   });
 });

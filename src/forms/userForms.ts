@@ -2,18 +2,22 @@ import { z } from 'zod';
 import { i18n } from '@/i18n';
 import { createRequiredTextSchema, createTextSchema, emailSchema, nameSchema } from './fields';
 
+export const roleSchema = z.enum(['staff', 'manager', 'admin']);
+
 const userDetailsSchema = z.object({
   displayName: nameSchema,
   email: emailSchema,
-  role: z.enum(['staff', 'manager', 'admin']),
+  role: roleSchema,
   storeId: z.string().nullable(),
   gradeId: z.string().nullable(),
   courseId: z.string().nullable(),
 });
 
+type UserDetails = z.infer<typeof userDetailsSchema>;
+
 /** `savedValues` holds the details that the form started from, and is stored with its draft. */
 export const userFormSchema = userDetailsSchema.extend({
-  savedValues: z.custom<z.infer<typeof userDetailsSchema>>(),
+  savedValues: z.custom<UserDetails>(),
 });
 
 export const interviewFormSchema = z.object({
@@ -45,3 +49,15 @@ export type UserFormValues = z.infer<typeof userFormSchema>;
 export type InterviewFormValues = z.infer<typeof interviewFormSchema>;
 export type QualificationFormValues = z.infer<typeof qualificationFormSchema>;
 export type CareerEntryFormValues = z.infer<typeof careerEntryFormSchema>;
+
+/** Keeps the edited fields only, so that saving an old draft undoes no change that another admin has made since. */
+export function pickChangedFields({
+  savedValues,
+  ...values
+}: UserFormValues): Partial<UserDetails> {
+  return Object.fromEntries(
+    Object.entries(values).filter(
+      ([name, value]) => savedValues[name as keyof typeof values] !== value,
+    ),
+  );
+}

@@ -1,4 +1,6 @@
 import type { Schemas } from '@/services/api/types';
+import { FakeHttpServer } from '../../dev/FakeHttpServer';
+import { buildOrganization } from './session';
 
 const user = {
   id: 'user-2',
@@ -98,4 +100,25 @@ export function buildProfileEvaluation(): Schemas['UserProfile']['evaluations'][
     weightedScore: 4.2,
     finalRating: 'A',
   };
+}
+
+export function buildAccessEvent(): Schemas['AccessEvent'] {
+  return {
+    id: 1,
+    action: 'changed',
+    actor: { id: 'user-3', name: 'Alex Rivera' },
+    user: { id: user.id, name: user.displayName },
+    changes: [{ field: 'role', from: 'staff', to: 'admin' }],
+    createdAt: '2027-03-01T15:00:00.000Z',
+  };
+}
+
+/** Serves a company with one person, whose changes all succeed. */
+export function createUsersServer(profile: Partial<Schemas['UserProfile']> = {}) {
+  return new FakeHttpServer()
+    .on('GET /organization', { body: buildOrganization() })
+    .on('GET /users', { body: { items: [buildUserSummary()], nextCursor: null } })
+    .on('GET /users/{id}', { body: buildUserProfile(profile) })
+    .on('POST /users/{id}/change-preview', { body: buildChangePreview() })
+    .on('PATCH /users/{id}', { body: buildUserSummary() });
 }

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { UnitField } from '@/components/organization/UnitField';
 import { FormDateTimeField } from '@/components/ui/DateTimeField';
-import { FormSelectField } from '@/components/ui/SelectField';
 import { FormTextField } from '@/components/ui/TextField';
 import { careerEntryFormSchema } from '@/forms/userForms';
-import { buildUnitOptions, useOrganization } from '@/hooks/organization/useOrganization';
 import { useToday } from '@/hooks/useNow';
 import type { Schemas } from '@/services/api/types';
 import { RecordSheet } from './RecordSheet';
@@ -18,7 +17,6 @@ interface CareerEntrySheetProps {
 export function CareerEntrySheet({ profile, entry, onClose }: CareerEntrySheetProps) {
   const { t } = useTranslation();
   const today = useToday(profile.timeZone);
-  const stores = useOrganization().data?.stores;
   const { text = '', from = today, to = null, storeId = profile.storeId } = entry ?? {};
   return (
     <RecordSheet
@@ -54,16 +52,7 @@ export function CareerEntrySheet({ profile, entry, onClose }: CareerEntrySheetPr
             label={t('users.career.to')}
             optional={{ emptyLabel: t('users.career.noEnd'), initialValue: today }}
           />
-          <FormSelectField
-            control={control}
-            name="storeId"
-            icon="map-pin"
-            label={t('common.store')}
-            options={[
-              { value: null, label: t('common.none') },
-              ...buildUnitOptions(stores, storeId),
-            ]}
-          />
+          <UnitField control={control} name="storeId" kind="store" savedId={storeId} />
         </>
       )}
     />

@@ -5,14 +5,13 @@ import { PendingBadge } from '@/components/ui/Badge';
 import { Icon, IconTile, type IconName } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
-import { useOrganization } from '@/hooks/organization/useOrganization';
-import { useCareerEntries, type Listed } from '@/hooks/users/useUserRecords';
+import { findUnitName, useOrganization } from '@/hooks/organization/useOrganization';
+import { useCareerEntries } from '@/hooks/users/useUserRecords';
 import type { Schemas } from '@/services/api/types';
 import type { Tone } from '@/theme/colors';
 import { createThemedStyles } from '@/theme/useColors';
 import { formatDate, formatRange, joinDetails } from '@/utils/format';
 import { CareerEntrySheet } from './CareerEntrySheet';
-import { findUnitName } from './findUnitName';
 import { ProfileItems, ProfileSection } from './ProfileSection';
 import { RowContainer } from './RowContainer';
 
@@ -28,7 +27,7 @@ const markers: Record<CareerEntry['kind'], { name: IconName; tone: Tone }> = {
 };
 
 interface TimelineRowProps {
-  entry: Listed<CareerEntry>;
+  entry: CareerEntry & { isPending: boolean };
   storeName: string | undefined;
   isLast: boolean;
   onPress?(): void;

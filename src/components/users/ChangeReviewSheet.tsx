@@ -6,13 +6,12 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useCurrentUser } from '@/contexts/SessionContext';
-import { useOrganization } from '@/hooks/organization/useOrganization';
+import { findUnitName, unitKinds, useOrganization } from '@/hooks/organization/useOrganization';
 import type { UserChange, UserChangeReview } from '@/hooks/users/useUserChange';
 import type { Schemas } from '@/services/api/types';
 import { radius } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
 import { FieldChange } from './FieldChange';
-import { findUnitName } from './findUnitName';
 import { listChangeEffects } from './listChangeEffects';
 
 function listFieldChanges(
@@ -23,7 +22,7 @@ function listFieldChanges(
   const textChanges = (['displayName', 'email', 'role'] as const)
     .filter((field) => field in change)
     .map((field) => ({ field, from: profile[field], to: change[field] ?? null }));
-  const unitChanges = (['store', 'grade', 'course'] as const)
+  const unitChanges = unitKinds
     .filter((field) => `${field}Id` in change)
     .map((field) => ({
       field,

@@ -5,6 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
+import { unitKinds } from '@/hooks/organization/useOrganization';
 import type { Schemas } from '@/services/api/types';
 import { radius } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
@@ -37,7 +38,7 @@ export function ProfileSummary({ profile }: { profile: Schemas['UserProfile'] })
         </Row>
       </Column>
       <Row align="stretch">
-        {(['store', 'grade', 'course'] as const).map((kind) => (
+        {unitKinds.map((kind) => (
           <Column key={kind} accessible gap={2} align="center" fill style={styles.fact}>
             <Row gap={4}>
               <Icon name={unitIcons[kind]} size={14} />

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow, FilterChip } from '@/components/ui/Chip';
 import { useCurrentUser } from '@/contexts/SessionContext';
-import { buildUnitOptions, useOrganization } from '@/hooks/organization/useOrganization';
+import { buildUnitOptions, unitKinds, useOrganization } from '@/hooks/organization/useOrganization';
 import type { UserFilter } from '@/hooks/users/useUsers';
 
 const statuses = ['active', 'invited', 'disabled'] as const;
@@ -16,9 +16,7 @@ export function UserFilters({
   const { t } = useTranslation();
   const organization = useOrganization().data;
   const isAdmin = useCurrentUser().role === 'admin';
-  const unitKinds = isAdmin
-    ? (['store', 'grade', 'course'] as const)
-    : (['grade', 'course'] as const);
+  const filterKinds = unitKinds.filter((kind) => isAdmin || kind !== 'store');
   return (
     <ChipRow>
       <Chip
@@ -27,7 +25,7 @@ export function UserFilters({
         isSelected={filter.expiring !== undefined}
         onPress={() => onChange({ ...filter, expiring: filter.expiring ? undefined : 'true' })}
       />
-      {unitKinds.map((kind) => (
+      {filterKinds.map((kind) => (
         <FilterChip
           key={kind}
           label={t(`common.${kind}`)}

@@ -1,38 +1,30 @@
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { unitIcons } from '@/components/organization/unitIcons';
+import { EmailField } from '@/components/auth/CredentialFields';
+import { UnitField } from '@/components/organization/UnitField';
+import { Hint } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
-import { Section } from '@/components/ui/Section';
-import { FormSelectField } from '@/components/ui/SelectField';
 import { FormTextField } from '@/components/ui/TextField';
 import { useSession } from '@/contexts/SessionContext';
-import { userFormSchema } from '@/forms/userForms';
+import { pickChangedFields, userFormSchema } from '@/forms/userForms';
 import { useDraftForm } from '@/hooks/api/useDraft';
-import { buildUnitOptions, useOrganization } from '@/hooks/organization/useOrganization';
-import {
-  getUserDraftKey,
-  pickChangedFields,
-  useUserChange,
-  type UserChangeReview,
-} from '@/hooks/users/useUserChange';
+import { getUserDraftKey, useUserChange, type UserChangeReview } from '@/hooks/users/useUserChange';
 import type { Schemas } from '@/services/api/types';
 import { ChangeReviewSheet } from './ChangeReviewSheet';
 import { DraftNotice } from './DraftNotice';
+import { RoleField } from './RoleField';
 
 const MAX_WIDTH = 560;
-const roles = ['staff', 'manager', 'admin'] as const;
 
-export function UserForm({
-  profile,
-  onClose,
-}: {
+interface UserFormProps {
   profile: Schemas['UserProfile'];
   onClose(): void;
-}) {
+}
+
+export function UserForm({ profile, onClose }: UserFormProps) {
   const { t } = useTranslation();
   const { drafts } = useSession();
-  const organization = useOrganization().data;
   const draftKey = getUserDraftKey(profile.id);
   const { displayName, email, role, storeId, gradeId, courseId } = profile;
   const savedValues = { displayName, email, role, storeId, gradeId, courseId };
@@ -42,7 +34,6 @@ export function UserForm({
     defaultValues: { ...savedValues, savedValues },
   });
   const { control } = form;
-  const selectedRole = useWatch({ control, name: 'role' });
   const { review, startReview, confirmReview, cancelReview, isPreviewing, isSending } =
     useUserChange(profile, form);
 
@@ -67,7 +58,8 @@ export function UserForm({
       }
     >
       <DraftNotice draftKey={draftKey} onDiscard={onClose} />
-      <Section title={t('users.edit.account')}>
+      <Card>
+        <EmailField control={control} name="email" hint={t('users.edit.emailHint')} />
         <FormTextField
           control={control}
           name="displayName"
@@ -76,46 +68,16 @@ export function UserForm({
           autoCapitalize="words"
           autoCorrect={false}
         />
-        <FormTextField
-          control={control}
-          name="email"
-          icon="mail"
-          label={t('users.fields.email')}
-          hint={t('users.edit.emailHint')}
-          inputMode="email"
-          autoCapitalize="none"
-          autoComplete="off"
-          autoCorrect={false}
-        />
-        <FormSelectField
-          control={control}
-          name="role"
-          icon="shield"
-          label={t('common.role')}
-          hint={t(`users.edit.roleHints.${selectedRole}`)}
-          options={roles.map((value) => ({
-            value,
-            label: t(`common.roles.${value}`),
-            description: t(`users.edit.roleHints.${value}`),
-          }))}
-        />
-      </Section>
-      <Section title={t('users.edit.position')}>
-        {(['store', 'grade', 'course'] as const).map((kind) => (
-          <FormSelectField
-            key={kind}
-            control={control}
-            name={`${kind}Id`}
-            icon={unitIcons[kind]}
-            label={t(`common.${kind}`)}
-            hint={kind === 'course' ? t('users.edit.gradeHint') : undefined}
-            options={[
-              { value: null, label: t('common.none') },
-              ...buildUnitOptions(organization?.[`${kind}s`], profile[`${kind}Id`]),
-            ]}
-          />
-        ))}
-      </Section>
+      </Card>
+      <Card>
+        <RoleField control={control} name="role" />
+        <UnitField control={control} name="storeId" kind="store" savedId={storeId} />
+      </Card>
+      <Card>
+        <UnitField control={control} name="gradeId" kind="grade" savedId={gradeId} />
+        <UnitField control={control} name="courseId" kind="course" savedId={courseId} />
+        <Hint message={t('users.edit.gradeHint')} />
+      </Card>
       {review && (
         <ChangeReviewSheet
           profile={profile}

@@ -4,7 +4,7 @@ import { i18n } from '@/i18n';
 import type { Schemas } from '@/services/api/types';
 import type { Tone } from '@/theme/colors';
 
-export interface ChangeEffect {
+interface ChangeEffect {
   icon: IconName;
   tone: Tone;
   text: string;

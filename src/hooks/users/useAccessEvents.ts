@@ -3,7 +3,7 @@ import { useCurrentUser } from '@/contexts/SessionContext';
 import { useApiPages } from '@/hooks/api/useApiQuery';
 import type { Schemas } from '@/services/api/types';
 import { getLocalDate } from '@/utils/dates';
-import { useSearchOptions } from './useSearchOptions';
+import { getSearchOptions } from '@/utils/searchOptions';
 
 interface AccessEventFilter {
   search?: string;
@@ -17,7 +17,7 @@ export function useAccessEvents(filter: AccessEventFilter) {
   const { query, items } = useApiPages(
     'GET /access-events',
     { query: filter },
-    useSearchOptions(filter.search),
+    getSearchOptions(filter.search),
   );
   const events = useMemo(() => {
     const dates = items?.map(({ createdAt }) => getLocalDate(new Date(createdAt), timeZone)) ?? [];

@@ -21,15 +21,6 @@ export interface UserChangeReview {
 
 export const getUserDraftKey = (id: string) => `user:${id}`;
 
-/** Keeps the edited fields only, so that saving an old draft undoes no change that another admin has made since. */
-export function pickChangedFields({ savedValues, ...values }: UserFormValues): UserChange {
-  return Object.fromEntries(
-    Object.entries(values).filter(
-      ([name, value]) => savedValues[name as keyof typeof values] !== value,
-    ),
-  );
-}
-
 export function useHasPendingUserChange(id: string): boolean {
   return usePendingWrites('PATCH /users/{id}').some(({ input }) => input.path.id === id);
 }

@@ -11,11 +11,11 @@ import type {
 import { usePendingWrites } from '@/hooks/api/usePendingWrites';
 import { useWrite } from '@/hooks/api/useWrite';
 import type { Schemas } from '@/services/api/types';
+import { applyPendingEdits } from '@/utils/pendingEdits';
 
 /** The record's segment in API paths. */
 export type RecordKind = 'career-entries' | 'qualifications' | 'interviews';
 export type RecordValues = CareerEntryFormValues | InterviewFormValues | QualificationFormValues;
-export type Listed<Item> = Item & { isPending?: boolean };
 
 type Profile = Schemas['UserProfile'];
 
@@ -23,29 +23,28 @@ export function getRecordDraftKey(kind: RecordKind, userId: string, recordId = '
   return `${kind}:${userId}:${recordId}`;
 }
 
-/** Applies the queued writes to `storedItems`. `queuedItems` are the queued creations for every user, oldest first. */
+/** Applies the queued writes to `storedItems`. `createdItems` are the queued creations for every user, oldest first. */
 function useItemsWithPendingWrites<Item extends { id: string; userId: string }>(
   kind: RecordKind,
   userId: string,
   storedItems: Item[],
-  queuedItems: NoInfer<Item>[],
-): Listed<Item>[] {
-  const updates = usePendingWrites(`PATCH /${kind}/{id}`);
-  const deletions = usePendingWrites(`DELETE /${kind}/{id}`);
-  const newItems = queuedItems
+  createdItems: NoInfer<Item>[],
+): (Item & { isPending: boolean })[] {
+  const edits = usePendingWrites(`PATCH /${kind}/{id}`);
+  const deletedIds = usePendingWrites(`DELETE /${kind}/{id}`).map(({ input }) => input.path.id);
+  const newItems = createdItems
     .filter((item) => item.userId === userId && !storedItems.some(({ id }) => id === item.id))
-    .map((item) => ({ ...item, isPending: true }))
     .reverse();
   return [...newItems, ...storedItems]
-    .filter((item) => !deletions.some(({ input }) => input.path.id === item.id))
-    .map((item) => {
-      const update = updates.filter(({ input }) => input.path.id === item.id).at(-1);
-      return update ? { ...item, ...update.input.body, isPending: true } : item;
-    });
+    .filter((item) => !deletedIds.includes(item.id))
+    .map((item) => ({
+      ...applyPendingEdits(item, edits),
+      isPending: newItems.includes(item) || edits.some(({ input }) => input.path.id === item.id),
+    }));
 }
 
 export function useCareerEntries(profile: Profile) {
-  const queuedItems = usePendingWrites('POST /users/{id}/career-entries').map(
+  const createdItems = usePendingWrites('POST /users/{id}/career-entries').map(
     ({ id, input }): Schemas['CareerEntry'] => ({
       id,
       userId: input.path.id,
@@ -59,12 +58,12 @@ export function useCareerEntries(profile: Profile) {
     'career-entries',
     profile.id,
     profile.careerEntries,
-    queuedItems,
+    createdItems,
   );
 }
 
 export function useQualifications(profile: Profile) {
-  const queuedItems = usePendingWrites('POST /users/{id}/qualifications').map(
+  const createdItems = usePendingWrites('POST /users/{id}/qualifications').map(
     ({ id, input }): Schemas['Qualification'] => ({
       id,
       userId: input.path.id,
@@ -77,13 +76,13 @@ export function useQualifications(profile: Profile) {
     'qualifications',
     profile.id,
     profile.qualifications,
-    queuedItems,
+    createdItems,
   );
 }
 
 export function useInterviews(profile: Profile) {
   const interviewer = useCurrentUser();
-  const queuedItems = usePendingWrites('POST /users/{id}/interviews').map(
+  const createdItems = usePendingWrites('POST /users/{id}/interviews').map(
     ({ id, input }): Schemas['Interview'] => ({
       id,
       userId: input.path.id,
@@ -94,7 +93,12 @@ export function useInterviews(profile: Profile) {
       ...input.body,
     }),
   );
-  return useItemsWithPendingWrites('interviews', profile.id, profile.interviews ?? [], queuedItems);
+  return useItemsWithPendingWrites(
+    'interviews',
+    profile.id,
+    profile.interviews ?? [],
+    createdItems,
+  );
 }
 
 /** Writes the record `recordId`, or a new one without it. `title` names it among the unsent changes. */

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useApiPages, useApiQuery } from '@/hooks/api/useApiQuery';
 import { useShareDownload } from '@/hooks/api/useShareDownload';
 import type { Schemas } from '@/services/api/types';
-import { useSearchOptions } from './useSearchOptions';
+import { getSearchOptions } from '@/utils/searchOptions';
 
 const PAGE_SIZE = 30;
 
@@ -17,7 +17,7 @@ export interface UserFilter {
 
 export function useUsers(filter: UserFilter) {
   const query = { ...filter, limit: PAGE_SIZE };
-  return useApiPages('GET /users', { query }, useSearchOptions(filter.search));
+  return useApiPages('GET /users', { query }, getSearchOptions(filter.search));
 }
 
 export function useUserProfile(id: string) {

@@ -6,6 +6,11 @@ export const users = {
   status: 'Status',
   statuses: { active: 'Active', invited: 'Invited', disabled: 'Disabled' },
   shortRoles: { staff: 'Staff', manager: 'Manager', admin: 'Admin' },
+  roleHints: {
+    staff: 'Sets goals, sends shift preferences, learns and does hygiene checks.',
+    manager: 'Also evaluates their store’s staff and builds its shifts.',
+    admin: 'Sees every store and person, and manages the company’s settings.',
+  },
   expiringFilter: 'Expiring',
   clearFilters: 'Clear search and filters',
   emptyTitle: 'Nobody here yet',
@@ -129,15 +134,8 @@ export const users = {
     enableDescription: 'Lets them use the app again',
   },
   edit: {
-    account: 'Account',
-    position: 'Position',
     emailHint: 'They sign in with this address.',
     gradeHint: 'An evaluation in progress keeps its grade and course.',
-    roleHints: {
-      staff: 'Sees their own evaluations, shifts and profile.',
-      manager: 'Also evaluates, schedules and interviews their store’s staff.',
-      admin: 'Manages every store, all people and the company’s settings.',
-    },
     review: 'Review changes',
   },
   review: {

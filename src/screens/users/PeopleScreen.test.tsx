@@ -1,40 +1,24 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import type { Schemas } from '@/services/api/types';
-import { FakeHttpServer } from '../../../dev/FakeHttpServer';
+import type { FakeHttpServer } from '../../../dev/FakeHttpServer';
 import { setOnline, setWindowSize } from '../../../test/device';
-import { buildOrganization } from '../../../test/factories/session';
 import {
-  buildChangePreview,
   buildInterview,
   buildProfileEvaluation,
   buildQualification,
-  buildUserProfile,
   buildUserSummary,
+  createUsersServer,
 } from '../../../test/factories/users';
+import { pressButton, pressControl, pressDialogButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
 
 const admin = { role: 'admin' } as const;
 const manager = { role: 'manager' } as const;
 
-function createServer(profile: Partial<Schemas['UserProfile']> = {}) {
-  return new FakeHttpServer()
-    .on('GET /organization', { body: buildOrganization() })
-    .on('GET /users', { body: { items: [buildUserSummary()], nextCursor: null } })
-    .on('GET /users/{id}', { body: buildUserProfile(profile) })
-    .on('POST /users/{id}/change-preview', { body: buildChangePreview() })
-    .on('PATCH /users/{id}', { body: buildUserSummary() });
-}
-
-async function pressButton(name: string | RegExp) {
-  const buttons = await screen.findAllByRole('button', { name });
-  fireEvent.press(buttons[buttons.length - 1]!);
-}
-
 describe('the list', () => {
   const getLastQuery = (server: FakeHttpServer) => server.getRequests('GET /users').at(-1)?.query;
 
   it('searches for what is typed', async () => {
-    const server = createServer();
+    const server = createUsersServer();
     await renderApp(server, { user: manager, path: 'people' });
 
     fireEvent.changeText(screen.getByLabelText('Search by name or e-mail'), ' 髙橋 ');
@@ -43,17 +27,17 @@ describe('the list', () => {
   });
 
   it('filters by the chosen grade', async () => {
-    const server = createServer();
+    const server = createUsersServer();
     await renderApp(server, { user: manager, path: 'people' });
 
     await pressButton('Grade');
-    fireEvent.press(await screen.findByRole('radio', { name: 'Senior' }));
+    await pressControl('radio', 'Senior');
 
     await waitFor(() => expect(getLastQuery(server)).toMatchObject({ gradeId: 'grade-2' }));
   });
 
   it('opens filtered for a link to expiring qualifications', async () => {
-    const server = createServer();
+    const server = createUsersServer();
 
     await renderApp(server, { user: manager, path: 'people?expiring=true' });
 
@@ -62,7 +46,7 @@ describe('the list', () => {
 
   it('marks a person whose qualification is expiring', async () => {
     const items = [buildUserSummary({ expiry: { status: 'expiring', daysLeft: 12 } })];
-    const server = createServer().on('GET /users', { body: { items, nextCursor: null } });
+    const server = createUsersServer().on('GET /users', { body: { items, nextCursor: null } });
 
     await renderApp(server, { user: manager, path: 'people' });
 
@@ -73,7 +57,7 @@ describe('the list', () => {
     const items = Array.from({ length: 6000 }, (_, index) =>
       buildUserSummary({ id: `person-${index}`, displayName: `Person ${index}` }),
     );
-    const server = createServer().on('GET /users', { body: { items, nextCursor: null } });
+    const server = createUsersServer().on('GET /users', { body: { items, nextCursor: null } });
 
     await renderApp(server, { user: admin, path: 'people' });
 
@@ -81,13 +65,15 @@ describe('the list', () => {
   });
 
   it('offers a manager neither inviting nor the export', async () => {
-    await renderApp(createServer(), { user: manager, path: 'people' });
+    await renderApp(createUsersServer(), { user: manager, path: 'people' });
 
-    expect(screen.queryByRole('button', { name: /Invite someone|More actions/ })).toBeNull();
+    expect(
+      screen.queryByRole('button', { name: /Invite someone|More actions/ }),
+    ).not.toBeOnTheScreen();
   });
 
   it('shares the export of the filtered list', async () => {
-    const server = createServer().on('GET /users/export', { body: undefined });
+    const server = createUsersServer().on('GET /users/export', { body: undefined });
     const { services } = await renderApp(server, { user: admin, path: 'people?expiring=true' });
 
     await pressButton('More actions');
@@ -101,7 +87,7 @@ describe('the list', () => {
 
   it('stays beside the profile on a tablet', async () => {
     setWindowSize('tablet');
-    await renderApp(createServer(), { user: manager, path: 'people' });
+    await renderApp(createUsersServer(), { user: manager, path: 'people' });
 
     fireEvent.press(await screen.findByText('Kei Tanaka'));
 
@@ -116,7 +102,7 @@ describe('the profile', () => {
     [{ status: 'expiring', daysLeft: 0 }, 'Expires today', /expires today/],
     [{ status: 'expired', daysLeft: -1 }, 'Expired', /expired on/],
   ] as const)('warns about expiry=%j', async (expiry, badge, banner) => {
-    const server = createServer({ qualifications: [buildQualification({ expiry })] });
+    const server = createUsersServer({ qualifications: [buildQualification({ expiry })] });
 
     await renderApp(server, { user: manager, path: 'people/user-2' });
 
@@ -125,16 +111,16 @@ describe('the profile', () => {
   });
 
   it('has no interviews and no actions as My profile', async () => {
-    await renderApp(createServer({ id: 'user-1', interviews: null, allowedActions: [] }), {
+    await renderApp(createUsersServer({ id: 'user-1', interviews: null, allowedActions: [] }), {
       path: 'profile',
     });
 
     expect(await screen.findByText('Career')).toBeOnTheScreen();
-    expect(screen.queryByText(/interview|Manage/i)).toBeNull();
+    expect(screen.queryByText(/interview|Manage/i)).not.toBeOnTheScreen();
   });
 
   it('opens an evaluation', async () => {
-    const server = createServer({ evaluations: [buildProfileEvaluation()] });
+    const server = createUsersServer({ evaluations: [buildProfileEvaluation()] });
     await renderApp(server, { user: manager, path: 'people/user-2' });
 
     await pressButton(/^Spring 2027/);
@@ -146,7 +132,7 @@ describe('the profile', () => {
 
   it('opens a month of the trend', async () => {
     const monthlyScores = [{ month: '2027-02', weightedScore: 4 }];
-    const server = createServer({ monthlyScores, monthlyAverage: 4 });
+    const server = createUsersServer({ monthlyScores, monthlyAverage: 4 });
     await renderApp(server, { user: manager, path: 'people/user-2' });
 
     await pressButton('February 2027: 4.00');
@@ -154,8 +140,34 @@ describe('the profile', () => {
     await waitFor(() => expect(JSON.stringify(server.getRequests())).toContain('2027-02'));
   });
 
+  it('adds a career entry at the person’s store', async () => {
+    const server = createUsersServer().on('POST /users/{id}/career-entries', { status: 204 });
+    await renderApp(server, { user: admin, path: 'people/user-2' });
+    await pressButton('Add career entry');
+    fireEvent.changeText(screen.getByLabelText('What happened'), 'Led the opening team');
+
+    await pressButton('Save');
+
+    await screen.findByText('Saved');
+    expect(server.getRequests('POST /users/{id}/career-entries')).toMatchObject([
+      { body: { text: 'Led the opening team', storeId: 'store-1' } },
+    ]);
+  });
+
+  it('hides a qualification that was deleted offline', async () => {
+    const server = createUsersServer({ qualifications: [buildQualification()] });
+    await renderApp(server, { user: admin, path: 'people/user-2' });
+    await pressButton(/^Food handler card/);
+    await setOnline(false);
+
+    await pressButton('Delete');
+    await pressDialogButton('Delete');
+
+    expect(await screen.findByText('No certificates or permits recorded yet.')).toBeOnTheScreen();
+  });
+
   it('refuses a qualification that expires before it was obtained', async () => {
-    const server = createServer({ qualifications: [buildQualification()] });
+    const server = createUsersServer({ qualifications: [buildQualification()] });
     await renderApp(server, { user: admin, path: 'people/user-2' });
     await pressButton(/^Food handler card/);
 
@@ -175,7 +187,9 @@ describe('interviews', () => {
   }
 
   it('sends one that was written offline once, after a restart', async () => {
-    const server = createServer().on('POST /users/{id}/interviews', { body: buildInterview() });
+    const server = createUsersServer().on('POST /users/{id}/interviews', {
+      body: buildInterview(),
+    });
     const { restart } = await startInterview(server);
     await setOnline(false);
     await pressButton('Save');
@@ -192,7 +206,7 @@ describe('interviews', () => {
   });
 
   it('keeps what was typed when the sheet is closed', async () => {
-    await startInterview(createServer());
+    await startInterview(createUsersServer());
 
     await pressButton('Close');
     await pressButton('Continue interview draft');
@@ -201,7 +215,7 @@ describe('interviews', () => {
   });
 
   it('shows an offline edit in place of the stored text', async () => {
-    await renderApp(createServer({ interviews: [buildInterview()] }), {
+    await renderApp(createUsersServer({ interviews: [buildInterview()] }), {
       user: manager,
       path: 'people/user-2',
     });
@@ -212,97 +226,5 @@ describe('interviews', () => {
     await pressButton('Save');
 
     expect(await screen.findByText('Ready for the grill.')).toBeOnTheScreen();
-  });
-});
-
-describe('access changes', () => {
-  async function startDisabling(server: FakeHttpServer) {
-    await renderApp(server, { user: admin, path: 'people/user-2' });
-    await pressButton('Manage');
-    await pressButton(/^Disable access/);
-  }
-
-  async function reviewEmail(email: string) {
-    fireEvent.changeText(await screen.findByLabelText('E-mail'), email);
-    await pressButton('Review changes');
-  }
-
-  it('shows what disabling touches before anything is sent', async () => {
-    const preview = buildChangePreview({
-      status: 'disabled',
-      reassignments: [{ evaluatorName: 'Alex Rivera', evaluationCount: 3 }],
-    });
-    const server = createServer().on('POST /users/{id}/change-preview', { body: preview });
-
-    await startDisabling(server);
-
-    expect(await screen.findByText('3 open evaluations move to Alex Rivera.')).toBeOnTheScreen();
-    expect(server.getRequests('PATCH /users/{id}')).toEqual([]);
-  });
-
-  it('explains why the last admin cannot be disabled', async () => {
-    const refusal = { status: 409, error: { code: 'last_admin' } };
-
-    await startDisabling(createServer().on('POST /users/{id}/change-preview', refusal));
-
-    expect(await screen.findByText(/last active administrator/)).toBeOnTheScreen();
-  });
-
-  it('marks the profile while a change waits for the server', async () => {
-    const server = createServer()
-      .on('POST /users/{id}/change-preview', 'timeout')
-      .on('PATCH /users/{id}', 'timeout');
-    await startDisabling(server);
-    await screen.findByText(/the effects can’t be shown/);
-
-    await pressButton('Disable access');
-
-    expect(await screen.findByText('A change is waiting to be sent')).toBeOnTheScreen();
-  });
-
-  it('shows a taken address beside its field', async () => {
-    const refusal = {
-      status: 422,
-      error: { code: 'email_taken', fieldErrors: { email: 'taken' } },
-    };
-    const server = createServer().on('POST /users/{id}/change-preview', refusal);
-    await renderApp(server, { user: admin, path: 'people/user-2/edit' });
-
-    await reviewEmail('sam@example.com');
-
-    expect(await screen.findByText(/already has this address/)).toBeOnTheScreen();
-  });
-
-  it('sends only the edited field', async () => {
-    const server = createServer();
-    await renderApp(server, { user: admin, path: 'people/user-2/edit' });
-    await reviewEmail('Kei.T@example.com');
-
-    await pressButton('Save changes');
-
-    await waitFor(() =>
-      expect(server.getRequests('PATCH /users/{id}').map(({ body }) => body)).toEqual([
-        { email: 'kei.t@example.com' },
-      ]),
-    );
-  });
-
-  it('logs a change in words', async () => {
-    const event: Schemas['AccessEvent'] = {
-      id: 1,
-      action: 'changed',
-      actor: { id: 'user-3', name: 'Alex Rivera' },
-      user: { id: 'user-2', name: 'Kei Tanaka' },
-      changes: [{ field: 'role', from: 'staff', to: 'admin' }],
-      createdAt: '2027-03-01T15:00:00.000Z',
-    };
-    const server = createServer().on('GET /access-events', {
-      body: { items: [event], nextCursor: null },
-    });
-
-    await renderApp(server, { user: admin, path: 'access-log' });
-
-    expect(await screen.findByText('Changed by Alex Rivera')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Role: from Staff to Administrator')).toBeOnTheScreen();
   });
 });

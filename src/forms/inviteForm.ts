@@ -1,12 +1,13 @@
 import { z } from 'zod';
 import { i18n } from '@/i18n';
 import { createTextSchema, emailSchema } from './fields';
+import { roleSchema } from './userForms';
 
 export const inviteFormSchema = z
   .object({
     email: emailSchema,
     displayName: createTextSchema(100),
-    role: z.enum(['staff', 'manager', 'admin']),
+    role: roleSchema,
     storeId: z.string().nullable(),
     gradeId: z.string().nullable(),
     courseId: z.string().nullable(),

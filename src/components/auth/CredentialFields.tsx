@@ -2,23 +2,37 @@ import { useWatch, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormTextField, type FormBinding, type TextFieldProps } from '@/components/ui/TextField';
 import { MIN_PASSWORD_LENGTH } from '@/forms/authForms';
+import { useDeviceSettings } from '@/services/deviceSettings';
 
 type CredentialFieldProps<Values extends FieldValues, Output> = FormBinding<Values, Output> &
   Partial<TextFieldProps>;
+
+/** On a shared tablet, autofill would offer one person's address and password to the next. */
+function CredentialField<Values extends FieldValues, Output>({
+  autoComplete = 'off',
+  ...props
+}: FormBinding<Values, Output> & TextFieldProps) {
+  const isSharedTablet = useDeviceSettings((settings) => settings.isSharedTablet);
+  return (
+    <FormTextField
+      autoCapitalize="none"
+      autoCorrect={false}
+      autoComplete={isSharedTablet ? 'off' : autoComplete}
+      {...props}
+    />
+  );
+}
 
 export function EmailField<Values extends FieldValues, Output>(
   props: CredentialFieldProps<Values, Output>,
 ) {
   const { t } = useTranslation();
   return (
-    <FormTextField
+    <CredentialField
       label={t('auth.email')}
       placeholder={t('auth.emailPlaceholder')}
       icon="mail"
       inputMode="email"
-      autoCapitalize="none"
-      autoCorrect={false}
-      autoComplete="off"
       {...props}
     />
   );
@@ -29,12 +43,10 @@ export function PasswordField<Values extends FieldValues, Output>(
 ) {
   const { t } = useTranslation();
   return (
-    <FormTextField
+    <CredentialField
       label={t('auth.password')}
       icon="lock"
       secureTextEntry
-      autoCapitalize="none"
-      autoCorrect={false}
       autoComplete="current-password"
       enterKeyHint="go"
       {...props}

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { Avatar } from '@/components/ui/Avatar';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -10,8 +9,9 @@ import { QueryView } from '@/components/ui/QueryView';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useIncomingLink } from '@/contexts/IncomingLinkContext';
-import { useCurrentUser, useSession, useSessionManager } from '@/contexts/SessionContext';
+import { useCurrentUser, useSessionManager } from '@/contexts/SessionContext';
 import { isLinkGone, useLinkPreview } from '@/hooks/auth/useLinkPreview';
+import { useUnsentChanges } from '@/hooks/settings/useUnsentChanges';
 import type { AccessLink } from '@/utils/accessLinks';
 
 const goneTitleKeys = { invite: 'auth.accept.goneTitle', reset: 'auth.reset.goneTitle' } as const;
@@ -20,10 +20,7 @@ function LinkSheet({ link, onClose }: { link: AccessLink; onClose(): void }) {
   const { t } = useTranslation();
   const sessionManager = useSessionManager();
   const { displayName: name, email } = useCurrentUser();
-  const pendingCount = useStore(
-    useSession().queue.state,
-    ({ pending }) => pending.filter((write) => !write.isAutosave).length,
-  );
+  const pendingCount = useUnsentChanges().pending.length;
   const query = useLinkPreview(link.kind, link.token);
 
   if (isLinkGone(query.error)) {
@@ -79,7 +76,7 @@ function LinkSheet({ link, onClose }: { link: AccessLink; onClose(): void }) {
   );
 }
 
-/** Asks before a link replaces the signed-in user. The link is checked first, so a dead one signs nobody out. */
+/** Asks before a link replaces the signed-in user. The link is checked first, so an invalid one signs nobody out. */
 export function IncomingLinkPrompt() {
   const { link, dismissLink } = useIncomingLink();
   return link && <LinkSheet key={link.token} link={link} onClose={dismissLink} />;

@@ -7,8 +7,8 @@ import { Button } from '@/components/ui/Button';
 import { useSessionManager } from '@/contexts/SessionContext';
 import { emailFormSchema } from '@/forms/authForms';
 import { useAuthAction } from '@/hooks/auth/useAuthAction';
-import { Introduction, type IntroductionProps } from './AuthScreen';
 import { EmailField } from './CredentialFields';
+import { Introduction, type IntroductionProps } from './Introduction';
 
 interface ResetRequestFormProps {
   introduction: IntroductionProps;

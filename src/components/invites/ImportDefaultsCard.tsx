@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
 import { SelectField } from '@/components/ui/SelectField';
+import { buildRoleOptions } from '@/components/users/RoleField';
 import type { ImportDefaults } from '@/hooks/invites/useInviteImport';
 import { buildUnitOptions, useOrganization } from '@/hooks/organization/useOrganization';
-import { buildRoleOptions } from './InviteFormFields';
 
 interface ImportDefaultsCardProps {
   defaults: ImportDefaults;

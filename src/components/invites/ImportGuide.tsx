@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Introduction } from '@/components/auth/AuthScreen';
+import { Introduction } from '@/components/auth/Introduction';
 import { Badge } from '@/components/ui/Badge';
 import { Hint } from '@/components/ui/Banner';
 import { ListGroup, ListRow } from '@/components/ui/ListGroup';

@@ -6,7 +6,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { useInvites } from '@/hooks/invites/useInvites';
-import { MailStatusLines } from './InviteProgressCard';
+import { MailStatusLines } from './MailStatusLines';
 
 /** Follows the mails of a finished import as they go out. */
 export function ImportProgressCard({

@@ -1,22 +1,18 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar } from '@/components/ui/Avatar';
-import { Badge } from '@/components/ui/Badge';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { Column, Row } from '@/components/ui/Layout';
 import { ListGroup, ListRow } from '@/components/ui/ListGroup';
 import { QueryScreen } from '@/components/ui/QueryScreen';
 import { Screen } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
+import { useInviteLinks } from '@/hooks/invites/useInviteLinks';
 import { useInvite, useIsInvitePending } from '@/hooks/invites/useInvites';
-import { useInviteLinkRequests, useInviteWrites } from '@/hooks/invites/useInviteWrites';
+import { useInviteWrites } from '@/hooks/invites/useInviteWrites';
 import { useAppNavigation } from '@/navigation/types';
 import type { Schemas } from '@/services/api/types';
-import { joinDetails } from '@/utils/format';
 import { CorrectAddressSheet } from './CorrectAddressSheet';
+import { InviteeCard } from './InviteeCard';
 import { InviteLinkPanel } from './InviteLinkPanel';
 import { InviteStatusBadge } from './InviteStatusBadge';
 import { InviteTimeline } from './InviteTimeline';
@@ -35,35 +31,12 @@ function getNotice({ status, isAddressRejected, allowedActions }: Invite) {
   return undefined;
 }
 
-function InviteeCard({ invite }: { invite: Invite }) {
-  const { t } = useTranslation();
-  const career = joinDetails(invite.gradeName, invite.courseName);
-  return (
-    <Card>
-      <Row gap={12}>
-        <Avatar name={invite.displayName} size={48} />
-        <Column gap={2} fill>
-          <Text variant="section">{invite.displayName}</Text>
-          <Text color="secondary" selectable>
-            {invite.email}
-          </Text>
-        </Column>
-      </Row>
-      <Row wrap>
-        <Badge icon="user" label={t(`common.roles.${invite.role}`)} />
-        {invite.storeName !== null && <Badge icon="map-pin" label={invite.storeName} />}
-        {career !== '' && <Badge icon="award" label={career} />}
-      </Row>
-    </Card>
-  );
-}
-
-function LoadedInvite({ invite, onRefresh }: { invite: Invite; onRefresh(): Promise<unknown> }) {
+function InviteOverview({ invite, onRefresh }: { invite: Invite; onRefresh(): Promise<unknown> }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isPending = useIsInvitePending()(invite);
   const { resendInvite, revokeInvite } = useInviteWrites();
-  const { createLink, isRunning } = useInviteLinkRequests();
+  const { createLink, isRunning } = useInviteLinks();
   const [link, setLink] = useState<{ inviteUrl: string }>();
   const [isCorrecting, setIsCorrecting] = useState(false);
   const isAllowed = (action: Invite['allowedActions'][number]) =>
@@ -153,7 +126,7 @@ export function InviteDetail({ id }: { id: string }) {
   const query = useInvite(id);
   return (
     <QueryScreen title={t('invites.detail.title')} query={query}>
-      {(invite) => <LoadedInvite invite={invite} onRefresh={query.refetch} />}
+      {(invite) => <InviteOverview invite={invite} onRefresh={query.refetch} />}
     </QueryScreen>
   );
 }

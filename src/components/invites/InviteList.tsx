@@ -2,54 +2,43 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PendingBadge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
-import { Chip, ChipRow, FilterChip } from '@/components/ui/Chip';
 import type { EmptyStateProps } from '@/components/ui/EmptyState';
 import { QueryList } from '@/components/ui/QueryList';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { SectionHeader } from '@/components/ui/Section';
-import { usePendingWrites } from '@/hooks/api/usePendingWrites';
-import { useInvites, useIsInvitePending } from '@/hooks/invites/useInvites';
+import { useInvites, useIsBulkResendPending, useIsInvitePending } from '@/hooks/invites/useInvites';
 import { useInviteWrites } from '@/hooks/invites/useInviteWrites';
-import { buildUnitOptions, useOrganization } from '@/hooks/organization/useOrganization';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import type { Selection } from '@/navigation/ListDetail';
 import { useAppNavigation, useRouteParams } from '@/navigation/types';
 import type { Schemas } from '@/services/api/types';
 import { InviteCard } from './InviteCard';
+import { InviteFilters, type InviteChipFilter } from './InviteFilters';
 import { InviteProgressCard } from './InviteProgressCard';
 
-type StatusFilter = Schemas['InviteStatusFilter'];
-
-/** Those that need the admin come first. */
-const statusFilters: StatusFilter[] = [
+const resendableStatuses: Schemas['InviteStatusFilter'][] = [
   'not_joined',
   'mail_failed',
   'expired',
-  'sending',
   'sent',
-  'accepted',
-  'revoked',
 ];
-const resendableFilters: StatusFilter[] = ['not_joined', 'mail_failed', 'expired', 'sent'];
 
 export function InviteList({ selectedId, onSelect }: Selection) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const initialStatus = useRouteParams<'Invites'>()?.status;
-  const [status, setStatus] = useState(initialStatus ?? 'not_joined');
-  const [storeId, setStoreId] = useState<string>();
-  const [search, setSearch] = useState('');
-  const filter = { status, storeId, search: useDebouncedValue(search.trim()) || undefined };
+  const initialStatus = useRouteParams<'Invites'>()?.status ?? 'not_joined';
+  const [searchText, setSearchText] = useState('');
+  const [chipFilter, setChipFilter] = useState<InviteChipFilter>({ status: initialStatus });
+  const filter = { ...chipFilter, search: useDebouncedValue(searchText.trim()) || undefined };
   const { query, invites, counts } = useInvites(filter);
-  const stores = useOrganization().data?.stores;
   const isInvitePending = useIsInvitePending();
-  const isResendPending = usePendingWrites('POST /invites/resend').length > 0;
+  const isResendPending = useIsBulkResendPending();
   const { resendInvites } = useInviteWrites();
-  const matchCount = counts?.[status] ?? 0;
+  const matchCount = counts?.[filter.status] ?? 0;
 
   function getEmptyState(): EmptyStateProps {
-    if (status !== 'not_joined' || storeId || filter.search) {
+    if (filter.status !== 'not_joined' || filter.storeId || filter.search) {
       return {
         icon: 'search',
         tone: 'neutral',
@@ -72,7 +61,7 @@ export function InviteList({ selectedId, onSelect }: Selection) {
         };
   }
 
-  const resendAllButton = resendableFilters.includes(status) && (
+  const resendAllButton = resendableStatuses.includes(filter.status) && (
     <Button
       label={t('invites.list.resendAll')}
       variant="link"
@@ -89,32 +78,12 @@ export function InviteList({ selectedId, onSelect }: Selection) {
       scrolls={false}
       toolbar={
         <>
-          <SearchField label={t('invites.list.search')} value={search} onChange={setSearch} />
-          <ChipRow>
-            <FilterChip
-              label={t('common.store')}
-              options={buildUnitOptions(stores, storeId)}
-              value={storeId}
-              onChange={setStoreId}
-            />
-            {statusFilters
-              .filter((option) => option === 'not_joined' || option === status || counts?.[option])
-              .map((option) => {
-                const name = t(`invites.statuses.${option}`);
-                return (
-                  <Chip
-                    key={option}
-                    label={
-                      counts
-                        ? t('invites.list.statusCount', { status: name, count: counts[option] })
-                        : name
-                    }
-                    isSelected={option === status}
-                    onPress={() => setStatus(option)}
-                  />
-                );
-              })}
-          </ChipRow>
+          <SearchField
+            label={t('invites.list.search')}
+            value={searchText}
+            onChange={setSearchText}
+          />
+          <InviteFilters filter={chipFilter} counts={counts} onChange={setChipFilter} />
         </>
       }
       footer={
@@ -136,6 +105,8 @@ export function InviteList({ selectedId, onSelect }: Selection) {
       }
     >
       <QueryList
+        // A new search starts at the top of the list.
+        key={JSON.stringify(filter)}
         query={query}
         items={invites}
         getKey={(invite) => invite.id}

@@ -1,35 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import type { Schemas } from '@/services/api/types';
-
-/** Says how much mail is still on its way or has failed. It renders nothing once all of it is delivered. */
-export function MailStatusLines({ counts }: { counts: Schemas['InviteCounts'] }) {
-  const { t } = useTranslation();
-  return (
-    <>
-      {counts.sending > 0 && (
-        <Row>
-          <Icon name="send" size={16} />
-          <Text color="secondary" fill>
-            {t('invites.list.sending', { count: counts.sending })}
-          </Text>
-        </Row>
-      )}
-      {counts.mail_failed > 0 && (
-        <Row>
-          <Icon name="alert-circle" size={16} color="error" />
-          <Text color="error" fill>
-            {t('invites.list.failed', { count: counts.mail_failed })}
-          </Text>
-        </Row>
-      )}
-    </>
-  );
-}
+import { MailStatusLines } from './MailStatusLines';
 
 export function InviteProgressCard({ counts }: { counts: Schemas['InviteCounts'] }) {
   const { t } = useTranslation();

@@ -11,8 +11,8 @@ import { getErrorMessage } from '@/utils/errorMessages';
 type SessionEndpoint = 'POST /auth/login' | 'POST /invites/accept' | 'POST /auth/reset-password';
 
 /**
- * Sends a form's credentials. An error that belongs to no field is kept in `error`, because a toast
- * would take "try again in 12 min" away. `handleError` returns true when it has dealt with the error itself.
+ * Sends a form's credentials. An error that belongs to no field is kept in `error`, because a message
+ * such as "try again in 12 min" must outlast a toast. `handleError` returns true when it has handled the error.
  */
 export function useAuthAction<Values extends FieldValues>(
   form: ErrorTargetForm<Values>,

@@ -58,3 +58,5 @@ export function useInviteImport() {
     confirmImport: () => report && sendFile(report.file, report, false),
   };
 }
+
+export type InviteImport = ReturnType<typeof useInviteImport>;

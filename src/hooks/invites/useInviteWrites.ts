@@ -1,9 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '@/contexts/FeedbackContext';
-import { useSession } from '@/contexts/SessionContext';
-import type { InviteFormValues } from '@/forms/inviteForm';
 import type { ErrorTargetForm } from '@/forms/showFormError';
-import { useOnlineAction } from '@/hooks/api/useOnlineAction';
 import { useWrite } from '@/hooks/api/useWrite';
 import type { Schemas } from '@/services/api/types';
 import type { InviteFilter } from './useInvites';
@@ -90,16 +87,4 @@ export function useInviteWrites() {
   }
 
   return { resendInvite, resendInvites, revokeInvite, correctAddress, isSending };
-}
-
-/** These requests return a link, so they are never queued. */
-export function useInviteLinkRequests() {
-  const { api } = useSession();
-  const { run, isRunning } = useOnlineAction();
-  return {
-    isRunning,
-    createInvite: (body: InviteFormValues, form: ErrorTargetForm<InviteFormValues>) =>
-      run(() => api.request('POST /invites', { body }), { form }),
-    createLink: (id: string) => run(() => api.request('POST /invites/{id}/link', { path: { id } })),
-  };
 }

@@ -3,13 +3,14 @@ import { useEffect } from 'react';
 import { useApiPages, useApiQuery } from '@/hooks/api/useApiQuery';
 import { usePendingWrites } from '@/hooks/api/usePendingWrites';
 import type { RequestBody, Schemas } from '@/services/api/types';
+import { getSearchOptions } from '@/utils/searchOptions';
 
 export type InviteFilter = RequestBody<'POST /invites/resend'>;
 
 const SENDING_POLL_INTERVAL_MS = 2000;
 const RETRYING_POLL_INTERVAL_MS = 15_000;
 
-/** Mail goes out after the request that asked for it, so a screen polls until none is on its way. */
+/** A background job sends the mail, so a screen polls while any is unsent. */
 function useMailPolling(
   refetch: (options: { cancelRefetch: boolean }) => Promise<unknown>,
   { isSending, hasFailed }: { isSending: boolean; hasFailed: boolean },
@@ -29,7 +30,7 @@ export function useInvites(filter: InviteFilter & { limit?: number }) {
   const { query, items, firstPage } = useApiPages(
     'GET /invites',
     { query: filter },
-    { keepsPreviousData: true },
+    getSearchOptions(filter.search),
   );
   const counts = firstPage?.counts;
   useMailPolling(query.refetch, {
@@ -57,4 +58,8 @@ export function useIsInvitePending(): (invite: Schemas['Invite']) => boolean {
     'PATCH /users/{id}',
   ).map(({ input }) => input.path.id);
   return ({ id, userId }) => pendingIds.includes(id) || pendingIds.includes(userId);
+}
+
+export function useIsBulkResendPending(): boolean {
+  return usePendingWrites('POST /invites/resend').length > 0;
 }

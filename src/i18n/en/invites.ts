@@ -98,12 +98,6 @@ export const invites = {
     subtitle: 'They get an e-mail with a link to join',
     name: 'Name',
     nameHint: 'They can fill it in or correct it when they join.',
-    roles: { staff: 'Staff', manager: 'Manager', admin: 'Admin' },
-    roleHints: {
-      staff: 'Sets goals, sends shift preferences, learns and does hygiene checks.',
-      manager: 'Also evaluates their store’s staff and builds its shifts.',
-      admin: 'Sees every store and person, and manages the company’s settings.',
-    },
     unitsHint: 'Without a grade and a course, they are left out of evaluations.',
     noStores: 'Staff and managers belong to a store, and you have none yet.',
     addStore: 'Add a store',

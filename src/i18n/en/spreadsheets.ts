@@ -9,7 +9,7 @@ export const spreadsheetsErrors = {
   table_too_many_rows:
     'This file has more than {{maxRows, number}} rows. Split it into smaller files.',
   table_too_large:
-    'This workbook spans too many cells. Copy just the table into a new file, or save it as CSV.',
+    'This workbook is too large to read. Copy just the table into a new file, or save it as CSV.',
   table_column_missing: 'No “{{header}}” column was found. Add it to the header row.',
   table_column_repeated: 'Row {{rowNumber}} has two “{{header}}” columns. Remove or rename one.',
   table_row_too_long:

@@ -1,8 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { AuthScreen, Introduction } from '@/components/auth/AuthScreen';
+import { AuthScreen } from '@/components/auth/AuthScreen';
 import { NewPasswordField } from '@/components/auth/CredentialFields';
+import { Introduction } from '@/components/auth/Introduction';
 import { InviteHero } from '@/components/auth/InviteHero';
 import { LinkFallback } from '@/components/auth/LinkFallback';
 import { Banner } from '@/components/ui/Banner';
@@ -12,6 +13,7 @@ import { Text } from '@/components/ui/Text';
 import { FormTextField } from '@/components/ui/TextField';
 import { useIncomingLink } from '@/contexts/IncomingLinkContext';
 import { acceptInviteFormSchema } from '@/forms/authForms';
+import { getNextFieldProps } from '@/forms/nextFieldProps';
 import { useAuthAction } from '@/hooks/auth/useAuthAction';
 import { isLinkGone, useLinkPreview } from '@/hooks/auth/useLinkPreview';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
@@ -63,9 +65,7 @@ function AcceptanceForm({ token, invite }: { token: string; invite: Schemas['Inv
         icon="user"
         autoCapitalize="words"
         autoComplete="name"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('password')}
+        {...getNextFieldProps(form, 'password')}
       />
       <NewPasswordField
         control={form.control}

@@ -9,11 +9,12 @@ import { Screen } from '@/components/ui/Screen';
 import { useToast } from '@/contexts/FeedbackContext';
 import { useCurrentUser, useSession } from '@/contexts/SessionContext';
 import { changePasswordFormSchema } from '@/forms/authForms';
+import { getNextFieldProps } from '@/forms/nextFieldProps';
 import { useOnlineAction } from '@/hooks/api/useOnlineAction';
 import { useAuthAction } from '@/hooks/auth/useAuthAction';
 import { useAppNavigation } from '@/navigation/types';
 
-export function ChangePasswordScreen() {
+export function ChangePasswordScreen({ onClose }: { onClose?(): void }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const showToast = useToast();
@@ -30,7 +31,8 @@ export function ChangePasswordScreen() {
     runAction(async () => {
       await api.request('POST /auth/change-password', { body });
       showToast(t('auth.changePassword.done'));
-      navigation.goBack();
+      // The user may have left while the request was running.
+      if (navigation.isFocused()) (onClose ?? navigation.goBack)();
     }),
   );
 
@@ -60,9 +62,7 @@ export function ChangePasswordScreen() {
           control={form.control}
           name="currentPassword"
           label={t('auth.changePassword.current')}
-          enterKeyHint="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('password')}
+          {...getNextFieldProps(form, 'password')}
         />
         <NewPasswordField
           control={form.control}
@@ -75,6 +75,7 @@ export function ChangePasswordScreen() {
       <Button
         label={t('auth.changePassword.forgot')}
         variant="link"
+        needsConnection
         isLoading={resetRequest.isRunning}
         onPress={() => resetRequest.run(requestResetLink, { isReadOnly: true })}
       />

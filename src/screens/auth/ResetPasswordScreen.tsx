@@ -1,8 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { AuthScreen, Introduction } from '@/components/auth/AuthScreen';
+import { AuthScreen } from '@/components/auth/AuthScreen';
 import { NewPasswordField } from '@/components/auth/CredentialFields';
+import { Introduction } from '@/components/auth/Introduction';
 import { LinkFallback } from '@/components/auth/LinkFallback';
 import { ResetRequestForm } from '@/components/auth/ResetRequestForm';
 import { Banner, Hint } from '@/components/ui/Banner';

@@ -14,6 +14,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useSessionManager } from '@/contexts/SessionContext';
 import { signInFormSchema } from '@/forms/authForms';
+import { getNextFieldProps } from '@/forms/nextFieldProps';
 import { useAuthAction } from '@/hooks/auth/useAuthAction';
 import { useAppNavigation } from '@/navigation/types';
 import type { ApiError } from '@/services/api/ApiError';
@@ -77,9 +78,7 @@ export function SignInScreen() {
         control={form.control}
         name="email"
         autoComplete="username"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('password')}
+        {...getNextFieldProps(form, 'password')}
       />
       <Column gap={0}>
         <PasswordField control={form.control} name="password" onSubmitEditing={() => submit()} />

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { FakeHttpServer } from '../../../dev/FakeHttpServer';
 import { setOnline } from '../../../test/device';
@@ -9,7 +9,7 @@ import {
   LINK_TOKEN,
 } from '../../../test/factories/invites';
 import { buildOrganization } from '../../../test/factories/session';
-import { pressButton } from '../../../test/pressButton';
+import { pressButton, pressControl, pressDialogButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
@@ -25,15 +25,9 @@ function createServer(invite = buildInvite()) {
     .on('POST /invites', { body: { ...invite, inviteUrl } });
 }
 
-async function confirmDialog(name: string) {
-  const button = within(await screen.findByTestId('confirm-dialog')).getByRole('button', { name });
-  await act(async () => void fireEvent.press(button));
-}
-
 async function chooseOption(fieldName: RegExp, name: string) {
   await pressButton(fieldName);
-  const option = await screen.findByRole('radio', { name });
-  await act(async () => void fireEvent.press(option));
+  await pressControl('radio', name);
 }
 
 describe('the list', () => {
@@ -43,6 +37,16 @@ describe('the list', () => {
     expect(await screen.findByText('3 of 4 have joined')).toBeOnTheScreen();
   });
 
+  it('does not show the previous rows under a filter that is chosen offline', async () => {
+    await renderApp(createServer(), { user, path: 'invites' });
+    await screen.findByText('Leo Andersson');
+    await setOnline(false);
+
+    fireEvent.press(screen.getByRole('checkbox', { name: 'Accepted · 3' }));
+
+    expect(await screen.findByText('You are offline')).toBeOnTheScreen();
+  });
+
   it('resends the invites of the current filter', async () => {
     const server = createServer().on('POST /invites/resend', { body: { resentCount: 1 } });
     await renderApp(server, { user, path: 'invites' });
@@ -50,7 +54,7 @@ describe('the list', () => {
     await waitFor(() => expect(screen.getByRole('button', { name: 'Resend all' })).toBeEnabled());
 
     await pressButton('Resend all');
-    await confirmDialog('Resend');
+    await pressDialogButton('Resend');
 
     await waitFor(() =>
       expect(server.getRequests('POST /invites/resend')).toMatchObject([
@@ -104,7 +108,7 @@ describe('an invite', () => {
     await setOnline(false);
 
     await pressButton(/^Revoke invite/);
-    await confirmDialog('Revoke invite');
+    await pressDialogButton('Revoke invite');
 
     expect(await screen.findByText('Pending')).toBeOnTheScreen();
   });
@@ -182,6 +186,19 @@ describe('the import', () => {
     await pressButton('Choose file');
   }
 
+  it('shares the template', async () => {
+    const server = createServer().on('GET /invites/import-template', { body: undefined });
+    const { services } = await renderApp(server, { user, path: 'import-invites' });
+
+    await pressButton('Template');
+
+    await waitFor(() =>
+      expect(services.files.share).toHaveBeenCalledWith(
+        expect.objectContaining({ name: 'Noren people template.xlsx' }),
+      ),
+    );
+  });
+
   it('opens on the rows to fix', async () => {
     const errors = [{ code: 'import_store_unknown', message: '', details: { value: 'Uptown' } }];
     const rows = [buildImportRow(), buildImportRow({ rowNumber: 3, status: 'invalid', errors })];
@@ -210,7 +227,7 @@ describe('the import', () => {
     await screen.findByRole('button', { name: 'Empty store means: Riverside' });
 
     await pressButton('Invite 1 person');
-    await confirmDialog('Send invites');
+    await pressDialogButton('Send invites');
 
     await waitFor(() =>
       expect(server.getRequests('POST /invites/import').map(({ query }) => query)).toMatchObject([
@@ -233,7 +250,7 @@ describe('the import', () => {
     await chooseFile(server);
 
     await pressButton('Invite 1 person');
-    await confirmDialog('Send invites');
+    await pressDialogButton('Send invites');
 
     expect(await screen.findByText('2 of 3 e-mails sent')).toBeOnTheScreen();
   });

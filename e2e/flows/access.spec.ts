@@ -1,5 +1,6 @@
 import { chooseImportFile, waitForMailedPath } from '../support/access';
 import { expect, getButton, getField, getVisibleText, test } from '../support/fixtures';
+import { chooseOption } from '../support/navigation';
 
 const NEW_PASSWORD = 'saffron-whisk-81';
 
@@ -7,8 +8,7 @@ test('an invited staff member gets from the mail to Home', async ({ page, demo }
   const email = demo.getEmail('robin');
   await demo.openAppAs(page, 'alex', 'new-invite');
   await getField(page, 'E-mail').fill(email);
-  await getButton(page, 'Store').click();
-  await page.getByRole('radio', { name: 'Old Town' }).click();
+  await chooseOption(page, 'Store', 'Old Town');
   await getButton(page, 'Send invite').click();
 
   await page.goto(await waitForMailedPath(email));
@@ -34,6 +34,8 @@ test('an unknown address is not found, and a known one resets its password', asy
   await expect(getVisibleText(page, 'Account not found')).toBeVisible();
 
   await getButton(page, 'Forgot password?').click();
+  // The sign-in screen behind also has an e-mail field.
+  await expect(getButton(page, 'Send the link')).toBeVisible();
   await getField(page, 'E-mail').fill(emptyCompany.getEmail('alex'));
   await getButton(page, 'Send the link').click();
   await page.goto(await waitForMailedPath(emptyCompany.getEmail('alex')));

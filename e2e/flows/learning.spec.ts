@@ -60,6 +60,7 @@ test('a post written offline with a photo survives a restart and reaches another
   await published;
 
   await demo.openAppAs(page, 'mina', 'tabs/learn?view=posts');
+  await expect(getButton(page, 'Resting steak')).toBeVisible();
   await getField(page, 'Search know-how').fill('洗浄');
   await expect(getButton(page, 'Resting steak')).toBeHidden();
   await getButton(page, 'Closing the coffee bar').click();

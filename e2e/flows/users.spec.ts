@@ -1,14 +1,10 @@
-import type { Page } from '@playwright/test';
 import { expect, getButton, getField, getVisibleText, test } from '../support/fixtures';
-
-async function openProfile(page: Page, search: string, name: string) {
-  await getField(page, 'Search by name or e-mail').fill(search);
-  await getButton(page, name).click();
-}
+import { chooseOption } from '../support/navigation';
+import { openProfile, openUserForm } from '../support/users';
 
 test('an interview written offline arrives once', async ({ page, demo }) => {
   const { api } = await demo.openAppAs(page, 'sam', 'tabs/people');
-  await openProfile(page, 'zoe', 'Zoë Dubois');
+  await openProfile(page, 'Zoë Dubois', 'zoe');
   await getButton(page, 'Add interview').click();
   await page.context().setOffline(true);
   await getField(page, 'Topic').fill('Allergy questions');
@@ -27,11 +23,9 @@ test('an interview written offline arrives once', async ({ page, demo }) => {
 
 test('a transfer shows in the career and the access history', async ({ page, demo }) => {
   await demo.openAppAs(page, 'alex', 'tabs/people');
-  await openProfile(page, '髙橋', '髙橋 花子');
-  await getButton(page, 'Manage').click();
-  await getButton(page, 'Edit details').click();
-  await getButton(page, 'Store').click();
-  await page.getByRole('radio', { name: 'Old Town' }).click();
+  await openProfile(page, '髙橋 花子', '髙橋');
+  await openUserForm(page);
+  await chooseOption(page, 'Store', 'Old Town');
   await getButton(page, 'Review changes').click();
 
   await getButton(page, 'Save changes').click();
@@ -47,9 +41,10 @@ test('disabling a person ends their session', async ({ page, demo }) => {
   await demo.openAppAs(page, 'alex', `people/${dario.user.id}`);
   await getButton(page, 'Manage').click();
   await getButton(page, 'Disable access').click();
-  await expect(getVisibleText(page, /signed out on 1 device/)).toBeVisible();
+  const review = page.getByRole('dialog', { name: 'Disable access?' });
+  await expect(review).toContainText('signed out on 1 device');
 
-  await getButton(page, 'Disable access').click();
+  await review.getByRole('button', { name: 'Disable access' }).click();
 
   await expect(getVisibleText(page, 'Access is disabled')).toBeVisible();
   await expect(dario.api.request('GET /me', {})).rejects.toMatchObject({ status: 401 });

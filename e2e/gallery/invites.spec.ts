@@ -1,6 +1,7 @@
 import { chooseImportFile } from '../support/access';
 import { expect, getButton, getField, getVisibleText, test } from '../support/fixtures';
 import { captureScreen } from '../support/gallery';
+import { chooseOption } from '../support/navigation';
 
 test('list and detail', async ({ page, demo }) => {
   await demo.openAppAs(page, 'alex', 'invites');
@@ -47,8 +48,7 @@ test('a new invite', async ({ page, demo }) => {
   await demo.openAppAs(page, 'alex', 'new-invite');
   await getField(page, 'E-mail').fill(demo.getEmail('robin'));
   await getField(page, 'Name (optional)').fill('Robin Hale');
-  await getButton(page, 'Store').click();
-  await page.getByRole('radio', { name: 'Old Town' }).click();
+  await chooseOption(page, 'Store', 'Old Town');
   await captureScreen(page, 'invites/new');
 
   await getButton(page, 'Send invite').click();

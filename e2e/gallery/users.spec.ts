@@ -1,12 +1,8 @@
 import type { Page } from '@playwright/test';
 import { expect, getButton, getField, getVisibleText, test } from '../support/fixtures';
 import { captureScreen } from '../support/gallery';
-
-async function openProfile(page: Page, name: string) {
-  await getField(page, 'Search by name or e-mail').fill(name);
-  await getButton(page, name).click();
-  await expect(page.getByRole('heading', { name: 'Career' })).toBeVisible();
-}
+import { chooseOption } from '../support/navigation';
+import { openProfile, openUserForm } from '../support/users';
 
 async function captureSection(page: Page, heading: string, name: string) {
   await page
@@ -76,10 +72,8 @@ test("an admin's access changes", async ({ page, sharedDemo }) => {
   await captureScreen(page, 'users/disable');
 
   await getButton(page, 'Cancel').click();
-  await getButton(page, 'Manage').click();
-  await getButton(page, 'Edit details').click();
-  await getButton(page, 'Store').click();
-  await page.getByRole('radio', { name: 'Old Town' }).click();
+  await openUserForm(page);
+  await chooseOption(page, 'Store', 'Old Town');
   await captureScreen(page, 'users/edit');
 
   await getButton(page, 'Review changes').click();

@@ -9,31 +9,33 @@ import { formatScore, joinDetails } from '@/utils/format';
 import { RatingBar, RatingColumns } from './RatingCharts';
 
 export function CompanyCard({ calibration }: { calibration: Schemas['Calibration'] }) {
-  const { t } = useTranslation(undefined, { keyPrefix: 'periods.calibration' });
+  const { t } = useTranslation();
   const { company, finalizedCount } = calibration;
   return (
     <Card>
       <Row align="flex-start">
         <Column gap={2} fill>
           <Text role="heading" variant="section">
-            {t('company')}
+            {t('periods.calibration.company')}
           </Text>
           <Text variant="caption" color="secondary">
             {joinDetails(
-              t('scoredCount', { count: company.count }),
-              t('finalizedCount', { count: finalizedCount }),
+              t('periods.calibration.scoredCount', { count: company.count }),
+              t('periods.calibration.finalizedCount', { count: finalizedCount }),
             )}
           </Text>
         </Column>
         <Column gap={0} align="flex-end">
           <Text variant="figure">{formatScore(company.averageScore ?? 0)}</Text>
           <Text variant="caption" color="secondary">
-            {t('average')}
+            {t('periods.calibration.average')}
           </Text>
         </Column>
       </Row>
       <RatingColumns ratings={company.ratings} />
-      {finalizedCount < company.count && <Hint message={t('provisionalHint')} />}
+      {finalizedCount < company.count && (
+        <Hint message={t('periods.calibration.provisionalHint')} />
+      )}
     </Card>
   );
 }
@@ -50,7 +52,7 @@ interface GroupCardProps {
 /** The ratings of one store or evaluator. */
 export function GroupCard(props: PropsWithChildren<GroupCardProps>) {
   const { name, distribution, leading, badge, isMarked, onPress, children } = props;
-  const { t } = useTranslation(undefined, { keyPrefix: 'periods.calibration' });
+  const { t } = useTranslation();
   return (
     <Card edge={isMarked ? 'warning' : undefined} onPress={onPress}>
       <Row gap={12}>
@@ -59,7 +61,7 @@ export function GroupCard(props: PropsWithChildren<GroupCardProps>) {
           <Text variant="cardTitle">{name}</Text>
           <Row wrap gap={6}>
             <Text variant="caption" color="secondary">
-              {t('scoredCount', { count: distribution.count })}
+              {t('periods.calibration.scoredCount', { count: distribution.count })}
             </Text>
             {badge}
           </Row>

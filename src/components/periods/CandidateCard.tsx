@@ -7,6 +7,7 @@ import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useAppNavigation } from '@/navigation/types';
 import type { Schemas } from '@/services/api/types';
+import { getSetId } from '@/utils/criteria';
 import { joinDetails } from '@/utils/format';
 import { CardDetails } from './CardDetails';
 
@@ -17,8 +18,8 @@ export function CandidateCard({ candidate }: { candidate: Schemas['PeriodCandida
   const { userId, userName, gradeId, courseId, reason } = candidate;
 
   function openFix() {
-    if (reason === 'no_criteria')
-      navigation.push('Criteria', { selectedId: `${gradeId}_${courseId}` });
+    if (reason === 'no_criteria' && gradeId && courseId)
+      navigation.push('Criteria', { selectedId: getSetId({ gradeId, courseId }) });
     else if (reason === 'not_joined') navigation.push('Invites', { status: 'not_joined' });
     else if (reason === 'no_evaluator') navigation.push('NewInvite');
     else navigation.push('EditUser', { userId });
@@ -49,7 +50,7 @@ export function CandidateCard({ candidate }: { candidate: Schemas['PeriodCandida
         <CardDetails>
           <Badge
             icon="user-check"
-            label={t('periods.enrollment.evaluator', { name: candidate.evaluatorName })}
+            label={t('periods.evaluatorName', { name: candidate.evaluatorName })}
           />
         </CardDetails>
       )}

@@ -24,7 +24,7 @@ export function ClosePeriodSheet({ period, onClose }: ClosePeriodSheetProps) {
   const { items = [] } = useParticipants(period.id, { status: 'unfinished', limit: LISTED_COUNT });
   const count = period.evaluationCount - period.doneCount;
 
-  async function handleConfirm() {
+  async function confirmClosing() {
     if ((await closePeriod(period)).status !== 'refused') onClose();
   }
 
@@ -43,7 +43,7 @@ export function ClosePeriodSheet({ period, onClose }: ClosePeriodSheetProps) {
           icon="lock"
           fill
           isLoading={isSending}
-          onPress={handleConfirm}
+          onPress={confirmClosing}
         />
       }
     >

@@ -31,7 +31,7 @@ export function EvaluatorSheet(props: EvaluatorSheetProps) {
     ),
   });
 
-  function handleChange(id: string | undefined) {
+  function selectEvaluator(id: string | undefined) {
     const evaluator = query.data?.items.find((item) => item.id === id);
     sheetProps.onClose();
     if (evaluator) onChange(evaluator);
@@ -44,7 +44,7 @@ export function EvaluatorSheet(props: EvaluatorSheetProps) {
           <OptionList
             options={items.filter(isOffered).map(buildOption)}
             value={value}
-            onChange={handleChange}
+            onChange={selectEvaluator}
           />
         )}
       </QueryView>

@@ -5,8 +5,9 @@ import { Text } from '@/components/ui/Text';
 import { useAppNavigation } from '@/navigation/types';
 import type { Schemas } from '@/services/api/types';
 import { formatScore, joinDetails } from '@/utils/format';
+import { isOutlier } from '@/utils/periods';
 import { CheckboxCard } from './CheckboxCard';
-import { isOutlier, TendencyBadge } from './TendencyScale';
+import { TendencyBadge } from './TendencyScale';
 
 interface FinalizationCardProps {
   candidate: Schemas['FinalizationCandidate'];
@@ -24,7 +25,7 @@ export function FinalizationCard({ candidate, ...checkboxProps }: FinalizationCa
       title={userName}
       description={joinDetails(
         candidate.storeName,
-        t('periods.enrollment.evaluator', { name: candidate.evaluatorName }),
+        t('periods.evaluatorName', { name: candidate.evaluatorName }),
       )}
       action={
         <IconButton

@@ -11,7 +11,7 @@ import type { Schemas } from '@/services/api/types';
 
 /** What happened to each evaluation of a bulk finalization. Put it in a `Screen` with `scrolls={false}`. */
 export function FinalizationResults({ results }: { results: Schemas['FinalizationOutcome'][] }) {
-  const { t } = useTranslation(undefined, { keyPrefix: 'periods.finalization' });
+  const { t } = useTranslation();
   const contentStyle = useContentStyle();
   const finalizedCount = results.filter(({ outcome }) => outcome === 'finalized').length;
   const isComplete = finalizedCount === results.length;
@@ -23,15 +23,20 @@ export function FinalizationResults({ results }: { results: Schemas['Finalizatio
       ListHeaderComponent={
         <Banner
           tone={isComplete ? 'success' : 'warning'}
-          title={t('finalized', { finalizedCount, totalCount: results.length })}
-          message={t(isComplete ? 'allFinalized' : 'someSkipped')}
+          title={t('periods.finalization.finalized', {
+            finalizedCount,
+            totalCount: results.length,
+          })}
+          message={t(
+            isComplete ? 'periods.finalization.allFinalized' : 'periods.finalization.someSkipped',
+          )}
         />
       }
       renderItem={({ item: { userName, outcome, rating } }) => (
         <View style={styles.item}>
           <ItemCard
             title={userName}
-            description={t(`outcomes.${outcome}`)}
+            description={t(`periods.finalization.outcomes.${outcome}`)}
             leading={
               <IconTile
                 isRound
@@ -43,7 +48,7 @@ export function FinalizationResults({ results }: { results: Schemas['Finalizatio
               rating ? (
                 <RatingBadge rating={rating} />
               ) : (
-                <Badge label={t('skipped')} tone="warning" />
+                <Badge label={t('periods.finalization.skipped')} tone="warning" />
               )
             }
           />

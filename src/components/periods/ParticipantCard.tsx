@@ -30,7 +30,7 @@ export function ParticipantCard({
   const { userName, stage, dueDate, isOverdue, isCancelled, remindedAt } = participant;
   const description = joinDetails(
     participant.storeName,
-    t('periods.enrollment.evaluator', { name: participant.evaluatorName }),
+    t('periods.evaluatorName', { name: participant.evaluatorName }),
   );
   const badges = (
     <>

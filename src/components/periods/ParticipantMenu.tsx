@@ -31,7 +31,7 @@ export function ParticipantMenu({
   const { cancelEvaluation, restoreEvaluation } = useParticipantWrites(periodId);
   const { id, userName, evaluatorName, stage, allowedActions } = participant;
 
-  async function handleCancel() {
+  async function confirmCancellation() {
     const isConfirmed = await confirm({
       title: t('periods.people.cancelTitle', { name: userName }),
       message: t('periods.people.cancelMessage'),
@@ -74,7 +74,7 @@ export function ParticipantMenu({
           icon: 'slash',
           tone: 'danger',
           title: t('periods.people.cancel'),
-          onPress: handleCancel,
+          onPress: confirmCancellation,
         },
         allowedActions.includes('restore') && {
           icon: 'rotate-ccw',

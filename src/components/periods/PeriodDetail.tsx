@@ -13,9 +13,10 @@ import { getPeriodRecordKey, usePeriod } from '@/hooks/periods/usePeriods';
 import type { DetailProps } from '@/navigation/ListDetail';
 import { useAppNavigation } from '@/navigation/types';
 import type { Schemas } from '@/services/api/types';
-import { formatPeriodDates } from './formatPeriod';
+import { formatPeriodDates } from '@/utils/periods';
+import { PeriodFigures } from './PeriodFigures';
 import { PeriodMenu } from './PeriodMenu';
-import { PeriodFigures, PeriodSections } from './PeriodOverview';
+import { PeriodSections } from './PeriodSections';
 import { StoreProgressCard } from './StoreProgressCard';
 
 type Period = Schemas['PeriodDetail'];

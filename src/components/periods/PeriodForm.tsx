@@ -10,34 +10,38 @@ import {
   deadlineFields,
   periodFormSchema,
   suggestDeadlines,
-  suggestPeriod,
+  type PeriodFormValues,
 } from '@/forms/periodForm';
 import { useDraftForm } from '@/hooks/api/useDraft';
-import { getPeriodDraftKey, usePeriodWrites } from '@/hooks/periods/usePeriods';
+import {
+  getPeriodDraftKey,
+  usePeriodWrites,
+  useQueuedPeriodEdit,
+} from '@/hooks/periods/usePeriods';
 import { useToday } from '@/hooks/useNow';
 import { useAppNavigation } from '@/navigation/types';
-import type { Schemas } from '@/services/api/types';
 
 const FORM_MAX_WIDTH = 560;
 
 interface PeriodFormProps {
   /** Undefined for a new period. */
   periodId: string | undefined;
-  periods: Schemas['Period'][];
+  initialValues: PeriodFormValues;
 }
 
-export function PeriodForm({ periodId, periods }: PeriodFormProps) {
+export function PeriodForm({ periodId, initialValues }: PeriodFormProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const today = useToday(useCurrentUser().companyTimeZone);
   const { savePeriod, isSending } = usePeriodWrites();
+  const queuedEdit = useQueuedPeriodEdit(periodId);
   const form = useDraftForm({
     draftKey: getPeriodDraftKey(periodId),
     schema: periodFormSchema,
-    defaultValues: periods.find(({ id }) => id === periodId) ?? suggestPeriod(periods, today),
+    defaultValues: { ...initialValues, ...queuedEdit },
   });
 
-  const submit = form.handleSubmit(async (values) => {
+  const submitPeriod = form.handleSubmit(async (values) => {
     const outcome = await savePeriod(periodId, values, form);
     if (outcome.status === 'refused') return;
     if (periodId || outcome.status === 'queued') navigation.goBack();
@@ -70,7 +74,7 @@ export function PeriodForm({ periodId, periods }: PeriodFormProps) {
           label={t(periodId ? 'common.save' : 'periods.form.create')}
           fill
           isLoading={isSending}
-          onPress={submit}
+          onPress={submitPeriod}
         />
       }
     >

@@ -13,7 +13,7 @@ import { getPeriodRecordKey, usePeriods, useQueuedPeriods } from '@/hooks/period
 import type { Selection } from '@/navigation/ListDetail';
 import { useAppNavigation } from '@/navigation/types';
 import type { Schemas } from '@/services/api/types';
-import { formatPeriodDates } from './formatPeriod';
+import { formatPeriodDates } from '@/utils/periods';
 
 function PeriodBadge({ period }: { period: Schemas['Period'] }) {
   const { t } = useTranslation();

@@ -30,11 +30,11 @@ export function PeriodMenu({ period, onDeleted }: PeriodMenuProps) {
       isDestructive: action === 'delete',
     });
 
-  async function handleReopen() {
+  async function confirmReopening() {
     if (await confirmAction('reopen')) await reopenPeriod(period);
   }
 
-  async function handleDelete() {
+  async function confirmDeletion() {
     if (!(await confirmAction('delete'))) return;
     if ((await deletePeriod(period)).status !== 'refused') onDeleted();
   }
@@ -58,12 +58,12 @@ export function PeriodMenu({ period, onDeleted }: PeriodMenuProps) {
       title: t('periods.detail.close'),
       onPress: () => setOpenSheet('close'),
     },
-    reopen: { icon: 'unlock', title: t('periods.detail.reopen'), onPress: handleReopen },
+    reopen: { icon: 'unlock', title: t('periods.detail.reopen'), onPress: confirmReopening },
     delete: {
       icon: 'trash-2',
       tone: 'danger',
       title: t('periods.detail.delete'),
-      onPress: handleDelete,
+      onPress: confirmDeletion,
     },
   };
   const actions = period.allowedActions.flatMap((action) => actionsByName[action] ?? []);

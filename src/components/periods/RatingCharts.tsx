@@ -53,7 +53,7 @@ export function RatingColumns({ ratings }: RatingChartProps) {
             {rating}
           </Text>
           <Text variant="caption" color="secondary" align="center">
-            {t('periods.detail.percent', { percent: Math.round((100 * count) / totalCount) })}
+            {t('periods.percent', { percent: Math.round((100 * count) / totalCount) })}
           </Text>
         </Column>
       ))}

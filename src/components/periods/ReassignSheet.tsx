@@ -24,7 +24,7 @@ export function ReassignSheet({
   const { reassignEvaluations } = useParticipantWrites(periodId);
   const storeId = findSharedValue(participants.map((person) => person.storeId)) ?? undefined;
 
-  async function handleChange(evaluator: Schemas['EvaluatorOption']) {
+  async function reassignTo(evaluator: Schemas['EvaluatorOption']) {
     const evaluationIds = participants.map(({ id }) => id);
     const outcome = await reassignEvaluations(evaluationIds, evaluator);
     if (outcome.status !== 'refused') onReassigned();
@@ -47,7 +47,7 @@ export function ReassignSheet({
         (storeId !== undefined || role === 'admin') &&
         participants.every(({ userId }) => userId !== id)
       }
-      onChange={handleChange}
+      onChange={reassignTo}
       onClose={onClose}
     />
   );

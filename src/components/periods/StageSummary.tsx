@@ -21,11 +21,11 @@ type Period = Schemas['PeriodDetail'];
 function buildSegments({ stages, evaluationCount }: Period) {
   const filled = stages.filter(({ count }) => count > 0).reverse();
   const gap = filled.length > 1 ? SEGMENT_GAP : 0;
-  const toLength = (count: number) => (count / evaluationCount) * CIRCUMFERENCE;
+  const getArcLength = (count: number) => (count / evaluationCount) * CIRCUMFERENCE;
   return filled.map(({ stage, count }, index) => ({
     stage,
-    offset: toLength(filled.slice(0, index).reduce((sum, other) => sum + other.count, 0)),
-    length: Math.max(1, toLength(count) - gap),
+    offset: getArcLength(filled.slice(0, index).reduce((sum, other) => sum + other.count, 0)),
+    length: Math.max(1, getArcLength(count) - gap),
   }));
 }
 
@@ -53,7 +53,7 @@ function StageRing({ period }: { period: Period }) {
         </Svg>
       </View>
       <Text variant="title" maxFontSizeMultiplier={1.2}>
-        {t('periods.detail.percent', { percent })}
+        {t('periods.percent', { percent })}
       </Text>
       <Text variant="caption" color="secondary" maxFontSizeMultiplier={1.2}>
         {t('periods.detail.percentDone')}

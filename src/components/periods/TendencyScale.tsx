@@ -7,6 +7,7 @@ import type { Schemas } from '@/services/api/types';
 import { radius } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
 import { formatScore } from '@/utils/format';
+import { isOutlier } from '@/utils/periods';
 
 type Tendency = Schemas['ScoringTendency'];
 
@@ -20,10 +21,6 @@ const tendencyBadges: Record<Tendency, Omit<BadgeProps, 'label'>> = {
   typical: { tone: 'success', icon: 'check' },
   unknown: {},
 };
-
-export function isOutlier(tendency: Tendency): boolean {
-  return tendency === 'high' || tendency === 'low';
-}
 
 export function TendencyBadge({ tendency }: { tendency: Tendency }) {
   const { t } = useTranslation();
@@ -45,7 +42,7 @@ interface TendencyScaleProps {
 
 /** Where an evaluator's average lies. The center is everyone else's average, and the band is the usual range. */
 export function TendencyScale({ tendency, difference, outlierDifference }: TendencyScaleProps) {
-  const { t } = useTranslation(undefined, { keyPrefix: 'periods.calibration' });
+  const { t } = useTranslation();
   const styles = useStyles();
   const bandInset = getPosition(-outlierDifference);
   const values = { difference: formatScore(Math.abs(difference)) };
@@ -65,13 +62,15 @@ export function TendencyScale({ tendency, difference, outlierDifference }: Tende
       </View>
       <Row justify="space-between">
         <Text aria-hidden variant="caption" color="secondary">
-          {t('lower')}
+          {t('periods.calibration.lower')}
         </Text>
         <Text variant="caption" align="center" fill>
-          {difference === 0 ? t('level') : t(difference > 0 ? 'above' : 'below', values)}
+          {difference === 0
+            ? t('periods.calibration.level')
+            : t(difference > 0 ? 'periods.calibration.above' : 'periods.calibration.below', values)}
         </Text>
         <Text aria-hidden variant="caption" color="secondary">
-          {t('higher')}
+          {t('periods.calibration.higher')}
         </Text>
       </Row>
     </Column>

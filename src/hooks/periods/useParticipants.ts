@@ -44,7 +44,7 @@ export function useEvaluatorOptions(id: string, storeId: string | undefined) {
 export function useParticipantWrites(periodId: string) {
   const { t } = useTranslation();
   const { send } = useWrite();
-  const describeWrite = (action: 'reassign' | 'cancel' | 'restore', name: string) => ({
+  const buildWriteOptions = (action: 'reassign' | 'cancel' | 'restore', name: string) => ({
     recordKey: getPeriodRecordKey(periodId),
     label: t(`periods.writeLabels.${action}`, { name }),
     successMessage: t(`periods.toasts.${action}`, { name }),
@@ -55,12 +55,20 @@ export function useParticipantWrites(periodId: string) {
       send(
         'POST /periods/{id}/reassign',
         { path: { id: periodId }, body: { evaluationIds, evaluatorId: id } },
-        describeWrite('reassign', name),
+        buildWriteOptions('reassign', name),
       ),
     cancelEvaluation: ({ id, userName }: Participant) =>
-      send('POST /evaluations/{id}/cancel', { path: { id } }, describeWrite('cancel', userName)),
+      send(
+        'POST /evaluations/{id}/cancel',
+        { path: { id } },
+        buildWriteOptions('cancel', userName),
+      ),
     restoreEvaluation: ({ id, userName }: Participant) =>
-      send('POST /evaluations/{id}/restore', { path: { id } }, describeWrite('restore', userName)),
+      send(
+        'POST /evaluations/{id}/restore',
+        { path: { id } },
+        buildWriteOptions('restore', userName),
+      ),
   };
 }
 

@@ -10,8 +10,14 @@ import type { Schemas } from '@/services/api/types';
 type PeriodName = Pick<Schemas['Period'], 'id' | 'name'>;
 
 /** Also the key of writes to the period's evaluations, so that a queued "close" follows them. */
-export const getPeriodRecordKey = (id: string) => `period:${id}`;
-export const getPeriodDraftKey = (id = 'new') => `period:${id}`;
+export function getPeriodRecordKey(id: string): string {
+  return `period:${id}`;
+}
+
+/** Without `id`, the key of a new period's draft. */
+export function getPeriodDraftKey(id = 'new'): string {
+  return getPeriodRecordKey(id);
+}
 
 export function usePeriods() {
   return useApiQuery('GET /periods', {});
@@ -29,6 +35,13 @@ export function useQueuedPeriods(stored: Schemas['Period'][]): Schemas['Period']
       doneCount: 0,
       overdueCount: 0,
     }));
+}
+
+/** The values of the period's latest edit that the server has not seen yet. */
+export function useQueuedPeriodEdit(id: string | undefined) {
+  return usePendingWrites('PATCH /periods/{id}')
+    .filter(({ input }) => input.path.id === id)
+    .at(-1)?.input.body;
 }
 
 export function usePeriod(id: string) {
@@ -57,7 +70,7 @@ export function usePeriodWrites() {
       : send('POST /periods', { body: { id, ...values } }, options);
   }
 
-  const describeWrite = ({ id, name }: PeriodName, action: 'close' | 'reopen' | 'delete') => ({
+  const buildWriteOptions = ({ id, name }: PeriodName, action: 'close' | 'reopen' | 'delete') => ({
     recordKey: getPeriodRecordKey(id),
     label: t(`periods.writeLabels.${action}`, { name }),
     successMessage: t(`periods.toasts.${action}`),
@@ -67,14 +80,22 @@ export function usePeriodWrites() {
     isSending,
     savePeriod,
     closePeriod: (period: PeriodName) =>
-      send('POST /periods/{id}/close', { path: { id: period.id } }, describeWrite(period, 'close')),
+      send(
+        'POST /periods/{id}/close',
+        { path: { id: period.id } },
+        buildWriteOptions(period, 'close'),
+      ),
     reopenPeriod: (period: PeriodName) =>
       send(
         'POST /periods/{id}/reopen',
         { path: { id: period.id } },
-        describeWrite(period, 'reopen'),
+        buildWriteOptions(period, 'reopen'),
       ),
     deletePeriod: (period: PeriodName) =>
-      send('DELETE /periods/{id}', { path: { id: period.id } }, describeWrite(period, 'delete')),
+      send(
+        'DELETE /periods/{id}',
+        { path: { id: period.id } },
+        buildWriteOptions(period, 'delete'),
+      ),
   };
 }

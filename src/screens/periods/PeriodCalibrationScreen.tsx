@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CompanyCard, GroupCard } from '@/components/periods/CalibrationCards';
-import { isOutlier, TendencyBadge, TendencyScale } from '@/components/periods/TendencyScale';
+import { TendencyBadge, TendencyScale } from '@/components/periods/TendencyScale';
 import { Avatar } from '@/components/ui/Avatar';
 import { Hint } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -15,6 +15,7 @@ import { usePeriod } from '@/hooks/periods/usePeriods';
 import { useAppNavigation, useRouteParams } from '@/navigation/types';
 import type { Schemas } from '@/services/api/types';
 import { formatScore } from '@/utils/format';
+import { isOutlier } from '@/utils/periods';
 
 const views = ['evaluators', 'stores'] as const;
 

@@ -23,7 +23,7 @@ function EnrollmentPreview({ period }: { period: Schemas['PeriodDetail'] }) {
   const { enrollPeople, isEnrolling } = useEnrollment(period.id);
   const isStart = period.evaluationCount === 0;
 
-  async function handleEnroll() {
+  async function enrollAndReturn() {
     if (await enrollPeople()) navigation.popTo('Periods', { selectedId: period.id });
   }
 
@@ -53,7 +53,7 @@ function EnrollmentPreview({ period }: { period: Schemas['PeriodDetail'] }) {
             fill
             needsConnection
             isLoading={isEnrolling}
-            onPress={handleEnroll}
+            onPress={enrollAndReturn}
           />
         )
       }

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { FinalizationCard } from '@/components/periods/FinalizationCard';
 import { FinalizationResults } from '@/components/periods/FinalizationResults';
 import { SelectionBar } from '@/components/periods/SelectionBar';
-import { isOutlier } from '@/components/periods/TendencyScale';
 import { Banner, Hint } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { QueryList } from '@/components/ui/QueryList';
@@ -13,6 +12,7 @@ import { useFinalization, useFinalizationPreview } from '@/hooks/periods/usePeri
 import { usePeriod } from '@/hooks/periods/usePeriods';
 import { useAppNavigation, useRouteParams } from '@/navigation/types';
 import type { Schemas } from '@/services/api/types';
+import { isOutlier } from '@/utils/periods';
 
 export function PeriodFinalizationScreen() {
   const { t } = useTranslation();
@@ -37,7 +37,7 @@ export function PeriodFinalizationScreen() {
     scrolls: false,
   };
 
-  async function handleFinalize() {
+  async function finalizeSelected() {
     const isConfirmed = await confirm({
       title: t('periods.finalization.confirmTitle', { count: selected.length }),
       message: t('periods.finalization.confirmMessage'),
@@ -47,10 +47,10 @@ export function PeriodFinalizationScreen() {
   }
 
   if (results) {
-    const close = () => (items.length > 0 ? setResults(undefined) : navigation.goBack());
+    const closeResults = () => (items.length > 0 ? setResults(undefined) : navigation.goBack());
     const label = items.length > 0 ? t('periods.finalization.reviewRest') : t('common.done');
     return (
-      <Screen {...screenProps} footer={<Button label={label} fill onPress={close} />}>
+      <Screen {...screenProps} footer={<Button label={label} fill onPress={closeResults} />}>
         <FinalizationResults results={results} />
       </Screen>
     );
@@ -78,7 +78,7 @@ export function PeriodFinalizationScreen() {
             needsConnection
             isDisabled={selected.length === 0}
             isLoading={isFinalizing}
-            onPress={handleFinalize}
+            onPress={finalizeSelected}
           />
         )
       }

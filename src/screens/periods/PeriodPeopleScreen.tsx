@@ -38,7 +38,7 @@ export function PeriodPeopleScreen() {
   const pendingIds = usePendingParticipantIds();
   const { sendReminders, isReminding } = useReminders(periodId);
   const [menuParticipant, setMenuParticipant] = useState<Participant>();
-  const [reassigning, setReassigning] = useState<Participant[]>();
+  const [participantsToReassign, setParticipantsToReassign] = useState<Participant[]>();
   /** Undefined while the list is not selecting. */
   const [selectedIds, setSelectedIds] = useState<string[]>();
 
@@ -65,7 +65,7 @@ export function PeriodPeopleScreen() {
           label={t('periods.people.reassign')}
           fill
           isDisabled={reassignable.length === 0}
-          onPress={() => setReassigning(reassignable)}
+          onPress={() => setParticipantsToReassign(reassignable)}
         />
       )}
     </>
@@ -140,16 +140,16 @@ export function PeriodPeopleScreen() {
         <ParticipantMenu
           periodId={periodId}
           participant={menuParticipant}
-          onReassign={() => setReassigning([menuParticipant])}
+          onReassign={() => setParticipantsToReassign([menuParticipant])}
           onClose={() => setMenuParticipant(undefined)}
         />
       )}
-      {reassigning && (
+      {participantsToReassign && (
         <ReassignSheet
           periodId={periodId}
-          participants={reassigning}
+          participants={participantsToReassign}
           onReassigned={stopSelecting}
-          onClose={() => setReassigning(undefined)}
+          onClose={() => setParticipantsToReassign(undefined)}
         />
       )}
     </Screen>

@@ -1,12 +1,13 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { MINUTE_MS } from '@/utils/dates';
 import { FakeHttpServer } from '../../../dev/FakeHttpServer';
-import { setOnline } from '../../../test/device';
+import { restoreClock, returnToAppAfter, setOnline } from '../../../test/device';
 import {
   buildFinalizationCandidate,
   buildParticipant,
   buildPeriod,
 } from '../../../test/factories/periods';
-import { pressButton } from '../../../test/pressButton';
+import { pressButton, pressControl, pressDialogButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
 
 const admin = { role: 'admin' } as const;
@@ -24,6 +25,8 @@ function createServer(period = buildPeriod()) {
       ]),
     );
 }
+
+afterEach(restoreClock);
 
 describe('periods', () => {
   it('offers a manager no way to create one', async () => {
@@ -59,6 +62,43 @@ describe('periods', () => {
 
     expect(await screen.findByText('Spring')).toBeOnTheScreen();
     expect(screen.getByText('Pending')).toBeOnTheScreen();
+  });
+
+  it('continues from an edit that is still queued', async () => {
+    await renderApp(createServer(), { user: admin, path: 'periods' });
+    await pressButton(/^Autumn/);
+    await pressButton('More actions');
+    await setOnline(false);
+    await pressButton('Edit period');
+    fireEvent.changeText(await screen.findByLabelText('Name'), 'Winter');
+    await pressButton('Save');
+
+    await pressButton('More actions');
+    await pressButton('Edit period');
+
+    expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Winter');
+  });
+
+  it('loads another admin’s edit into a form that showed cached data', async () => {
+    const server = createServer();
+    await renderApp(server, { user: admin, path: 'period-form/period-1' });
+    server.on('GET /periods', buildPage([buildPeriod({ name: 'Winter' })]));
+
+    await returnToAppAfter(MINUTE_MS);
+
+    expect(await screen.findByDisplayValue('Winter')).toBeOnTheScreen();
+  });
+
+  it('reopens a closed period after confirmation', async () => {
+    const period = buildPeriod({ status: 'closed', allowedActions: ['reopen'] });
+    const server = createServer(period).on('POST /periods/{id}/reopen', { body: buildPeriod() });
+    await renderApp(server, { user: admin, path: 'periods/period-1' });
+    await pressButton('More actions');
+    await pressButton('Reopen period');
+
+    await pressDialogButton('Reopen period');
+
+    expect(await screen.findByText('Period reopened')).toBeOnTheScreen();
   });
 
   it('lists what is unfinished before closing', async () => {
@@ -113,13 +153,39 @@ describe('people', () => {
     ]);
   });
 
+  it('reminds everyone who is late', async () => {
+    const server = createServer().on('POST /periods/{id}/reminders', {
+      body: { recipientCount: 2 },
+    });
+    await renderApp(server, { user: admin, path: 'periods/period-1' });
+    await pressButton('Remind everyone late');
+
+    await pressDialogButton('Remind');
+
+    expect(await screen.findByText('Reminded 2 people')).toBeOnTheScreen();
+    expect(server.getRequests('POST /periods/{id}/reminders')[0]?.body).toEqual({});
+  });
+
+  it('restores a cancelled evaluation', async () => {
+    const cancelled = buildParticipant({ isCancelled: true, allowedActions: ['restore'] });
+    const server = createServer()
+      .on('GET /periods/{id}/participants', buildPage([cancelled]))
+      .on('POST /evaluations/{id}/restore', { body: buildParticipant() });
+    await renderApp(server, { user: admin, path: 'periods/period-1/people' });
+    await pressButton(/Kei Tanaka/);
+
+    await pressButton('Restore evaluation');
+
+    expect(await screen.findByText('Evaluation restored')).toBeOnTheScreen();
+  });
+
   it('marks an evaluation that was cancelled offline as pending', async () => {
     await renderApp(createServer(), { user: admin, path: 'periods/period-1/people' });
     await pressButton(/Kei Tanaka/);
     await setOnline(false);
     await pressButton('Cancel evaluation');
 
-    await pressButton('Cancel evaluation');
+    await pressDialogButton('Cancel evaluation');
 
     expect(await screen.findByText('Pending')).toBeOnTheScreen();
   });
@@ -139,7 +205,7 @@ describe('people', () => {
     await pressButton('Select all');
     await pressButton('Change evaluator');
 
-    fireEvent.press(await screen.findByRole('radio', { name: /Priya Raman/ }));
+    await pressControl('radio', /Priya Raman/);
 
     await screen.findByText('Priya Raman is now the evaluator');
     expect(server.getRequests('POST /periods/{id}/reassign')).toMatchObject([
@@ -180,7 +246,7 @@ describe('bulk finalization', () => {
     await renderApp(server, { user: admin, path: 'periods/period-1/finalization' });
     await pressButton('Finalize 1 evaluation');
 
-    await pressButton('Finalize');
+    await pressDialogButton('Finalize');
 
     expect(await screen.findByText('Changed since the preview')).toBeOnTheScreen();
   });

@@ -1,66 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
-import { FigureCard } from '@/components/ui/Card';
-import { Column, Row } from '@/components/ui/Layout';
+import { Column } from '@/components/ui/Layout';
 import { ListGroup, ListRow } from '@/components/ui/ListGroup';
 import { Section } from '@/components/ui/Section';
-import type { ParticipantFilter } from '@/hooks/periods/useParticipants';
 import { usePeriodExport } from '@/hooks/periods/usePeriodResults';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useMeasuredWidth } from '@/hooks/useMeasuredWidth';
 import { useAppNavigation } from '@/navigation/types';
 import type { Schemas } from '@/services/api/types';
 import { DeadlineList } from './DeadlineList';
-import { StageSummary } from './StageSummary';
 
-const TWO_COLUMN_MIN_WIDTH = 640;
+const SIDE_BY_SIDE_MIN_WIDTH = 640;
 
 interface PeriodProps {
   period: Schemas['PeriodDetail'];
-}
-
-/** The figures above the stores. */
-export function PeriodFigures(props: PeriodProps & { onOpen(filter: ParticipantFilter): void }) {
-  const { period, onOpen } = props;
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  return (
-    <>
-      {period.missingCount > 0 && (
-        <Banner
-          icon="user-plus"
-          message={t('periods.detail.missing', { count: period.missingCount })}
-        >
-          <Button
-            label={t('periods.detail.addMissing')}
-            isCompact
-            onPress={() => navigation.navigate('PeriodEnrollment', { periodId: period.id })}
-          />
-        </Banner>
-      )}
-      <StageSummary period={period} onOpen={(stage) => onOpen({ stage })} />
-      <Row align="stretch">
-        <FigureCard
-          label={t('periods.detail.people')}
-          value={period.evaluationCount}
-          onPress={() => onOpen({})}
-        />
-        <FigureCard
-          label={t('periods.detail.overdue')}
-          value={period.overdueCount}
-          tone={period.overdueCount > 0 ? 'danger' : undefined}
-          onPress={() => onOpen({ status: 'overdue' })}
-        />
-        <FigureCard
-          label={t('periods.detail.cancelled')}
-          value={period.cancelledCount}
-          onPress={() => onOpen({ status: 'cancelled' })}
-        />
-      </Row>
-    </>
-  );
 }
 
 function PeriodResultLinks({ period }: PeriodProps) {
@@ -108,16 +61,16 @@ function PeriodResultLinks({ period }: PeriodProps) {
 export function PeriodSections({ period }: PeriodProps) {
   const { t } = useTranslation();
   const { width, onLayout } = useMeasuredWidth();
-  const isWide = width >= TWO_COLUMN_MIN_WIDTH;
+  const isSideBySide = width >= SIDE_BY_SIDE_MIN_WIDTH;
   return (
-    <Column style={isWide && styles.columns} onLayout={onLayout}>
-      <Column fill={isWide}>
+    <Column style={isSideBySide && styles.columns} onLayout={onLayout}>
+      <Column fill={isSideBySide}>
         <Section title={t('periods.form.deadlines')}>
           <DeadlineList period={period} />
         </Section>
       </Column>
       {period.allowedActions.includes('calibrate') && (
-        <Column fill={isWide}>
+        <Column fill={isSideBySide}>
           <PeriodResultLinks period={period} />
         </Column>
       )}

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { i18n } from '@/i18n';
 import type { Evaluation, Step } from '@/utils/evaluationSteps';
-import { countScored, MAX_SCORE } from '@/utils/scores';
-import { sumWeights } from '@/utils/weights';
+import { countUnscored, MAX_SCORE } from '@/utils/scores';
+import { sumWeights, TOTAL_WEIGHT } from '@/utils/weights';
 import { createRequiredTextSchema, createTextSchema } from './fields';
 
 export const MAX_GOAL_COUNT = 5;
@@ -15,7 +15,7 @@ const goalSchema = z.object({
   weight: z
     .int()
     .min(1, { error: () => i18n.t('evaluations.goals.weightRequired') })
-    .max(100),
+    .max(TOTAL_WEIGHT),
 });
 
 const stepSchema = z.object({
@@ -29,9 +29,11 @@ const stepSchema = z.object({
 
 export function createStepSchema({ criteria }: Evaluation, step: Step) {
   if (step === 'goals') {
-    return stepSchema.refine(({ goals }) => sumWeights(goals) === 100, { path: ['goals'] });
+    return stepSchema.refine(({ goals }) => sumWeights(goals) === TOTAL_WEIGHT, {
+      path: ['goals'],
+    });
   }
-  return stepSchema.refine(({ scores }) => countScored(criteria, scores) === criteria.length, {
+  return stepSchema.refine(({ scores }) => countUnscored(criteria, scores) === 0, {
     path: ['scores'],
   });
 }

@@ -1,19 +1,21 @@
 import { z } from 'zod';
-import { countScored } from '@/utils/scores';
+import { countUnscored, MAX_SCORE } from '@/utils/scores';
 import { createTextSchema } from './fields';
+
+export const MAX_MONTHLY_NOTE_LENGTH = 4000;
 
 export function createMonthlyEvaluationSchema(criteria: { id: string }[]) {
   return z.object({
     scores: z
-      .record(z.string(), z.int().min(1).max(5))
-      .refine((scores) => countScored(criteria, scores) === criteria.length)
+      .record(z.string(), z.int().min(1).max(MAX_SCORE))
+      .refine((scores) => countUnscored(criteria, scores) === 0)
       // A draft can hold scores for criteria that have since been removed.
       .transform((scores) =>
         Object.fromEntries(
           Object.entries(scores).filter(([key]) => criteria.some(({ id }) => id === key)),
         ),
       ),
-    note: createTextSchema(4000),
+    note: createTextSchema(MAX_MONTHLY_NOTE_LENGTH),
   });
 }
 

@@ -1,5 +1,7 @@
 import type { Schemas } from '@/services/api/types';
+import { computeRunningScore } from './scores';
 import type { VersionVector } from './versionVectors';
+import { TOTAL_WEIGHT } from './weights';
 
 export type Evaluation = Schemas['Evaluation'];
 export type EvaluationSummary = Schemas['EvaluationSummary'];
@@ -37,6 +39,10 @@ export function getPreviousStep(stage: Schemas['Stage']): Step {
 /** The step that the reader may submit now, if there is one. */
 export function getEditableStep({ stage, allowedActions }: EvaluationSummary): Step | undefined {
   return stage !== 'done' && allowedActions.includes('submit') ? stage : undefined;
+}
+
+export function isInProgress({ stage, isCancelled, periodStatus }: EvaluationSummary): boolean {
+  return stage !== 'done' && !isCancelled && periodStatus === 'open';
 }
 
 export function findServerDraft(evaluation: Evaluation, step: Step) {
@@ -81,7 +87,7 @@ export function getInitialContent(evaluation: Evaluation, step: Step): StepConte
   return (
     getSubmittedContent(evaluation, step) ?? {
       ...emptyContent,
-      goals: step === 'goals' ? [{ text: '', weight: 100 }] : [],
+      goals: step === 'goals' ? [{ text: '', weight: TOTAL_WEIGHT }] : [],
       scores: step === 'final' ? (evaluation.firstScores ?? {}) : {},
     }
   );
@@ -101,9 +107,14 @@ export function buildSubmitFields(step: Step, content: StepContent) {
   }
 }
 
-export function findDefaultRating({ ratingScale }: Evaluation, weightedScore: number | null) {
-  if (weightedScore === null) return undefined;
-  return ratingScale.find(({ minScore }) => weightedScore >= minScore)?.rating;
+/** The score of `content` so far, the rating that it gives, and the rating that a submit would store. */
+export function summarizeRating({ criteria, ratingScale }: Evaluation, content: StepContent) {
+  const score = computeRunningScore(criteria, content.scores);
+  const defaultRating = ratingScale.find(
+    ({ minScore }) => score !== null && score >= minScore,
+  )?.rating;
+  const rating = content.finalRating ?? defaultRating;
+  return { score, defaultRating, rating, isOverridden: rating !== defaultRating };
 }
 
 /** Everything that the author typed, as plain text for the clipboard. */

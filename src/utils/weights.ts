@@ -1,6 +1,10 @@
 export const TOTAL_WEIGHT = 100;
 
-export function sumWeights(items: readonly { weight: number }[]): number {
+interface Weighted {
+  weight: number;
+}
+
+export function sumWeights(items: readonly Weighted[]): number {
   return items.reduce((total, { weight }) => total + weight, 0);
 }
 
@@ -10,13 +14,8 @@ export function sumWeights(items: readonly { weight: number }[]): number {
  */
 export function scaleToTotal(weights: readonly number[], total = TOTAL_WEIGHT): number[] {
   const sum = weights.reduce((a, b) => a + b, 0);
-  if (sum === 0)
-    return weights.length === 0
-      ? []
-      : scaleToTotal(
-          weights.map(() => 1),
-          total,
-        );
+  if (weights.length === 0) return [];
+  if (sum === 0) return scaleToTotal(Array<number>(weights.length).fill(1), total);
 
   const smallIndex = weights.findIndex((weight) => weight * total < sum);
   if (smallIndex >= 0) {
@@ -40,9 +39,14 @@ export function distributeEvenly(count: number): number[] {
   return scaleToTotal(Array.from({ length: count }, () => 1));
 }
 
-export function applyWeights<Item extends { weight: number }>(
-  items: readonly Item[],
-  weights: readonly number[],
-): Item[] {
+function applyWeights<Item extends Weighted>(items: readonly Item[], weights: number[]): Item[] {
   return items.map((item, index) => ({ ...item, weight: weights[index] ?? item.weight }));
+}
+
+export function applyScaledWeights<Item extends Weighted>(items: readonly Item[]): Item[] {
+  return applyWeights(items, scaleToTotal(items.map(({ weight }) => weight)));
+}
+
+export function applyEvenWeights<Item extends Weighted>(items: readonly Item[]): Item[] {
+  return applyWeights(items, distributeEvenly(items.length));
 }

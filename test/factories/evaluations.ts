@@ -1,10 +1,7 @@
 import type { ResponseBody, Schemas } from '@/services/api/types';
+import { buildCriterion } from './criteria';
 
 type Evaluation = Schemas['Evaluation'];
-
-export function buildCriterion(id: string, title: string, weight: number): Schemas['Criterion'] {
-  return { id, title, weight, description: '', levelDescriptions: ['', '', '', '', ''] };
-}
 
 /** The signed-in staff member's evaluation at `self`, on Quality (60) and Speed (40). */
 export function buildEvaluation(overrides: Partial<Evaluation> = {}): Evaluation {
@@ -24,7 +21,10 @@ export function buildEvaluation(overrides: Partial<Evaluation> = {}): Evaluation
     gradeName: 'Staff',
     courseId: 'course-1',
     courseName: 'Kitchen',
-    criteria: [buildCriterion('quality', 'Quality', 60), buildCriterion('speed', 'Speed', 40)],
+    criteria: [
+      buildCriterion('Quality', 60, { id: 'quality' }),
+      buildCriterion('Speed', 40, { id: 'speed' }),
+    ],
     stage: 'self',
     version: 2,
     dueDate: '2027-03-19',
@@ -65,6 +65,30 @@ export function buildEvaluation(overrides: Partial<Evaluation> = {}): Evaluation
     nextEvaluationIds: [],
     ...overrides,
   };
+}
+
+/** At `first`, as its evaluator reads it. The self scores are 5 and 3. */
+export function buildFirstLevelEvaluation(overrides: Partial<Evaluation> = {}): Evaluation {
+  return buildEvaluation({
+    stage: 'first',
+    version: 3,
+    allowedActions: ['submit', 'sendBack'],
+    selfScores: { quality: 5, speed: 3 },
+    selfWeightedScore: 4.2,
+    ...overrides,
+  });
+}
+
+/** At `final`, as an admin reads it. The first-level scores are 4 and 2. */
+export function buildFinalEvaluation(overrides: Partial<Evaluation> = {}): Evaluation {
+  return buildFirstLevelEvaluation({
+    stage: 'final',
+    version: 4,
+    dueDate: null,
+    firstScores: { quality: 4, speed: 2 },
+    firstWeightedScore: 3.2,
+    ...overrides,
+  });
 }
 
 export function buildEvaluationEvent(

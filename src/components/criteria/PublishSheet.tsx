@@ -7,9 +7,8 @@ import type { CriteriaDraft } from '@/hooks/criteria/useCriteriaDraft';
 import type { Schemas } from '@/services/api/types';
 import { getSetName } from '@/utils/criteria';
 import { playTapHaptic } from '@/utils/haptics';
-import { sumWeights, TOTAL_WEIGHT } from '@/utils/weights';
+import { applyScaledWeights, sumWeights, TOTAL_WEIGHT } from '@/utils/weights';
 import { ChangeList } from './ChangeList';
-import { scaleCriteria } from './WeightSummary';
 
 interface PublishSheetProps {
   set: Schemas['CriteriaSet'];
@@ -23,7 +22,7 @@ export function PublishSheet({ set, draft, onClose }: PublishSheetProps) {
   const canScale = draft.criteria.length > 0 && sumWeights(draft.criteria) !== TOTAL_WEIGHT;
   const count = set.inProgressEvaluationCount;
 
-  async function publish() {
+  async function publishDraft() {
     playTapHaptic();
     await draft.publish();
     onClose();
@@ -40,7 +39,7 @@ export function PublishSheet({ set, draft, onClose }: PublishSheetProps) {
           label={t('criteria.publish.confirm')}
           isDisabled={problem !== undefined}
           isLoading={draft.isPublishing}
-          onPress={publish}
+          onPress={publishDraft}
         />
       }
     >
@@ -51,7 +50,7 @@ export function PublishSheet({ set, draft, onClose }: PublishSheetProps) {
               variant="secondary"
               isCompact
               label={t('criteria.weights.scale')}
-              onPress={() => draft.setCriteria(scaleCriteria(draft.criteria))}
+              onPress={() => draft.setCriteria(applyScaledWeights(draft.criteria))}
             />
           )}
         </Banner>

@@ -7,21 +7,11 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { WeightBar } from '@/components/ui/WeightBar';
 import type { Criterion } from '@/utils/criteria';
-import {
-  applyWeights,
-  distributeEvenly,
-  scaleToTotal,
-  sumWeights,
-  TOTAL_WEIGHT,
-} from '@/utils/weights';
+import { applyEvenWeights, applyScaledWeights, sumWeights, TOTAL_WEIGHT } from '@/utils/weights';
 
 interface WeightSummaryProps {
   criteria: Criterion[];
   onChange(criteria: Criterion[]): void;
-}
-
-export function scaleCriteria(criteria: Criterion[]): Criterion[] {
-  return applyWeights(criteria, scaleToTotal(criteria.map(({ weight }) => weight)));
 }
 
 export function WeightSummary({ criteria, onChange }: WeightSummaryProps) {
@@ -48,13 +38,13 @@ export function WeightSummary({ criteria, onChange }: WeightSummaryProps) {
           <Button
             variant="link"
             label={t('criteria.weights.distribute')}
-            onPress={() => onChange(applyWeights(criteria, distributeEvenly(criteria.length)))}
+            onPress={() => onChange(applyEvenWeights(criteria))}
           />
           <Button
             variant="link"
             label={t('criteria.weights.scale')}
             isDisabled={total === TOTAL_WEIGHT && criteria.every(({ weight }) => weight > 0)}
-            onPress={() => onChange(scaleCriteria(criteria))}
+            onPress={() => onChange(applyScaledWeights(criteria))}
           />
         </Row>
       </Column>

@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { Card } from '@/components/ui/Card';
-import { Column } from '@/components/ui/Layout';
-import { Text } from '@/components/ui/Text';
 import { useCurrentUser } from '@/contexts/SessionContext';
 import type { Evaluation } from '@/utils/evaluationSteps';
+import { NoteCard } from './NoteCard';
 import { stageTones } from './StageBadge';
 
 interface CommentCardProps {
@@ -28,14 +26,5 @@ export function CommentCard({ evaluation, step }: CommentCardProps) {
       : t(`evaluations.comments.${step}`, {
           name: submission?.actorName ?? evaluation.evaluatorName,
         });
-  return (
-    <Card edge={stageTones[step]}>
-      <Column gap={4}>
-        <Text variant="caption" color="secondary">
-          {label}
-        </Text>
-        <Text selectable>{comment}</Text>
-      </Column>
-    </Card>
-  );
+  return <NoteCard label={label} text={comment} edge={stageTones[step]} />;
 }

@@ -13,7 +13,7 @@ import { ScoringStep } from './scoring/ScoringStep';
 import { SelfStep } from './self/SelfStep';
 import { StatusView } from './StatusView';
 
-/** From this width, a criterion's title, badges and score picker fit one row. */
+/** From this width, the stepper fits in the header and the footer has a single row. */
 const WIDE_PANE_MIN_WIDTH = 640;
 
 function CurrentView(props: Omit<EvaluationViewProps, 'transitions'>) {
@@ -41,7 +41,7 @@ export function EvaluationDetail({ id, onSelect, onClose }: DetailProps) {
         {(evaluation) => (
           <CurrentView
             evaluation={evaluation}
-            isWide={width >= WIDE_PANE_MIN_WIDTH}
+            isWidePane={width >= WIDE_PANE_MIN_WIDTH}
             onRefresh={query.refetch}
             onSelect={onSelect}
             onClose={onClose}

@@ -1,35 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
-import { IconTile, type IconName } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useCurrentUser } from '@/contexts/SessionContext';
-import { i18n } from '@/i18n';
 import type { Schemas } from '@/services/api/types';
-import type { Tone } from '@/theme/colors';
 import { createThemedStyles } from '@/theme/useColors';
-import { getPreviousStep } from '@/utils/evaluationSteps';
 import { formatInstantDate, joinDetails } from '@/utils/format';
+import { eventIcons, formatEventTitle } from './evaluationStatus';
 
 type EvaluationEvent = Schemas['EvaluationEvent'];
-
-export const eventIcons: Record<EvaluationEvent['action'], { name: IconName; tone: Tone }> = {
-  submitted: { name: 'check', tone: 'success' },
-  sent_back: { name: 'corner-up-left', tone: 'danger' },
-  reassigned: { name: 'user', tone: 'info' },
-  cancelled: { name: 'slash', tone: 'neutral' },
-  restored: { name: 'rotate-ccw', tone: 'info' },
-};
-
-export function formatEventTitle({ action, fromStage, toStage }: EvaluationEvent): string {
-  if (action === 'submitted')
-    return i18n.t(`evaluations.history.submitted.${getPreviousStep(toStage)}`);
-  if (action === 'sent_back')
-    return i18n.t(`evaluations.history.sentBack.${getPreviousStep(fromStage)}`);
-  return i18n.t(`evaluations.history.${action}`);
-}
 
 export function HistorySection({ events }: { events: EvaluationEvent[] }) {
   const { t } = useTranslation();

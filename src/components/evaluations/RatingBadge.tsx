@@ -1,8 +1,9 @@
 import { Badge } from '@/components/ui/Badge';
+import type { Schemas } from '@/services/api/types';
 import type { Tone } from '@/theme/colors';
 import { formatScore, joinDetails } from '@/utils/format';
 
-type Rating = 'S' | 'A' | 'B' | 'C' | 'D';
+type Rating = Schemas['Rating'];
 
 export const ratingTones: Record<Rating, Tone> = {
   S: 'violet',

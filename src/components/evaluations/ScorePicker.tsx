@@ -11,12 +11,11 @@ interface ScorePickerProps {
   /** The criterion's title. Each option is read as "<label>: <score>". */
   label: string;
   value: number | undefined;
-  isDisabled?: boolean;
   onChange(score: number): void;
 }
 
 /** A row of the scores 1 to 5. It stretches in a column and takes its minimum width in a row. */
-export function ScorePicker({ label, value, isDisabled, onChange }: ScorePickerProps) {
+export function ScorePicker({ label, value, onChange }: ScorePickerProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -27,7 +26,6 @@ export function ScorePicker({ label, value, isDisabled, onChange }: ScorePickerP
           role="radio"
           aria-label={t('evaluations.scoreOption', { title: label, score })}
           aria-checked={score === value}
-          disabled={isDisabled}
           style={[styles.option, score === value && styles.checked]}
           onPress={() => {
             playTapHaptic();

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/Badge';
+import type { Schemas } from '@/services/api/types';
 import type { Tone } from '@/theme/colors';
 
-type Stage = 'goals' | 'self' | 'first' | 'final' | 'done';
+type Stage = Schemas['Stage'];
 
 export const stageTones: Record<Stage, Tone> = {
   goals: 'neutral',

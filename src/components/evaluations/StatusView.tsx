@@ -30,7 +30,7 @@ function StepSection(props: { evaluation: Evaluation; step: Step; content?: Step
 function ReceiptActions({
   evaluation,
   transitions,
-  isWide,
+  isWidePane,
   onSelect,
   onClose,
 }: EvaluationViewProps) {
@@ -55,10 +55,10 @@ function ReceiptActions({
       <Button
         label={t('common.done')}
         variant={forwardAction ? 'secondary' : 'primary'}
-        fill={!isWide}
+        fill={!isWidePane}
         onPress={onClose}
       />
-      {forwardAction && <Button {...forwardAction} fill={!isWide} />}
+      {forwardAction && <Button {...forwardAction} fill={!isWidePane} />}
     </>
   );
 }

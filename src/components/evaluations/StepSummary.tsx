@@ -9,13 +9,13 @@ import { Touchable } from '@/components/ui/Touchable';
 import { radius } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
 import {
-  findDefaultRating,
+  summarizeRating,
   type Evaluation,
   type Step,
   type StepContent,
 } from '@/utils/evaluationSteps';
 import { formatScore } from '@/utils/format';
-import { computeRunningScore, countScored, SCORE_VALUES } from '@/utils/scores';
+import { countUnscored, getScoreName, SCORE_VALUES } from '@/utils/scores';
 import { RatingBadge } from './RatingBadge';
 
 interface ScoreLineProps {
@@ -35,7 +35,7 @@ function ScoreLine({ title, score, note, onPress }: ScoreLineProps) {
         <Text variant="label">{title}</Text>
         {level && (
           <Text variant="caption" color="secondary">
-            {t(`evaluations.levels.score${level}.name`)}
+            {getScoreName(level)}
           </Text>
         )}
         {note ? <Text color="secondary">{note}</Text> : null}
@@ -74,7 +74,7 @@ export function StepSummary({ evaluation, step, content, onOpenCriterion }: Step
   const { t } = useTranslation();
   const styles = useStyles();
   const { criteria } = evaluation;
-  const { goals, scores, notes, comment, finalRating, ratingNote } = content;
+  const { goals, scores, notes, comment, ratingNote } = content;
 
   if (step === 'goals') {
     return (
@@ -89,10 +89,9 @@ export function StepSummary({ evaluation, step, content, onOpenCriterion }: Step
     );
   }
 
-  const isComplete = countScored(criteria, scores) === criteria.length;
-  const weightedScore = isComplete ? computeRunningScore(criteria, scores) : null;
-  const rating = step === 'final' && (finalRating ?? findDefaultRating(evaluation, weightedScore));
-  const texts = [comment, finalRating && ratingNote].filter(Boolean);
+  const { score, rating, isOverridden } = summarizeRating(evaluation, content);
+  const isComplete = score !== null && countUnscored(criteria, scores) === 0;
+  const texts = [comment, isOverridden && ratingNote].filter(Boolean);
   return (
     <ListGroup>
       {criteria.map(({ id, title }, index) => (
@@ -104,13 +103,13 @@ export function StepSummary({ evaluation, step, content, onOpenCriterion }: Step
           onPress={onOpenCriterion && (() => onOpenCriterion(index))}
         />
       ))}
-      {weightedScore !== null && (
+      {isComplete && (
         <Row style={styles.line}>
           <Text variant="label" color="secondary" fill>
             {t('evaluations.weightedScore')}
           </Text>
-          {rating && <RatingBadge rating={rating} />}
-          <Text variant="section">{formatScore(weightedScore)}</Text>
+          {step === 'final' && rating && <RatingBadge rating={rating} />}
+          <Text variant="section">{formatScore(score)}</Text>
         </Row>
       )}
       {texts.map((text, index) => (

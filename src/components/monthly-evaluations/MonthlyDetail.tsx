@@ -4,28 +4,31 @@ import { QueryScreen } from '@/components/ui/QueryScreen';
 import { Screen } from '@/components/ui/Screen';
 import { useCurrentUser } from '@/contexts/SessionContext';
 import { useEditMinutesLeft } from '@/hooks/monthly-evaluations/useEditMinutesLeft';
-import {
-  getSelectionId,
-  parseSelectionId,
-  useOwnMonthlyEvaluations,
-  useRosterEntry,
-} from '@/hooks/monthly-evaluations/useMonthlyEvaluations';
+import { useOwnMonthlyEvaluations } from '@/hooks/monthly-evaluations/useMonthlyEvaluations';
+import { useRosterEntry } from '@/hooks/monthly-evaluations/useMonthlyRoster';
 import type { DetailProps } from '@/navigation/ListDetail';
 import { addMonths } from '@/utils/dates';
+import { getSelectionId, parseSelectionId } from '@/utils/monthlyEvaluations';
 import { MonthlyForm } from './MonthlyForm';
 import { MonthlyResult } from './MonthlyResult';
 
-type MonthlyDetailProps = DetailProps & { storeId: string | undefined };
-
 function UnavailableScreen({ nameWithoutCriteria: name }: { nameWithoutCriteria?: string }) {
-  const { t } = useTranslation(undefined, { keyPrefix: 'monthlyEvaluations' });
+  const { t } = useTranslation();
   return (
-    <Screen title={name ?? t('title')}>
+    <Screen title={name ?? t('monthlyEvaluations.title')}>
       <EmptyState
         icon="clipboard"
         tone="neutral"
-        title={t(name ? 'unavailable.noCriteriaTitle' : 'unavailable.title')}
-        message={name ? t('unavailable.noCriteriaMessage', { name }) : t('unavailable.message')}
+        title={t(
+          name
+            ? 'monthlyEvaluations.unavailable.noCriteriaTitle'
+            : 'monthlyEvaluations.unavailable.title',
+        )}
+        message={
+          name
+            ? t('monthlyEvaluations.unavailable.noCriteriaMessage', { name })
+            : t('monthlyEvaluations.unavailable.message')
+        }
       />
     </Screen>
   );
@@ -40,7 +43,7 @@ function OwnDetail({ month }: { month: string }) {
     <QueryScreen title={t('monthlyEvaluations.title')} query={query}>
       {() =>
         evaluation ? (
-          <MonthlyResult evaluation={evaluation} previousScore={previous?.weightedScore} />
+          <MonthlyResult evaluation={evaluation} previous={previous} />
         ) : (
           <UnavailableScreen />
         )
@@ -49,21 +52,23 @@ function OwnDetail({ month }: { month: string }) {
   );
 }
 
-function TeamDetail(props: MonthlyDetailProps & { userId: string; month: string }) {
+function TeamDetail(props: DetailProps & { userId: string; month: string }) {
   const { t } = useTranslation();
-  const { query, entry, nextEntry } = useRosterEntry(props);
+  const { query, entry, nextEntry } = useRosterEntry(props.userId, props.month);
   const minutesLeft = useEditMinutesLeft(entry?.evaluation ?? null);
 
   function renderEntry() {
     if (!entry) return <UnavailableScreen />;
     const { evaluation, criteriaSet, previous } = entry;
     if (evaluation && minutesLeft === 0) {
-      return <MonthlyResult evaluation={evaluation} previousScore={previous?.weightedScore} />;
+      return <MonthlyResult evaluation={evaluation} previous={previous} />;
     }
     if (!criteriaSet) return <UnavailableScreen nameWithoutCriteria={entry.userName} />;
     if (!evaluation && !entry.allowedActions.includes('create')) return <UnavailableScreen />;
     return (
       <MonthlyForm
+        // The form reads its initial values once, and a refetch can bring what another device saved.
+        key={JSON.stringify([evaluation?.scores, evaluation?.note])}
         entry={entry}
         criteria={criteriaSet.criteria}
         minutesLeft={minutesLeft}
@@ -80,7 +85,7 @@ function TeamDetail(props: MonthlyDetailProps & { userId: string; month: string 
   );
 }
 
-export function MonthlyDetail(props: MonthlyDetailProps) {
+export function MonthlyDetail(props: DetailProps) {
   const user = useCurrentUser();
   const selection = parseSelectionId(props.id);
   if (!selection) return <UnavailableScreen />;

@@ -1,29 +1,28 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { PendingBadge } from '@/components/ui/Badge';
+import { NoteCard } from '@/components/evaluations/NoteCard';
+import { RunningScore } from '@/components/evaluations/RunningScore';
+import { ScoreRow } from '@/components/evaluations/ScoreRow';
+import { Badge, PendingBadge } from '@/components/ui/Badge';
 import { Banner, Hint } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { Column } from '@/components/ui/Layout';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
 import { FormTextField } from '@/components/ui/TextField';
 import { useToast } from '@/contexts/FeedbackContext';
-import { createMonthlyEvaluationSchema } from '@/forms/monthlyEvaluationForm';
-import { useDraftForm } from '@/hooks/api/useDraft';
 import {
-  getRecordKey,
-  useSaveMonthlyEvaluation,
-  type RosterEntry,
-} from '@/hooks/monthly-evaluations/useMonthlyEvaluations';
+  createMonthlyEvaluationSchema,
+  MAX_MONTHLY_NOTE_LENGTH,
+} from '@/forms/monthlyEvaluationForm';
+import { useDraftForm } from '@/hooks/api/useDraft';
+import { useSaveMonthlyEvaluation } from '@/hooks/monthly-evaluations/useMonthlyEvaluations';
+import type { RosterEntry } from '@/hooks/monthly-evaluations/useMonthlyRoster';
 import type { Schemas } from '@/services/api/types';
 import { addMonths } from '@/utils/dates';
-import { formatDuration, formatMonth } from '@/utils/format';
+import { formatDuration, formatMonth, formatScore, joinDetails } from '@/utils/format';
 import { playTapHaptic } from '@/utils/haptics';
-import { countScored } from '@/utils/scores';
-import { MonthlyFormSummary } from './MonthlyFormSummary';
-import { MonthlyScoreRow } from './MonthlyScoreRow';
+import { formatPreviousScore, getRecordKey } from '@/utils/monthlyEvaluations';
+import { countUnscored } from '@/utils/scores';
 
 interface MonthlyFormProps {
   entry: RosterEntry;
@@ -66,7 +65,7 @@ export function MonthlyForm({ entry, criteria, minutesLeft, onClose, onNext }: M
   const { field, fieldState } = useController({ control: form.control, name: 'scores' });
 
   const { previous } = entry;
-  const previousMonth = addMonths(entry.month, -1);
+  const { gradeName, courseName } = entry.evaluation ?? entry;
   const scores = field.value;
 
   const createSubmitHandler = (onSaved: () => void) =>
@@ -76,18 +75,34 @@ export function MonthlyForm({ entry, criteria, minutesLeft, onClose, onNext }: M
         if ((await save(values)).status !== 'refused') onSaved();
       },
       (errors) => {
-        const count = criteria.length - countScored(criteria, scores);
+        const count = countUnscored(criteria, scores);
         if (errors.scores)
           showToast(t('monthlyEvaluations.form.scoresMissing', { count }), 'danger');
       },
     );
 
+  function renderPreviousScore(criterionId: string) {
+    const score = previous?.scores[criterionId];
+    return score !== undefined && <Badge label={formatPreviousScore(entry.month, String(score))} />;
+  }
+
+  function getScoreError(criterionId: string) {
+    const isMissing = fieldState.invalid && scores[criterionId] === undefined;
+    return isMissing ? t('monthlyEvaluations.form.scoreRequired') : undefined;
+  }
+
   return (
     <Screen
-      title={t('monthlyEvaluations.form.title')}
-      subtitle={formatMonth(entry.month)}
+      title={entry.userName}
+      subtitle={joinDetails(formatMonth(entry.month), gradeName, courseName)}
       actions={entry.pending && <PendingBadge />}
-      toolbar={<MonthlyFormSummary entry={entry} criteria={criteria} scores={scores} />}
+      toolbar={
+        <RunningScore criteria={criteria} scores={scores}>
+          {previous && (
+            <Badge label={formatPreviousScore(entry.month, formatScore(previous.weightedScore))} />
+          )}
+        </RunningScore>
+      }
       footer={
         <>
           <Button
@@ -113,32 +128,29 @@ export function MonthlyForm({ entry, criteria, minutesLeft, onClose, onNext }: M
       <LockNotice entry={entry} minutesLeft={minutesLeft} />
       <ListGroup>
         {criteria.map((criterion) => (
-          <MonthlyScoreRow
+          <ScoreRow
             key={criterion.id}
             criterion={criterion}
             value={scores[criterion.id]}
-            previousMonth={previousMonth}
-            previousValue={previous?.scores[criterion.id]}
-            isMissing={fieldState.invalid && scores[criterion.id] === undefined}
+            badges={renderPreviousScore(criterion.id)}
+            error={getScoreError(criterion.id)}
             onChange={(score) => field.onChange({ ...scores, [criterion.id]: score })}
           />
         ))}
       </ListGroup>
       {previous?.note ? (
-        <Card edge="neutral">
-          <Column gap={2}>
-            <Text variant="caption" color="secondary">
-              {t('monthlyEvaluations.form.previousNote', {
-                month: formatMonth(previousMonth, 'month'),
-              })}
-            </Text>
-            <Text>{previous.note}</Text>
-          </Column>
-        </Card>
+        <NoteCard
+          label={t('monthlyEvaluations.form.previousNote', {
+            month: formatMonth(addMonths(entry.month, -1), 'month'),
+          })}
+          text={previous.note}
+          edge="neutral"
+        />
       ) : null}
       <FormTextField
         control={form.control}
         name="note"
+        maxLength={MAX_MONTHLY_NOTE_LENGTH}
         multiline
         label={t('common.optionalLabel', { label: t('monthlyEvaluations.form.note') })}
         placeholder={t('monthlyEvaluations.form.notePlaceholder')}

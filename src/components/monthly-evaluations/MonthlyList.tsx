@@ -3,11 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Layout';
 import { useCurrentUser } from '@/contexts/SessionContext';
+import type { Selection } from '@/navigation/ListDetail';
+import { MonthlyRoster } from './MonthlyRoster';
 import { OwnMonthlyList } from './OwnMonthlyList';
-import { MonthlyRoster, type MonthlyRosterProps } from './MonthlyRoster';
 
-/** Staff get their own evaluations. Managers and admins get their team, and their own if they have a grade. */
-export function MonthlyList(props: Omit<MonthlyRosterProps, 'viewSwitch'>) {
+/**
+ * Staff get their own evaluations. Managers and admins get their team, and their own if they have a grade.
+ * Put it in a `Screen` with `scrolls={false}`.
+ */
+export function MonthlyList(props: Selection) {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const [showsOwn, setShowsOwn] = useState(props.selectedId?.startsWith(user.id) ?? false);

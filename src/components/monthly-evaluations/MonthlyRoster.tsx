@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { GroupHeading } from '@/components/evaluations/list/GroupHeading';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { FilterChip } from '@/components/ui/Chip';
@@ -9,20 +10,19 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { QueryList } from '@/components/ui/QueryList';
 import { useContentStyle } from '@/components/ui/screenContent';
 import { SearchField } from '@/components/ui/SearchField';
-import { SectionHeader } from '@/components/ui/Section';
 import { useCurrentUser } from '@/contexts/SessionContext';
 import {
-  getSelectionId,
-  parseSelectionId,
   useMonthlyRoster,
+  useRosterStoreFilter,
   type RosterEntry,
-} from '@/hooks/monthly-evaluations/useMonthlyEvaluations';
+} from '@/hooks/monthly-evaluations/useMonthlyRoster';
 import { buildUnitOptions, useOrganization } from '@/hooks/organization/useOrganization';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useToday } from '@/hooks/useNow';
 import type { Selection } from '@/navigation/ListDetail';
 import { getMonth } from '@/utils/dates';
 import { formatMonth } from '@/utils/format';
+import { getSelectionId, parseSelectionId } from '@/utils/monthlyEvaluations';
 import { RosterCard } from './RosterCard';
 
 const groups = ['toDo', 'done', 'noCriteria'] as const;
@@ -40,12 +40,8 @@ function buildRows(entries: RosterEntry[] = []) {
   });
 }
 
-interface StoreFilterProps {
-  storeId: string | undefined;
-  onStoreChange(storeId: string | undefined): void;
-}
-
-function RosterFilters(props: StoreFilterProps & { search: string; onSearch(text: string): void }) {
+function RosterFilters({ search, onSearch }: { search: string; onSearch(text: string): void }) {
+  const { storeId, setStoreId } = useRosterStoreFilter();
   const { t } = useTranslation();
   const { paddingHorizontal } = useContentStyle();
   const stores = useOrganization().data?.stores;
@@ -53,38 +49,41 @@ function RosterFilters(props: StoreFilterProps & { search: string; onSearch(text
     <Column gap={4} style={{ paddingHorizontal, paddingVertical: 4 }}>
       <SearchField
         label={t('monthlyEvaluations.roster.search')}
-        value={props.search}
-        onChange={props.onSearch}
+        value={search}
+        onChange={onSearch}
       />
       <Row>
         <FilterChip
           label={t('common.store')}
-          options={buildUnitOptions(stores, props.storeId)}
-          value={props.storeId}
-          onChange={props.onStoreChange}
+          options={buildUnitOptions(stores, storeId)}
+          value={storeId}
+          onChange={setStoreId}
         />
       </Row>
     </Column>
   );
 }
 
-export type MonthlyRosterProps = Selection & StoreFilterProps & { viewSwitch: ReactNode };
-
-export function MonthlyRoster({ selectedId, onSelect, viewSwitch, ...filter }: MonthlyRosterProps) {
+export function MonthlyRoster({
+  selectedId,
+  onSelect,
+  viewSwitch,
+}: Selection & { viewSwitch: ReactNode }) {
   const { t } = useTranslation();
   const isAdmin = useCurrentUser().role === 'admin';
+  const { storeId } = useRosterStoreFilter();
   const currentMonth = getMonth(useToday());
   const [month, setMonth] = useState(
     (selectedId && parseSelectionId(selectedId)?.month) || currentMonth,
   );
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText.trim()) || undefined;
-  const { query, entries, progress } = useMonthlyRoster({ month, storeId: filter.storeId, search });
+  const { query, entries, progress } = useMonthlyRoster({ month, storeId, search });
   const showsProgress = progress !== undefined && progress.totalCount > 0 && !search;
 
   return (
     <>
-      {isAdmin && <RosterFilters {...filter} search={searchText} onSearch={setSearchText} />}
+      {isAdmin && <RosterFilters search={searchText} onSearch={setSearchText} />}
       <QueryList
         query={query}
         items={buildRows(entries)}
@@ -124,7 +123,7 @@ export function MonthlyRoster({ selectedId, onSelect, viewSwitch, ...filter }: M
         }
         renderItem={(row) =>
           typeof row === 'string' ? (
-            <SectionHeader title={t(`monthlyEvaluations.roster.groups.${row}`)} />
+            <GroupHeading title={t(`monthlyEvaluations.roster.groups.${row}`)} />
           ) : (
             <RosterCard
               entry={row}

@@ -7,14 +7,12 @@ import { IconTile } from '@/components/ui/Icon';
 import { QueryList } from '@/components/ui/QueryList';
 import { Text } from '@/components/ui/Text';
 import { TrendChart, type TrendPoint } from '@/components/ui/TrendChart';
-import {
-  getSelectionId,
-  useOwnMonthlyEvaluations,
-} from '@/hooks/monthly-evaluations/useMonthlyEvaluations';
+import { useOwnMonthlyEvaluations } from '@/hooks/monthly-evaluations/useMonthlyEvaluations';
 import type { Selection } from '@/navigation/ListDetail';
 import type { Schemas } from '@/services/api/types';
 import { addMonths } from '@/utils/dates';
 import { formatMonth, formatScore } from '@/utils/format';
+import { getSelectionId } from '@/utils/monthlyEvaluations';
 
 const TREND_MONTH_COUNT = 6;
 

@@ -6,9 +6,9 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useDraft } from '@/hooks/api/useDraft';
 import { useEditMinutesLeft } from '@/hooks/monthly-evaluations/useEditMinutesLeft';
-import { getRecordKey, type RosterEntry } from '@/hooks/monthly-evaluations/useMonthlyEvaluations';
-import { addMonths } from '@/utils/dates';
-import { formatDuration, formatMonth, formatScore, joinDetails } from '@/utils/format';
+import type { RosterEntry } from '@/hooks/monthly-evaluations/useMonthlyRoster';
+import { formatDuration, formatScore, joinDetails } from '@/utils/format';
+import { formatPreviousScore, getRecordKey } from '@/utils/monthlyEvaluations';
 
 function RosterStatus({ entry }: { entry: RosterEntry }) {
   const { t } = useTranslation();
@@ -23,10 +23,7 @@ function RosterStatus({ entry }: { entry: RosterEntry }) {
   if (!previous) return <Icon name="chevron-right" />;
   return (
     <Text variant="caption" color="secondary">
-      {t('monthlyEvaluations.previousScore', {
-        month: formatMonth(addMonths(entry.month, -1), 'monthShort'),
-        score: formatScore(previous.weightedScore),
-      })}
+      {formatPreviousScore(entry.month, formatScore(previous.weightedScore))}
     </Text>
   );
 }

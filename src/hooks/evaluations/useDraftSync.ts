@@ -1,13 +1,11 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { useToast } from '@/contexts/FeedbackContext';
 import { useSession } from '@/contexts/SessionContext';
 import { useDraft } from '@/hooks/api/useDraft';
 import { useIsPending } from '@/hooks/api/usePendingWrites';
 import { useWrite } from '@/hooks/api/useWrite';
-import { useIsOnline } from '@/hooks/useIsOnline';
+import { useIsServerReachable } from '@/hooks/useIsServerReachable';
 import type { Schemas } from '@/services/api/types';
 import { getErrorMessage } from '@/utils/errorMessages';
 import {
@@ -28,8 +26,7 @@ export type DraftStatus = 'empty' | 'local' | 'pending' | 'synced' | 'conflict';
 
 /** Keeps the cached evaluation's drafts current, since an autosave refreshes no query. */
 function useDraftResponses(evaluationId: string): void {
-  const { queue } = useSession();
-  const queryClient = useQueryClient();
+  const { queue, queryClient } = useSession();
   useEffect(
     () =>
       queue.addResponseListener((write, outcome) => {
@@ -54,11 +51,10 @@ function useDraftResponses(evaluationId: string): void {
 /** Sends the local draft of `step` to the server whenever it is ahead of the server's. */
 export function useDraftSync(evaluation: Evaluation, step: Step) {
   const { t } = useTranslation();
-  const { drafts, connection } = useSession();
+  const { drafts } = useSession();
   const { send } = useWrite();
   const showToast = useToast();
-  const isOnline = useIsOnline();
-  const isServerReachable = useStore(connection, (state) => state.isServerReachable);
+  const isServerReachable = useIsServerReachable();
   const recordKey = getRecordKey(evaluation.id);
   const isTransitionPending = useIsPending(recordKey);
   const draftKey = getDraftKey(evaluation.id, step);
@@ -96,7 +92,7 @@ export function useDraftSync(evaluation: Evaluation, step: Step) {
 
   function getStatus(): DraftStatus {
     if (order === 'concurrent') return 'conflict';
-    if (order === 'ahead') return isOnline && isServerReachable ? 'pending' : 'local';
+    if (order === 'ahead') return isServerReachable ? 'pending' : 'local';
     return serverDraft ? 'synced' : 'empty';
   }
 

@@ -1,12 +1,10 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { useSession } from '@/contexts/SessionContext';
-import { useApiPages, useApiQuery } from '@/hooks/api/useApiQuery';
+import { useApiPages, useApiQuery, usePrefetchApiData } from '@/hooks/api/useApiQuery';
 import { usePendingWrites } from '@/hooks/api/usePendingWrites';
 import type { RequestInput } from '@/services/api/types';
 import type { Evaluation, EvaluationSummary } from '@/utils/evaluationSteps';
 
-export type EvaluationFilters = NonNullable<RequestInput<'GET /evaluations'>['query']>;
+type EvaluationFilters = NonNullable<RequestInput<'GET /evaluations'>['query']>;
 
 const PAGE_SIZE = 30;
 
@@ -28,13 +26,10 @@ export function useEvaluationPages(filters: EvaluationFilters) {
 
 /** Loads an evaluation that the user is about to open, so that it opens at once and offline. */
 export function usePrefetchEvaluation(id: string | undefined): void {
-  const { api } = useSession();
-  const queryClient = useQueryClient();
+  const prefetch = usePrefetchApiData();
   useEffect(() => {
-    if (!id) return;
-    const queryKey = getEvaluationQueryKey(id);
-    void queryClient.prefetchQuery({ queryKey, queryFn: () => api.request(...queryKey) });
-  }, [api, id, queryClient]);
+    if (id) void prefetch(...getEvaluationQueryKey(id));
+  }, [id, prefetch]);
 }
 
 function usePendingTransitions() {

@@ -1,14 +1,10 @@
 import { useFieldArray, useWatch, type UseFormReturn } from 'react-hook-form';
 import type { StepContent } from '@/utils/evaluationSteps';
-import { applyWeights, distributeEvenly, sumWeights, TOTAL_WEIGHT } from '@/utils/weights';
+import { applyEvenWeights, sumWeights, TOTAL_WEIGHT } from '@/utils/weights';
 
 type Goals = StepContent['goals'];
 
-function applyEvenWeights(goals: Goals): Goals {
-  return applyWeights(goals, distributeEvenly(goals.length));
-}
-
-/** Adds and removes goals. Weights stay even until the user has changed one. */
+/** Adds and removes goals. Weights stay even until the user has changed one, and a sole goal gets the whole weight. */
 export function useGoalList(form: UseFormReturn<StepContent, unknown, StepContent>) {
   const { fields, replace } = useFieldArray({ control: form.control, name: 'goals' });
   const goals = useWatch({ control: form.control, name: 'goals' });
@@ -16,7 +12,7 @@ export function useGoalList(form: UseFormReturn<StepContent, unknown, StepConten
     ({ weight }, index) => weight === goals[index]?.weight,
   );
   const replaceGoals = (nextGoals: Goals) =>
-    replace(isEven ? applyEvenWeights(nextGoals) : nextGoals);
+    replace(isEven || nextGoals.length === 1 ? applyEvenWeights(nextGoals) : nextGoals);
 
   function addGoal(text: string) {
     replaceGoals([...goals, { text, weight: Math.max(0, TOTAL_WEIGHT - sumWeights(goals)) }]);

@@ -6,7 +6,7 @@ import { countScored, type Scores } from '@/utils/scores';
 /** A number is the index of a criterion. */
 export type SelfPage = 'intro' | number | 'review';
 
-function getFirstOpenPage({ criteria }: Evaluation, scores: Scores): SelfPage {
+function getInitialPage({ criteria }: Evaluation, scores: Scores): SelfPage {
   const scoredCount = countScored(criteria, scores);
   if (scoredCount === 0) return 'intro';
   if (scoredCount === criteria.length) return 'review';
@@ -18,7 +18,7 @@ export function useSelfPage(evaluation: Evaluation, scores: Scores) {
   const { drafts } = useSession();
   const pageKey = getDraftKey(evaluation.id, 'page');
   const [page, setPage] = useState(
-    () => drafts.get<SelfPage>(pageKey) ?? getFirstOpenPage(evaluation, scores),
+    () => drafts.get<SelfPage>(pageKey) ?? getInitialPage(evaluation, scores),
   );
 
   useEffect(() => {

@@ -16,7 +16,7 @@ import { getEvaluationQueryKey, usePendingTransition } from './useEvaluations';
 
 const transitionEndpoints = ['POST /evaluations/{id}/submit', 'POST /evaluations/{id}/send-back'];
 
-/** Submits and sends back through the queue, and tracks the write until the server has answered it. */
+/** Submits and sends back through the queue, and tracks the write until the server has responded. */
 export function useTransitions(evaluation: Evaluation) {
   const { id, stage, version, userName } = evaluation;
   const { t } = useTranslation();
@@ -24,7 +24,7 @@ export function useTransitions(evaluation: Evaluation) {
   const { send, isSending } = useWrite();
   const setApiData = useSetApiData();
   const queuedWrite = usePendingTransition(evaluation);
-  const [answeredWriteId, setAnsweredWriteId] = useState<string>();
+  const [settledWriteId, setSettledWriteId] = useState<string>();
   const [receiptVersion, setReceiptVersion] = useState<number>();
   const recordKey = getRecordKey(id);
   const expectedState = { expectedStage: stage, expectedVersion: version };
@@ -34,7 +34,7 @@ export function useTransitions(evaluation: Evaluation) {
     () =>
       queue.addResponseListener((write, outcome) => {
         if (write.recordKey !== recordKey || !transitionEndpoints.includes(write.endpoint)) return;
-        setAnsweredWriteId(write.id);
+        setSettledWriteId(write.id);
         if (outcome.status !== 'sent') return;
         const updated = outcome.data as Evaluation;
         setApiData(...getEvaluationQueryKey(id), updated);
@@ -83,8 +83,8 @@ export function useTransitions(evaluation: Evaluation) {
     submit,
     sendBack,
     isSending,
-    /** Set once the first attempt has gone unanswered. */
-    pendingWrite: isSending || queuedWrite?.id === answeredWriteId ? undefined : queuedWrite,
+    /** Set once the first attempt has ended without a response. */
+    pendingWrite: isSending || queuedWrite?.id === settledWriteId ? undefined : queuedWrite,
     /** True from the user's own transition until it is dismissed or the evaluation changes again. */
     hasReceipt: receiptVersion === version,
     dismissReceipt: () => setReceiptVersion(undefined),

@@ -26,14 +26,11 @@ export const monthlyEvaluations = {
   previousScore: '{{month}}: {{score}}',
   timeLeft: '{{duration}} left to edit',
   form: {
-    title: 'Monthly evaluation',
     introduction:
       'You can edit this for 24 hours after saving. It then locks, and {{name}} can read it.',
     editable: 'It then locks, and {{name}} can read it.',
     pending: 'Waiting to be sent. The 24 hours for editing start once it is.',
-    scored: '{{scoredCount}} of {{totalCount}} scored',
     previousNote: 'Note from {{month}}',
-    explain: 'What the scores mean: {{title}}',
     note: 'Note',
     notePlaceholder: 'What went well, and what to work on next',
     scoreRequired: 'Choose a score.',
@@ -43,12 +40,6 @@ export const monthlyEvaluations = {
     saved: 'Saved for {{name}}',
   },
   result: {
-    score: 'Weighted score',
-    outOf: '/ 5',
-    up: 'Up {{difference}} on {{month}}',
-    down: 'Down {{difference}} on {{month}}',
-    same: 'Same as {{month}}',
-    byCriterion: 'By criterion',
     criterionScore: '{{title}}: {{score}} out of 5',
     noteBy: 'From {{name}}',
     locked: 'Locked',

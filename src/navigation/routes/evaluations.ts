@@ -3,7 +3,8 @@ import { EvaluationsScreen } from '@/screens/evaluations/EvaluationsScreen';
 import type { ScreenTable } from '../screenTable';
 
 export type EvaluationRoutes = {
-  Evaluations: { selectedId?: string; view?: EvaluationListView } | undefined;
+  /** In the monthly view, `selectedId` and `storeId` are those of `MonthlyEvaluations`. */
+  Evaluations: { selectedId?: string; view?: EvaluationListView; storeId?: string } | undefined;
 };
 
 export const evaluationScreens: ScreenTable<EvaluationRoutes> = {

@@ -9,6 +9,7 @@ import {
   buildEvaluationEvent,
   buildSelfDraft,
 } from '../../../test/factories/evaluations';
+import { pressButton, pressControl } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
 
 const DETAIL = 'GET /evaluations/{id}';
@@ -35,7 +36,7 @@ function acceptDraft(request: RecordedRequest) {
   return { body: { ...getDraftBody(request), updatedAt: '2027-03-02T15:00:00.000Z' } };
 }
 
-async function openEvaluation(evaluation = scored) {
+async function openSelfStep(evaluation = scored) {
   const server = new FakeHttpServer().on(DETAIL, { body: evaluation }).on(DRAFT, acceptDraft);
   const app = await renderApp(server, { path: 'evaluations/evaluation-1' });
   await screen.findByRole('button', { name: /^(Start|Save draft)$/ });
@@ -49,10 +50,6 @@ function waitForPersistedCache() {
   );
 }
 
-function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
 function typeComment(text: string) {
   fireEvent.changeText(screen.getByLabelText(COMMENT_LABEL), text);
 }
@@ -60,24 +57,24 @@ function typeComment(text: string) {
 async function submitOffline(comment: string) {
   await setOnline(false);
   typeComment(comment);
-  pressButton('Submit');
+  await pressButton('Submit');
   await screen.findByText('Waiting to be sent');
 }
 
 describe('drafts', () => {
-  it('shows a score before any request is answered', async () => {
-    const { server } = await openEvaluation(buildEvaluation());
+  it('shows a score before any request gets a response', async () => {
+    const { server } = await openSelfStep(buildEvaluation());
     server.on(DRAFT, () => new Promise(() => {}));
-    pressButton('Start');
+    await pressButton('Start');
 
-    fireEvent.press(screen.getByRole('radio', { name: /Strong/ }));
+    await pressControl('radio', /Strong/);
 
     expect(screen.getByRole('radio', { name: /Strong/ })).toBeChecked();
     expect(screen.getByText('Saving…')).toBeOnTheScreen();
   });
 
-  it('syncs an edit without being asked', async () => {
-    const { server } = await openEvaluation();
+  it('syncs an edit automatically', async () => {
+    const { server } = await openSelfStep();
 
     typeComment('Half a sentence ');
 
@@ -86,12 +83,12 @@ describe('drafts', () => {
   });
 
   it('resumes at the same card with the same note after a restart offline', async () => {
-    const { restart } = await openEvaluation(buildEvaluation());
+    const { restart } = await openSelfStep(buildEvaluation());
     await waitForPersistedCache();
     await setOnline(false);
-    pressButton('Start');
-    pressButton('Next');
-    pressButton('Add an example');
+    await pressButton('Start');
+    await pressButton('Next');
+    await pressButton('Add an example');
     fireEvent.changeText(screen.getByLabelText('Your example (optional)'), 'On Friday I');
 
     await restart();
@@ -102,16 +99,16 @@ describe('drafts', () => {
   });
 
   it('continues another device’s draft at its first unscored card', async () => {
-    await openEvaluation(buildEvaluation({ drafts: [buildSelfDraft({ scores: { quality: 4 } })] }));
+    await openSelfStep(buildEvaluation({ drafts: [buildSelfDraft({ scores: { quality: 4 } })] }));
 
     expect(screen.getByText('2 of 2')).toBeOnTheScreen();
   });
 
   it('stays on a card that was scored before the restart', async () => {
-    const { restart } = await openEvaluation(
+    const { restart } = await openSelfStep(
       buildEvaluation({ drafts: [buildSelfDraft({ scores: { quality: 4 } })] }),
     );
-    fireEvent.press(screen.getByRole('radio', { name: /Strong/ }));
+    await pressControl('radio', /Strong/);
 
     await restart();
 
@@ -119,10 +116,10 @@ describe('drafts', () => {
   });
 
   it('shows no conflict with its own save whose response was lost', async () => {
-    const { server, restart } = await openEvaluation();
+    const { server, restart } = await openSelfStep();
     server.on(DRAFT, 'timeout');
     typeComment('One');
-    pressButton('Save draft');
+    await pressButton('Save draft');
     await waitFor(() => expect(server.getRequests(DRAFT)).not.toEqual([]));
     const { content, versionVector } = getDraftBody(server.getRequests(DRAFT)[0]);
     typeComment('One, two');
@@ -137,7 +134,7 @@ describe('drafts', () => {
   });
 
   it('loads a newer draft that continues this device’s', async () => {
-    const { server, restart } = await openEvaluation();
+    const { server, restart } = await openSelfStep();
     typeComment('Phone');
     await screen.findByText('Synced');
     const { versionVector } = getDraftBody(server.getRequests(DRAFT)[0]);
@@ -156,15 +153,15 @@ describe('drafts', () => {
     ['Keep this device’s draft', 'Phone'],
     ['Use the other device’s draft', 'Tablet'],
   ])('ends a conflict between two devices with "%s"', async (choice, keptComment) => {
-    const { server } = await openEvaluation();
+    const { server } = await openSelfStep();
     const tabletDraft = buildSelfDraft({ scores, comment: 'Tablet' }, { tablet: 2 });
     server
       .on(DETAIL, { body: buildEvaluation({ drafts: [tabletDraft] }) })
       .on(DRAFT, { status: 409, error: { code: 'evaluation_draft_conflict' } }, acceptDraft);
     typeComment('Phone');
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Compare drafts' }));
-    pressButton(choice);
+    await pressButton('Compare drafts');
+    await pressButton(choice);
 
     await screen.findByText('Synced');
     expect(screen.getByLabelText(COMMENT_LABEL)).toHaveDisplayValue(keptComment);
@@ -176,8 +173,8 @@ describe('drafts', () => {
 });
 
 describe('queued submits', () => {
-  it('keeps the stage until the server has answered', async () => {
-    await openEvaluation();
+  it('keeps the stage until the server has responded', async () => {
+    await openSelfStep();
 
     await submitOffline('Comment');
 
@@ -186,7 +183,7 @@ describe('queued submits', () => {
   });
 
   it('sends one submit after three restarts offline', async () => {
-    const { server, restart } = await openEvaluation();
+    const { server, restart } = await openSelfStep();
     await submitOffline('Comment');
     for (let count = 0; count < 3; count++) await restart();
 
@@ -200,10 +197,10 @@ describe('queued submits', () => {
   });
 
   it('retries with the same key, and shows the receipt, when the response was lost', async () => {
-    const { server } = await openEvaluation();
+    const { server } = await openSelfStep();
     server.on(SUBMIT, 'timeout', { body: submitted }).on(DETAIL, { body: submitted });
 
-    pressButton('Submit');
+    await pressButton('Submit');
 
     expect(await screen.findByText(/They have been notified/)).toBeOnTheScreen();
     const keys = server.getRequests(SUBMIT).map(({ headers }) => headers['Idempotency-Key']);
@@ -212,7 +209,7 @@ describe('queued submits', () => {
   });
 
   it('reloads and keeps the typed text when a queued submit meets a changed stage', async () => {
-    const { server } = await openEvaluation();
+    const { server } = await openSelfStep();
     await submitOffline('Written on the bus');
     server
       .on(SUBMIT, { status: 409, error: { code: 'evaluation_stale' } })
@@ -222,7 +219,7 @@ describe('queued submits', () => {
 
     expect(await screen.findByLabelText('Goals, current step')).toBeOnTheScreen();
     expect(await screen.findByText(STALE_MESSAGE)).toBeOnTheScreen();
-    pressButton('View draft');
+    await pressButton('View draft');
     expect(screen.getByText('Written on the bus')).toBeOnTheScreen();
   });
 });

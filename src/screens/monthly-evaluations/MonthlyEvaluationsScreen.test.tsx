@@ -1,14 +1,14 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { Schemas } from '@/services/api/types';
-import { HOUR_MS } from '@/utils/dates';
+import { HOUR_MS, MINUTE_MS } from '@/utils/dates';
 import { FakeHttpServer } from '../../../dev/FakeHttpServer';
-import { setOnline } from '../../../test/device';
+import { restoreClock, returnToAppAfter, setOnline, setWindowSize } from '../../../test/device';
 import {
   buildMonthlyEvaluation,
   buildRoster,
   buildRosterEntry,
 } from '../../../test/factories/monthlyEvaluations';
-import { pressButton } from '../../../test/pressButton';
+import { pressButton, pressControl } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
 
 const manager = { id: 'manager-1', role: 'manager' } as const;
@@ -30,9 +30,11 @@ function buildEditableEntry(remainingMs: number) {
 }
 
 async function scoreEveryCriterion() {
-  fireEvent.press(await screen.findByRole('radio', { name: 'Speed: 5' }));
-  fireEvent.press(screen.getByRole('radio', { name: 'Teamwork: 3' }));
+  await pressControl('radio', 'Speed: 5');
+  await pressControl('radio', 'Teamwork: 3');
 }
+
+afterEach(restoreClock);
 
 it("shows last month's scores and preselects none", async () => {
   const previous = { scores: { speed: 4, teamwork: 2 }, weightedScore: 3.2, note: '' };
@@ -45,7 +47,7 @@ it("shows last month's scores and preselects none", async () => {
 it('blocks saving until every criterion has a score', async () => {
   const server = createServer();
   await renderApp(server, formOptions);
-  fireEvent.press(await screen.findByRole('radio', { name: 'Speed: 5' }));
+  await pressControl('radio', 'Speed: 5');
 
   await pressButton('Save');
 
@@ -115,6 +117,29 @@ it('keeps the typed note in view when someone else saved first', async () => {
     await screen.findByText('This person already has an evaluation for that month.'),
   ).toBeOnTheScreen();
   expect(await screen.findByText('My own words')).toBeOnTheScreen();
+});
+
+it('loads scores that another device saved while the form showed cached data', async () => {
+  const server = createServer();
+  await renderApp(server, formOptions);
+  server.on('GET /monthly-evaluations/roster', {
+    body: buildRoster([buildEditableEntry(HOUR_MS)]),
+  });
+
+  await returnToAppAfter(MINUTE_MS);
+
+  expect(await screen.findByDisplayValue('Calm at peak.')).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: 'Speed: 5' })).toBeChecked();
+});
+
+it('opens beside the evaluation list on a tablet', async () => {
+  setWindowSize('tablet');
+  await renderApp(createServer(), { user: manager, path: 'tabs/evaluations?view=monthly' });
+
+  await pressButton(/Kei Tanaka/);
+
+  expect(await screen.findByRole('radio', { name: 'Speed: 5' })).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: 'Monthly' })).toBeChecked();
 });
 
 it('shows the time left to edit', async () => {

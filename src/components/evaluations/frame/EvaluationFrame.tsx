@@ -4,28 +4,28 @@ import { StyleSheet, View } from 'react-native';
 import { Row } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { useCurrentUser } from '@/contexts/SessionContext';
-import type { StepForm } from '@/hooks/evaluations/useStepForm';
+import type { DraftStatus } from '@/hooks/evaluations/useDraftSync';
 import type { Transitions } from '@/hooks/evaluations/useTransitions';
 import type { DetailProps } from '@/navigation/ListDetail';
 import type { Evaluation, Step } from '@/utils/evaluationSteps';
 import { formatDate, joinDetails } from '@/utils/format';
-import { DraftConflictNotice } from './DraftConflictNotice';
 import { DraftStatusBadge } from './DraftStatusBadge';
 import { FinishedStepSheet } from './FinishedStepSheet';
-import { ReturnNotice, UnsentInputNotices } from './Notices';
+import { ReturnNotice } from './ReturnNotice';
 import { SendBackMenu } from './SendBack';
 import { StageStepper } from './StageStepper';
+import { UnsentInputNotices } from './UnsentInputNotices';
 
 export interface EvaluationViewProps extends Omit<DetailProps, 'id'> {
   evaluation: Evaluation;
   transitions: Transitions;
-  isWide: boolean;
+  isWidePane: boolean;
   onRefresh(): Promise<unknown>;
 }
 
 interface EvaluationFrameProps extends EvaluationViewProps {
-  /** Set by the views that edit a step. */
-  stepForm?: StepForm;
+  /** Set by the views that edit a step, which offer their own send-back button. */
+  draftStatus?: DraftStatus;
   footer?: ReactNode;
   scrollKey?: string | number;
 }
@@ -54,7 +54,7 @@ function useHeading(evaluation: Evaluation) {
 
 /** The header, stepper and notices that every view of an evaluation shares. */
 export function EvaluationFrame(props: PropsWithChildren<EvaluationFrameProps>) {
-  const { evaluation, transitions, stepForm, isWide, children } = props;
+  const { evaluation, transitions, draftStatus, isWidePane, children } = props;
   const heading = useHeading(evaluation);
   const [openStep, setOpenStep] = useState<Step>();
   const stepper = <StageStepper stage={evaluation.stage} onOpenStep={setOpenStep} />;
@@ -65,9 +65,9 @@ export function EvaluationFrame(props: PropsWithChildren<EvaluationFrameProps>) 
       {...heading}
       actions={
         <Row gap={4}>
-          {stepForm && <DraftStatusBadge status={stepForm.status} />}
-          {isWide && <View style={styles.headerStepper}>{stepper}</View>}
-          {canSendBack && !stepForm && (
+          {draftStatus && <DraftStatusBadge status={draftStatus} />}
+          {isWidePane && <View style={styles.headerStepper}>{stepper}</View>}
+          {canSendBack && !draftStatus && (
             <SendBackMenu evaluation={evaluation} transitions={transitions} />
           )}
         </Row>
@@ -76,9 +76,8 @@ export function EvaluationFrame(props: PropsWithChildren<EvaluationFrameProps>) 
       scrollKey={props.scrollKey}
       onRefresh={props.onRefresh}
     >
-      {!isWide && stepper}
+      {!isWidePane && stepper}
       <UnsentInputNotices evaluation={evaluation} />
-      {stepForm && <DraftConflictNotice evaluation={evaluation} stepForm={stepForm} />}
       {!transitions.hasReceipt && <ReturnNotice evaluation={evaluation} />}
       {children}
       {openStep && (

@@ -4,12 +4,12 @@ import { IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FieldError } from '@/components/ui/Field';
 import { Row } from '@/components/ui/Layout';
-import { NumberStepper } from '@/components/ui/NumberStepper';
 import { Text } from '@/components/ui/Text';
 import { FormTextField } from '@/components/ui/TextField';
 import { useConfirm } from '@/contexts/FeedbackContext';
 import { MAX_GOAL_LENGTH } from '@/forms/evaluationForms';
 import type { StepContent } from '@/utils/evaluationSteps';
+import { WeightStepper } from '../WeightStepper';
 
 interface GoalCardProps {
   form: UseFormReturn<StepContent, unknown, StepContent>;
@@ -24,7 +24,7 @@ export function GoalCard({ form, index, onRemove }: GoalCardProps) {
   const number = index + 1;
   const weight = useController({ control: form.control, name: `goals.${index}.weight` });
 
-  async function remove() {
+  async function confirmRemoval() {
     const text = form.getValues(`goals.${index}.text`).trim();
     const isConfirmed =
       text === '' ||
@@ -51,13 +51,9 @@ export function GoalCard({ form, index, onRemove }: GoalCardProps) {
       <Row justify="space-between" gap={0}>
         <Row gap={10}>
           <Text color="secondary">{t('evaluations.goals.weight')}</Text>
-          <NumberStepper
+          <WeightStepper
             label={t('evaluations.goals.weightOf', { number })}
             value={weight.field.value}
-            min={1}
-            max={100}
-            step={5}
-            unit="%"
             onChange={weight.field.onChange}
           />
         </Row>
@@ -65,7 +61,7 @@ export function GoalCard({ form, index, onRemove }: GoalCardProps) {
           <IconButton
             icon="trash-2"
             label={t('evaluations.goals.remove', { number })}
-            onPress={remove}
+            onPress={confirmRemoval}
           />
         )}
       </Row>

@@ -4,31 +4,26 @@ import { Column } from '@/components/ui/Layout';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import type { Schemas } from '@/services/api/types';
-import { sumWeights } from '@/utils/weights';
+import { sumWeights, TOTAL_WEIGHT } from '@/utils/weights';
 
-/** The live total of the weights. `showsError` turns its advice into the reason that a submit was blocked. */
-export function GoalTotal({
-  goals,
-  showsError,
-}: {
+interface GoalTotalProps {
   goals: Schemas['Goal'][];
+  /** Turns the advice into the reason that a submit was blocked. */
   showsError: boolean;
-}) {
+}
+
+export function GoalTotal({ goals, showsError }: GoalTotalProps) {
   const { t } = useTranslation();
   const total = sumWeights(goals);
-  const isValid = total === 100;
-  const advice = t(
-    total < 100 ? 'evaluations.goals.totalTooLow' : 'evaluations.goals.totalTooHigh',
-    {
-      total,
-      difference: Math.abs(100 - total),
-    },
-  );
+  const isValid = total === TOTAL_WEIGHT;
+  const adviceKey = total < TOTAL_WEIGHT ? 'totalTooLow' : 'totalTooHigh';
+  const difference = Math.abs(TOTAL_WEIGHT - total);
+  const advice = t(`evaluations.goals.${adviceKey}`, { total, difference });
   return (
     <Column gap={4}>
       <ProgressBar
         label={t('evaluations.goals.total', { total })}
-        fraction={total / 100}
+        fraction={total / TOTAL_WEIGHT}
         tone={isValid ? 'success' : 'warning'}
         showsLabel
       />

@@ -12,8 +12,9 @@ import { MAX_GOAL_COUNT } from '@/forms/evaluationForms';
 import { useGoalList } from '@/hooks/evaluations/useGoalList';
 import { useStepForm } from '@/hooks/evaluations/useStepForm';
 import type { StepContent } from '@/utils/evaluationSteps';
-import { EvaluationFrame, type EvaluationViewProps } from '../frame/EvaluationFrame';
-import { ReadersHint, StepActions } from '../frame/StepActions';
+import type { EvaluationViewProps } from '../frame/EvaluationFrame';
+import { ReadersHint } from '../frame/ReadersHint';
+import { StepFrame } from '../frame/StepFrame';
 import { HistorySection } from '../HistorySection';
 import { StepSummary } from '../StepSummary';
 import { GoalCard } from './GoalCard';
@@ -21,7 +22,7 @@ import { GoalIdeasSheet } from './GoalIdeasSheet';
 import { GoalTotal } from './GoalTotal';
 
 export function GoalsStep(props: EvaluationViewProps) {
-  const { evaluation, transitions, isWide } = props;
+  const { evaluation, transitions } = props;
   const { t } = useTranslation();
   const stepForm = useStepForm(evaluation, 'goals');
   const { form } = stepForm;
@@ -30,25 +31,19 @@ export function GoalsStep(props: EvaluationViewProps) {
   const { goals } = stepForm.content;
   const [showsIdeas, setShowsIdeas] = useState(false);
   const [reviewedContent, setReviewedContent] = useState<StepContent>();
-  const hasRoom = goals.length < MAX_GOAL_COUNT;
+  const canAddGoal = goals.length < MAX_GOAL_COUNT;
 
-  async function submit(content: StepContent) {
+  async function submitGoals(content: StepContent) {
     await transitions.submit('goals', content);
     setReviewedContent(undefined);
   }
 
   return (
-    <EvaluationFrame
+    <StepFrame
       {...props}
       stepForm={stepForm}
-      footer={
-        <StepActions
-          stepForm={stepForm}
-          isWide={isWide}
-          summary={<GoalTotal goals={goals} showsError={submitCount > 0} />}
-          primary={{ label: t('common.submit'), onPress: form.handleSubmit(setReviewedContent) }}
-        />
-      }
+      summary={<GoalTotal goals={goals} showsError={submitCount > 0} />}
+      primaryAction={{ label: t('common.submit'), onPress: form.handleSubmit(setReviewedContent) }}
     >
       <Banner
         icon="target"
@@ -64,7 +59,7 @@ export function GoalsStep(props: EvaluationViewProps) {
         />
       ))}
       <Row wrap>
-        {hasRoom && (
+        {canAddGoal && (
           <Button
             label={t('evaluations.goals.add')}
             icon="plus"
@@ -73,7 +68,7 @@ export function GoalsStep(props: EvaluationViewProps) {
             onPress={() => goalList.addGoal('')}
           />
         )}
-        {(hasRoom || goals.some(({ text }) => text.trim() === '')) && (
+        {(canAddGoal || goals.some(({ text }) => text.trim() === '')) && (
           <Button
             label={t('evaluations.goals.ideas')}
             icon="zap"
@@ -123,7 +118,7 @@ export function GoalsStep(props: EvaluationViewProps) {
               label={t('evaluations.review.confirm')}
               fill
               isLoading={transitions.isSending}
-              onPress={() => submit(reviewedContent)}
+              onPress={() => submitGoals(reviewedContent)}
             />
           }
         >
@@ -131,6 +126,6 @@ export function GoalsStep(props: EvaluationViewProps) {
           <ReadersHint evaluation={evaluation} step="goals" />
         </Sheet>
       )}
-    </EvaluationFrame>
+    </StepFrame>
   );
 }

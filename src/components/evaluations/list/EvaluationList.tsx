@@ -1,6 +1,6 @@
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { MonthlyEvaluationsSection } from '@/components/monthly-evaluations/MonthlyEvaluationsSection';
+import { MonthlyList } from '@/components/monthly-evaluations/MonthlyList';
 import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useCurrentUser } from '@/contexts/SessionContext';
@@ -34,7 +34,7 @@ export function EvaluationList(selection: Selection) {
     >
       {view === 'team' && <TeamEvaluations {...selection} />}
       {view === 'mine' && <OwnEvaluations {...selection} />}
-      {view === 'monthly' && <MonthlyEvaluationsSection />}
+      {view === 'monthly' && <MonthlyList {...selection} />}
     </Screen>
   );
 }

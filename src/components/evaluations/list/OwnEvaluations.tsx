@@ -14,10 +14,10 @@ import {
 } from '@/hooks/evaluations/useEvaluations';
 import { useToday } from '@/hooks/useNow';
 import type { Selection } from '@/navigation/ListDetail';
-import type { EvaluationSummary } from '@/utils/evaluationSteps';
+import { isInProgress, type EvaluationSummary } from '@/utils/evaluationSteps';
 import { joinDetails } from '@/utils/format';
+import { formatWaitingTitle } from '../evaluationStatus';
 import { StageStepper } from '../frame/StageStepper';
-import { formatWaitingTitle } from '../StatusCard';
 import { EvaluationBadges } from './EvaluationBadges';
 import { GroupHeading } from './GroupHeading';
 
@@ -25,10 +25,6 @@ interface OwnCardProps {
   evaluation: EvaluationSummary;
   isSelected: boolean;
   onPress(): void;
-}
-
-function isInProgress({ stage, isCancelled, periodStatus }: EvaluationSummary): boolean {
-  return stage !== 'done' && !isCancelled && periodStatus === 'open';
 }
 
 function InProgressCard({ evaluation, ...cardProps }: OwnCardProps) {
@@ -76,7 +72,7 @@ export function OwnEvaluations({ selectedId, onSelect }: Selection) {
   const { t } = useTranslation();
   const { query, items = [], firstPage } = useEvaluationPages({ userId: useCurrentUser().id });
   const hasOpenPeriod = firstPage?.periods.some(({ status }) => status === 'open');
-  const absence = hasOpenPeriod
+  const emptyText = hasOpenPeriod
     ? {
         title: t('evaluations.list.notEnrolled'),
         message: t('evaluations.list.notEnrolledMessage'),
@@ -114,8 +110,8 @@ export function OwnEvaluations({ selectedId, onSelect }: Selection) {
       getKey={({ id }) => id}
       getItemType={(evaluation) => (isInProgress(evaluation) ? 'inProgress' : 'finished')}
       renderItem={renderEvaluation}
-      header={hasOnlyClosed && <Banner tone="neutral" icon="calendar" {...absence} />}
-      empty={{ icon: 'award', ...absence }}
+      header={hasOnlyClosed && <Banner tone="neutral" icon="calendar" {...emptyText} />}
+      empty={{ icon: 'award', ...emptyText }}
     />
   );
 }

@@ -13,16 +13,16 @@ import { useEvaluationPages } from '@/hooks/evaluations/useEvaluations';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import type { Selection } from '@/navigation/ListDetail';
 import { useAppNavigation } from '@/navigation/types';
-import type { EvaluationSummary } from '@/utils/evaluationSteps';
+import { isInProgress, type EvaluationSummary } from '@/utils/evaluationSteps';
 import { joinDetails } from '@/utils/format';
 import { EvaluationBadges } from './EvaluationBadges';
 import { GroupHeading } from './GroupHeading';
 import { TeamFilterBar, type TeamFilters } from './TeamFilterBar';
 
 /** The server lists the groups in this order. */
-function getGroup({ allowedActions, stage, isCancelled, periodStatus }: EvaluationSummary) {
-  if (allowedActions.includes('submit')) return 'turn';
-  return stage === 'done' || isCancelled || periodStatus === 'closed' ? 'finished' : 'waiting';
+function getGroup(evaluation: EvaluationSummary) {
+  if (evaluation.allowedActions.includes('submit')) return 'turn';
+  return isInProgress(evaluation) ? 'waiting' : 'finished';
 }
 
 export function TeamEvaluations({ selectedId, onSelect }: Selection) {
@@ -47,6 +47,8 @@ export function TeamEvaluations({ selectedId, onSelect }: Selection) {
     periodId ? id === periodId : status === 'open',
   );
   const onlyPeriod = listedPeriods.length === 1 ? listedPeriods[0] : undefined;
+  // The bar stays while a filter's page is missing, as it is offline, so that the filter can be cleared.
+  const showsFilterBar = firstPage === undefined || periods.length > 0;
   const openPeriods = () => navigation.navigate('Periods', { selectedId: onlyPeriod?.id });
 
   function getEmptyState(): EmptyStateProps {
@@ -107,7 +109,7 @@ export function TeamEvaluations({ selectedId, onSelect }: Selection) {
 
   return (
     <>
-      {periods.length > 0 && (
+      {showsFilterBar && (
         <TeamFilterBar
           filters={filters}
           periods={periods}

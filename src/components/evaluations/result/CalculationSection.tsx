@@ -9,6 +9,7 @@ import { radius } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
 import type { Evaluation } from '@/utils/evaluationSteps';
 import { formatNumber, formatScore } from '@/utils/format';
+import { TOTAL_WEIGHT } from '@/utils/weights';
 
 export function CalculationSection({ evaluation }: { evaluation: Evaluation }) {
   const { t } = useTranslation();
@@ -26,7 +27,7 @@ export function CalculationSection({ evaluation }: { evaluation: Evaluation }) {
                 <Text fill>{title}</Text>
                 <Text color="secondary">{t('evaluations.result.product', { score, weight })}</Text>
                 <Text align="right" style={styles.points}>
-                  {formatScore((score * weight) / 100)}
+                  {formatScore((score * weight) / TOTAL_WEIGHT)}
                 </Text>
               </Row>
             );

@@ -1,15 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
-import { Badge } from '@/components/ui/Badge';
 import { Hint } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useColors } from '@/theme/useColors';
 import type { Evaluation } from '@/utils/evaluationSteps';
-import { formatScore } from '@/utils/format';
 import { MAX_SCORE } from '@/utils/scores';
+import { WeightedScore } from '../WeightedScore';
 
 const RING_SIZE = 100;
 const RING_WIDTH = 10;
@@ -47,36 +46,21 @@ function RatingRing({ rating, score }: { rating: string; score: number }) {
   );
 }
 
-function ChangeBadge({ score, previousScore }: { score: number; previousScore: number }) {
-  const { t } = useTranslation();
-  const values = { difference: formatScore(Math.abs(score - previousScore)) };
-  if (score === previousScore) return <Badge label={t('evaluations.result.same')} />;
-  if (score < previousScore) return <Badge label={t('evaluations.result.down', values)} />;
-  return <Badge label={t('evaluations.result.up', values)} tone="success" />;
-}
-
 export function ResultCard({ evaluation }: { evaluation: Evaluation }) {
   const { t } = useTranslation();
   const { weightedScore, finalRating, defaultRating, ratingNote } = evaluation;
   const previousResult = evaluation.context.previousResults.at(-1);
+  const baseline = previousResult && {
+    name: t('evaluations.result.lastPeriod'),
+    score: previousResult.weightedScore,
+  };
   if (weightedScore === null || finalRating === null) return null;
   return (
     <Card style={styles.card}>
       <Row gap={16}>
         <RatingRing rating={finalRating} score={weightedScore} />
-        <Column gap={4} fill>
-          <Text variant="caption" color="secondary">
-            {t('evaluations.weightedScore')}
-          </Text>
-          <Row align="baseline" gap={6}>
-            <Text variant="figure">{formatScore(weightedScore)}</Text>
-            <Text variant="reading" color="secondary">
-              {t('evaluations.result.outOf')}
-            </Text>
-          </Row>
-          {previousResult && (
-            <ChangeBadge score={weightedScore} previousScore={previousResult.weightedScore} />
-          )}
+        <Column fill>
+          <WeightedScore score={weightedScore} baseline={baseline} />
         </Column>
       </Row>
       {finalRating !== defaultRating && (

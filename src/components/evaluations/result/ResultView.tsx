@@ -33,7 +33,7 @@ function TrendCard({ evaluation }: { evaluation: Evaluation }) {
 }
 
 export function ResultView(props: EvaluationViewProps) {
-  const { evaluation, isWide } = props;
+  const { evaluation, isWidePane } = props;
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isOwn = useCurrentUser().id === evaluation.userId;
@@ -48,7 +48,7 @@ export function ResultView(props: EvaluationViewProps) {
         nextGradeName !== null && (
           <Button
             label={t('evaluations.result.nextGrade', { grade: nextGradeName })}
-            fill={!isWide}
+            fill={!isWidePane}
             onPress={() => navigation.navigate('MyCriteria', { view: 'next' })}
           />
         )
@@ -58,13 +58,15 @@ export function ResultView(props: EvaluationViewProps) {
         <Column fill>
           <ResultCard evaluation={evaluation} />
         </Column>
-        {isWide && trendCard && <Column fill>{trendCard}</Column>}
+        {isWidePane && trendCard && <Column fill>{trendCard}</Column>}
       </Row>
       <CriterionChart evaluation={evaluation} isOwn={isOwn} />
       <CommentCard evaluation={evaluation} step="first" />
       <CommentCard evaluation={evaluation} step="final" />
       <CommentCard evaluation={evaluation} step="self" />
-      {!isWide && trendCard && <Section title={t('evaluations.result.trend')}>{trendCard}</Section>}
+      {!isWidePane && trendCard && (
+        <Section title={t('evaluations.result.trend')}>{trendCard}</Section>
+      )}
       <CalculationSection evaluation={evaluation} />
       <GoalsCard goals={evaluation.goals} />
       <HistorySection events={evaluation.events} />

@@ -28,12 +28,18 @@ function Figure({ label, value }: { label: string; value: string | undefined }) 
   );
 }
 
-function PerformanceCard({ context, isWide }: { context: Evaluation['context']; isWide: boolean }) {
+function PerformanceCard({
+  context,
+  isWidePane,
+}: {
+  context: Evaluation['context'];
+  isWidePane: boolean;
+}) {
   const { t } = useTranslation();
   const { monthlyAverage, monthlyScores, previousResults } = context;
   const lastResult = previousResults.at(-1);
   return (
-    <Card style={[styles.performance, isWide && styles.fill]}>
+    <Card style={[styles.performance, isWidePane && styles.fill]}>
       <Row align="flex-start">
         <Figure
           label={t('evaluations.evidence.monthlyAverage')}
@@ -48,7 +54,7 @@ function PerformanceCard({ context, isWide }: { context: Evaluation['context']; 
       </Row>
       {monthlyAverage !== null && (
         <TrendChart
-          height={isWide ? 64 : 40}
+          height={isWidePane ? 64 : 40}
           points={monthlyScores.slice(-MAX_CHART_MONTH_COUNT).map(({ month, weightedScore }) => ({
             label: formatMonth(month, 'monthShort'),
             value: weightedScore,
@@ -96,14 +102,20 @@ function InterviewsCard({ interviews }: { interviews: Schemas['Interview'][] }) 
 }
 
 /** Goals, interviews, monthly scores and the last result, for reference while scoring. */
-export function EvidencePanel({ evaluation, isWide }: { evaluation: Evaluation; isWide: boolean }) {
+export function EvidencePanel({
+  evaluation,
+  isWidePane,
+}: {
+  evaluation: Evaluation;
+  isWidePane: boolean;
+}) {
   return (
-    <View style={[styles.panel, isWide && styles.inline]}>
-      <Column gap={8} fill={isWide}>
+    <View style={[styles.panel, isWidePane && styles.inline]}>
+      <Column gap={8} fill={isWidePane}>
         <GoalsCard goals={evaluation.goals} grows />
         <InterviewsCard interviews={evaluation.context.interviews} />
       </Column>
-      <PerformanceCard context={evaluation.context} isWide={isWide} />
+      <PerformanceCard context={evaluation.context} isWidePane={isWidePane} />
     </View>
   );
 }

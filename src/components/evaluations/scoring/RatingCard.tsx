@@ -1,4 +1,3 @@
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
@@ -8,9 +7,8 @@ import { Text } from '@/components/ui/Text';
 import { FormTextField } from '@/components/ui/TextField';
 import { MAX_NOTE_LENGTH } from '@/forms/evaluationForms';
 import type { StepForm } from '@/hooks/evaluations/useStepForm';
-import { findDefaultRating, type Evaluation } from '@/utils/evaluationSteps';
+import { summarizeRating, type Evaluation } from '@/utils/evaluationSteps';
 import { formatScore } from '@/utils/format';
-import { computeRunningScore } from '@/utils/scores';
 
 export function RatingCard({
   evaluation,
@@ -20,12 +18,14 @@ export function RatingCard({
   stepForm: StepForm;
 }) {
   const { t } = useTranslation();
-  const { control } = stepForm.form;
-  const { field: override } = useController({ control, name: 'finalRating' });
-  const finalScore = computeRunningScore(evaluation.criteria, stepForm.content.scores);
-  const defaultRating = findDefaultRating(evaluation, finalScore);
-  const rating = override.value ?? defaultRating;
-  const isOverridden = rating !== defaultRating;
+  const { control, setValue } = stepForm.form;
+  const {
+    score: finalScore,
+    defaultRating,
+    rating,
+    isOverridden,
+  } = summarizeRating(evaluation, stepForm.content);
+  const badgeKey = isOverridden ? 'overridden' : 'defaultRating';
   const figures = [
     { label: t('evaluations.stages.self'), score: evaluation.selfWeightedScore },
     { label: t('evaluations.stages.first'), score: evaluation.firstWeightedScore },
@@ -49,12 +49,7 @@ export function RatingCard({
       <Row justify="space-between" wrap>
         <Text variant="label">{t('evaluations.scoring.rating')}</Text>
         <Badge
-          label={t(
-            isOverridden ? 'evaluations.scoring.overridden' : 'evaluations.scoring.defaultRating',
-            {
-              rating: defaultRating,
-            },
-          )}
+          label={t(`evaluations.scoring.${badgeKey}`, { rating: defaultRating })}
           tone={isOverridden ? 'warning' : 'neutral'}
         />
       </Row>
@@ -65,7 +60,9 @@ export function RatingCard({
           label: level.rating,
         }))}
         value={rating}
-        onChange={(value) => override.onChange(value === defaultRating ? null : value)}
+        onChange={(value) =>
+          setValue('finalRating', value && value !== defaultRating ? value : null)
+        }
       />
       {isOverridden && (
         <FormTextField

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -5,8 +6,9 @@ import { Column } from '@/components/ui/Layout';
 import { Sheet } from '@/components/ui/Sheet';
 import type { StepForm } from '@/hooks/evaluations/useStepForm';
 import type { Evaluation } from '@/utils/evaluationSteps';
-import { countScored } from '@/utils/scores';
-import { ReadersHint } from '../frame/StepActions';
+import { countUnscored } from '@/utils/scores';
+import { ReadersHint } from '../frame/ReadersHint';
+import { ScoreLevelSheet } from '../ScoreLevelList';
 import { StepSummary } from '../StepSummary';
 
 interface ScoringReviewSheetProps {
@@ -16,7 +18,6 @@ interface ScoringReviewSheetProps {
   onSubmit(): void;
   /** Absent when nobody else waits for the user. */
   onSubmitAndNext?(): void;
-  onOpenCriterion(index: number): void;
   onClose(): void;
 }
 
@@ -24,41 +25,55 @@ export function ScoringReviewSheet(props: ScoringReviewSheetProps) {
   const { evaluation, stepForm, isSending, onSubmit, onSubmitAndNext } = props;
   const { t } = useTranslation();
   const { step, content } = stepForm;
-  const missingCount =
-    evaluation.criteria.length - countScored(evaluation.criteria, content.scores);
-  const buttonState = { isDisabled: missingCount > 0, isLoading: isSending };
+  const unscoredCount = countUnscored(evaluation.criteria, content.scores);
+  const [openIndex, setOpenIndex] = useState<number>();
+  const openCriterion = openIndex === undefined ? undefined : evaluation.criteria[openIndex];
+  const buttonState = { isDisabled: unscoredCount > 0, isLoading: isSending };
   return (
-    <Sheet
-      title={t('evaluations.review.title')}
-      subtitle={evaluation.userName}
-      onClose={props.onClose}
-    >
-      {missingCount > 0 && (
-        <Banner tone="danger" message={t('evaluations.review.missing', { count: missingCount })} />
-      )}
-      <StepSummary
-        evaluation={evaluation}
-        step={step}
-        content={content}
-        onOpenCriterion={props.onOpenCriterion}
-      />
-      <ReadersHint evaluation={evaluation} step={step} />
-      <Column gap={8}>
-        {onSubmitAndNext && (
-          <Button
-            label={t('evaluations.review.submitAndNext')}
-            trailingIcon="arrow-right"
-            {...buttonState}
-            onPress={onSubmitAndNext}
+    <>
+      <Sheet
+        title={t('evaluations.review.title')}
+        subtitle={evaluation.userName}
+        onClose={props.onClose}
+      >
+        {unscoredCount > 0 && (
+          <Banner
+            tone="danger"
+            message={t('evaluations.review.missing', { count: unscoredCount })}
           />
         )}
-        <Button
-          label={t('evaluations.review.confirm')}
-          variant={onSubmitAndNext ? 'secondary' : 'primary'}
-          {...buttonState}
-          onPress={onSubmit}
+        <StepSummary
+          evaluation={evaluation}
+          step={step}
+          content={content}
+          onOpenCriterion={setOpenIndex}
         />
-      </Column>
-    </Sheet>
+        <ReadersHint evaluation={evaluation} step={step} />
+        <Column gap={8}>
+          {onSubmitAndNext && (
+            <Button
+              label={t('evaluations.review.submitAndNext')}
+              trailingIcon="arrow-right"
+              {...buttonState}
+              onPress={onSubmitAndNext}
+            />
+          )}
+          <Button
+            label={t('evaluations.review.confirm')}
+            variant={onSubmitAndNext ? 'secondary' : 'primary'}
+            {...buttonState}
+            onPress={onSubmit}
+          />
+        </Column>
+      </Sheet>
+      {openCriterion && (
+        <ScoreLevelSheet
+          criterion={openCriterion}
+          value={content.scores[openCriterion.id]}
+          onChange={(score) => stepForm.setScore(openCriterion.id, score)}
+          onClose={() => setOpenIndex(undefined)}
+        />
+      )}
+    </>
   );
 }

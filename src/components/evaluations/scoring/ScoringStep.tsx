@@ -1,38 +1,37 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Hint } from '@/components/ui/Banner';
-import { ListGroup } from '@/components/ui/ListGroup';
-import { Sheet } from '@/components/ui/Sheet';
 import { FormTextField } from '@/components/ui/TextField';
 import { MAX_COMMENT_LENGTH } from '@/forms/evaluationForms';
 import { useNextEvaluationId, usePrefetchEvaluation } from '@/hooks/evaluations/useEvaluations';
 import { useStepForm } from '@/hooks/evaluations/useStepForm';
+import { summarizeRating } from '@/utils/evaluationSteps';
 import { CommentCard } from '../CommentCard';
-import { ScoreLevelList } from '../CriterionScoreCard';
-import { EvaluationFrame, type EvaluationViewProps } from '../frame/EvaluationFrame';
+import type { EvaluationViewProps } from '../frame/EvaluationFrame';
+import { ReadersHint } from '../frame/ReadersHint';
 import { SendBackButton } from '../frame/SendBack';
-import { ReadersHint, StepActions } from '../frame/StepActions';
+import { StepFrame } from '../frame/StepFrame';
 import { HistorySection } from '../HistorySection';
-import { CriterionRow } from './CriterionRow';
+import { RatingBadge } from '../RatingBadge';
+import { RunningScore } from '../RunningScore';
 import { EvidencePanel } from './EvidencePanel';
 import { RatingCard } from './RatingCard';
-import { RunningScore } from './RunningScore';
+import { ScoringList } from './ScoringList';
 import { ScoringReviewSheet } from './ScoringReviewSheet';
 
 /** The first-level and finalize steps: every criterion on one page, with the earlier scores beside it. */
 export function ScoringStep({ step, ...props }: EvaluationViewProps & { step: 'first' | 'final' }) {
-  const { evaluation, transitions, isWide, onSelect } = props;
+  const { evaluation, transitions, isWidePane, onSelect } = props;
   const { t } = useTranslation();
   const stepForm = useStepForm(evaluation, step);
   const { scores } = stepForm.content;
+  const { rating } = summarizeRating(evaluation, stepForm.content);
   const nextId = useNextEvaluationId(evaluation);
   const [isReviewing, setIsReviewing] = useState(false);
-  const [describedIndex, setDescribedIndex] = useState<number>();
-  const describedCriterion =
-    describedIndex === undefined ? undefined : evaluation.criteria[describedIndex];
   usePrefetchEvaluation(nextId);
 
-  const submitAndOpen = (openedId?: string) =>
+  /** With `openedId`, that evaluation replaces this one once the submit is accepted or queued. */
+  const createSubmitHandler = (openedId?: string) =>
     stepForm.form.handleSubmit(async (content) => {
       const message =
         openedId && t('evaluations.scoring.submittedFor', { name: evaluation.userName });
@@ -43,34 +42,20 @@ export function ScoringStep({ step, ...props }: EvaluationViewProps & { step: 'f
 
   const sendBackButton = <SendBackButton evaluation={evaluation} transitions={transitions} />;
   return (
-    <EvaluationFrame
+    <StepFrame
       {...props}
       stepForm={stepForm}
-      footer={
-        <StepActions
-          stepForm={stepForm}
-          isWide={isWide}
-          summary={<RunningScore evaluation={evaluation} stepForm={stepForm} />}
-          wideAction={sendBackButton}
-          primary={{ label: t('common.submit'), onPress: () => setIsReviewing(true) }}
-        />
+      summary={
+        <RunningScore criteria={evaluation.criteria} scores={scores}>
+          {step === 'final' && rating && <RatingBadge rating={rating} />}
+        </RunningScore>
       }
+      extraAction={sendBackButton}
+      primaryAction={{ label: t('common.submit'), onPress: () => setIsReviewing(true) }}
     >
-      <EvidencePanel evaluation={evaluation} isWide={isWide} />
+      <EvidencePanel evaluation={evaluation} isWidePane={isWidePane} />
       <Hint message={t(`evaluations.scoring.intros.${step}`)} />
-      <ListGroup>
-        {evaluation.criteria.map((criterion, index) => (
-          <CriterionRow
-            key={criterion.id}
-            evaluation={evaluation}
-            criterion={criterion}
-            score={scores[criterion.id]}
-            isWide={isWide}
-            onChange={(score) => stepForm.setScore(criterion.id, score)}
-            onDescribe={() => setDescribedIndex(index)}
-          />
-        ))}
-      </ListGroup>
+      <ScoringList evaluation={evaluation} stepForm={stepForm} />
       {step === 'final' && <RatingCard evaluation={evaluation} stepForm={stepForm} />}
       <CommentCard evaluation={evaluation} step="self" />
       {step === 'final' && <CommentCard evaluation={evaluation} step="first" />}
@@ -83,7 +68,7 @@ export function ScoringStep({ step, ...props }: EvaluationViewProps & { step: 'f
         multiline
       />
       <ReadersHint evaluation={evaluation} step={step} />
-      {!isWide && sendBackButton}
+      {!isWidePane && sendBackButton}
       <HistorySection events={evaluation.events} />
 
       {isReviewing && (
@@ -91,28 +76,11 @@ export function ScoringStep({ step, ...props }: EvaluationViewProps & { step: 'f
           evaluation={evaluation}
           stepForm={stepForm}
           isSending={transitions.isSending}
-          onSubmit={submitAndOpen()}
-          onSubmitAndNext={nextId ? submitAndOpen(nextId) : undefined}
-          onOpenCriterion={setDescribedIndex}
+          onSubmit={createSubmitHandler()}
+          onSubmitAndNext={nextId ? createSubmitHandler(nextId) : undefined}
           onClose={() => setIsReviewing(false)}
         />
       )}
-      {describedCriterion && (
-        <Sheet
-          title={describedCriterion.title}
-          subtitle={describedCriterion.description}
-          onClose={() => setDescribedIndex(undefined)}
-        >
-          <ScoreLevelList
-            criterion={describedCriterion}
-            value={scores[describedCriterion.id]}
-            onChange={(score) => {
-              stepForm.setScore(describedCriterion.id, score);
-              setDescribedIndex(undefined);
-            }}
-          />
-        </Sheet>
-      )}
-    </EvaluationFrame>
+    </StepFrame>
   );
 }

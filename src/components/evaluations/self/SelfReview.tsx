@@ -3,20 +3,19 @@ import { Banner, Hint } from '@/components/ui/Banner';
 import { Section } from '@/components/ui/Section';
 import { FormTextField } from '@/components/ui/TextField';
 import { MAX_COMMENT_LENGTH } from '@/forms/evaluationForms';
-import { countScored } from '@/utils/scores';
-import { ReadersHint } from '../frame/StepActions';
+import { countUnscored } from '@/utils/scores';
+import { ReadersHint } from '../frame/ReadersHint';
 import { StepSummary } from '../StepSummary';
 import type { SelfPageProps } from './SelfCriterionPage';
 
 export function SelfReview({ evaluation, stepForm, onOpenPage }: SelfPageProps) {
   const { t } = useTranslation();
   const { content, form } = stepForm;
-  const missingCount =
-    evaluation.criteria.length - countScored(evaluation.criteria, content.scores);
+  const unscoredCount = countUnscored(evaluation.criteria, content.scores);
   return (
     <Section title={t('evaluations.review.title')}>
-      {missingCount > 0 ? (
-        <Banner tone="danger" message={t('evaluations.review.missing', { count: missingCount })} />
+      {unscoredCount > 0 ? (
+        <Banner tone="danger" message={t('evaluations.review.missing', { count: unscoredCount })} />
       ) : (
         <Hint icon="edit-2" message={t('evaluations.self.changeHint')} />
       )}

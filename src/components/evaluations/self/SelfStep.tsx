@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { Button, type ButtonProps } from '@/components/ui/Button';
+import type { ButtonProps } from '@/components/ui/Button';
 import { useSelfPage } from '@/hooks/evaluations/useSelfPage';
 import { useStepForm } from '@/hooks/evaluations/useStepForm';
-import { countScored } from '@/utils/scores';
-import { EvaluationFrame, type EvaluationViewProps } from '../frame/EvaluationFrame';
-import { StepActions } from '../frame/StepActions';
+import { countUnscored } from '@/utils/scores';
+import type { EvaluationViewProps } from '../frame/EvaluationFrame';
+import { StepFrame } from '../frame/StepFrame';
 import { GoalsCard } from '../GoalsCard';
 import { HistorySection } from '../HistorySection';
 import { SelfCriterionPage } from './SelfCriterionPage';
@@ -12,7 +12,7 @@ import { SelfIntro } from './SelfIntro';
 import { SelfReview } from './SelfReview';
 
 export function SelfStep(props: EvaluationViewProps) {
-  const { evaluation, transitions, isWide } = props;
+  const { evaluation, transitions } = props;
   const { criteria } = evaluation;
   const { t } = useTranslation();
   const stepForm = useStepForm(evaluation, 'self');
@@ -36,8 +36,7 @@ export function SelfStep(props: EvaluationViewProps) {
       return { label: t('evaluations.self.start'), trailingIcon, onPress: () => openPage(0) };
     }
     // With everything scored, the user came here from the review to change one answer.
-    const isLast =
-      page === criteria.length - 1 || countScored(criteria, scores) === criteria.length;
+    const isLast = page === criteria.length - 1 || countUnscored(criteria, scores) === 0;
     return isLast
       ? { label: t('evaluations.self.review'), trailingIcon, onPress: () => openPage('review') }
       : { label: t('common.next'), trailingIcon, onPress: () => openPage(page + 1) };
@@ -45,23 +44,18 @@ export function SelfStep(props: EvaluationViewProps) {
 
   const pageProps = { evaluation, stepForm, onOpenPage: openPage };
   return (
-    <EvaluationFrame
+    <StepFrame
       {...props}
       stepForm={stepForm}
       scrollKey={page}
-      footer={
-        page === 'intro' ? (
-          <Button {...getPrimaryAction()} fill={!isWide} />
-        ) : (
-          <StepActions stepForm={stepForm} isWide={isWide} primary={getPrimaryAction()} />
-        )
-      }
+      primaryAction={getPrimaryAction()}
+      hidesSaveDraft={page === 'intro'}
     >
       {page === 'intro' && <SelfIntro evaluation={evaluation} />}
-      {typeof page === 'number' && <SelfCriterionPage {...pageProps} index={page} />}
+      {typeof page === 'number' && <SelfCriterionPage key={page} {...pageProps} index={page} />}
       {page === 'review' && <SelfReview {...pageProps} />}
       <GoalsCard goals={evaluation.goals} />
       {typeof page !== 'number' && <HistorySection events={evaluation.events} />}
-    </EvaluationFrame>
+    </StepFrame>
   );
 }

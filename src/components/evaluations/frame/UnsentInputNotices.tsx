@@ -15,20 +15,6 @@ import {
 } from '@/utils/evaluationSteps';
 import { StepSummary } from '../StepSummary';
 
-export function ReturnNotice({ evaluation }: { evaluation: Evaluation }) {
-  const { t } = useTranslation();
-  const event = evaluation.events.filter(({ action }) => action === 'sent_back').at(-1);
-  if (!evaluation.returnReason || !event) return null;
-  return (
-    <Banner
-      tone="danger"
-      icon="corner-up-left"
-      title={t('evaluations.sendBack.sentBackBy', { name: event.actorName })}
-      message={evaluation.returnReason}
-    />
-  );
-}
-
 interface UnsentDraftNoticeProps {
   evaluation: Evaluation;
   step: Step;
@@ -49,7 +35,7 @@ function UnsentDraftNotice({ evaluation, step, content, onDiscard }: UnsentDraft
     showToast(t('evaluations.draft.copied'));
   }
 
-  async function discard() {
+  async function confirmDiscard() {
     const isConfirmed = await confirm({
       title: t('evaluations.draft.discardTitle'),
       message: t('evaluations.draft.discardMessage'),
@@ -75,7 +61,12 @@ function UnsentDraftNotice({ evaluation, step, content, onDiscard }: UnsentDraft
           onClose={() => setIsOpen(false)}
           footer={
             <>
-              <Button label={t('common.discard')} variant="secondary" fill onPress={discard} />
+              <Button
+                label={t('common.discard')}
+                variant="secondary"
+                fill
+                onPress={confirmDiscard}
+              />
               {typedText !== '' && (
                 <Button label={t('evaluations.draft.copy')} icon="copy" fill onPress={copyText} />
               )}

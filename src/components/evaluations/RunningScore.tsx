@@ -1,26 +1,22 @@
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, Row } from '@/components/ui/Layout';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
-import type { StepForm } from '@/hooks/evaluations/useStepForm';
-import { findDefaultRating, type Evaluation } from '@/utils/evaluationSteps';
+import type { Schemas } from '@/services/api/types';
 import { formatScore } from '@/utils/format';
-import { computeRunningScore, countScored } from '@/utils/scores';
-import { RatingBadge } from '../RatingBadge';
+import { computeRunningScore, countScored, type Scores } from '@/utils/scores';
 
-export function RunningScore({
-  evaluation,
-  stepForm,
-}: {
-  evaluation: Evaluation;
-  stepForm: StepForm;
-}) {
+interface RunningScoreProps {
+  criteria: Schemas['Criterion'][];
+  scores: Scores;
+}
+
+/** How many criteria are scored, and their weighted score so far. Children go after the score. */
+export function RunningScore({ criteria, scores, children }: PropsWithChildren<RunningScoreProps>) {
   const { t } = useTranslation();
-  const { criteria } = evaluation;
-  const { scores, finalRating } = stepForm.content;
   const count = countScored(criteria, scores);
   const score = computeRunningScore(criteria, scores);
-  const rating = stepForm.step === 'final' && (finalRating ?? findDefaultRating(evaluation, score));
   const scoreText = score === null ? '–' : formatScore(score);
   return (
     <Row gap={12}>
@@ -37,7 +33,7 @@ export function RunningScore({
       >
         {scoreText}
       </Text>
-      {rating && <RatingBadge rating={rating} />}
+      {children}
     </Row>
   );
 }

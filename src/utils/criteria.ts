@@ -1,10 +1,12 @@
 import { randomUUID } from 'expo-crypto';
+import { i18n } from '@/i18n';
 import type { Schemas } from '@/services/api/types';
-import { joinDetails } from './format';
+import { formatInstantDate, joinDetails } from './format';
+import { TOTAL_WEIGHT } from './weights';
 
 export type Criterion = Schemas['Criterion'];
 
-export type SetKey = { gradeId: string; courseId: string };
+type SetKey = { gradeId: string; courseId: string };
 
 export type CriterionChange =
   | { kind: 'added' | 'removed'; criterion: Criterion }
@@ -14,6 +16,9 @@ export interface CriteriaDiff {
   changes: CriterionChange[];
   isReordered: boolean;
 }
+
+/** Each weight is at least 1. */
+export const MAX_CRITERION_COUNT = TOTAL_WEIGHT;
 
 export function getSetId({ gradeId, courseId }: SetKey): string {
   return `${gradeId}_${courseId}`;
@@ -26,6 +31,22 @@ export function parseSetId(setId: string): SetKey {
 
 export function getSetName({ gradeName, courseName }: { gradeName: string; courseName: string }) {
   return joinDetails(gradeName, courseName);
+}
+
+export function getDisplayTitle({ title }: Criterion): string {
+  return title || i18n.t('criteria.untitled');
+}
+
+/** Names the published version and its date. */
+export function formatVersionCaption(
+  { version, publishedAt }: Schemas['CriteriaSet'],
+  timeZone: string,
+): string {
+  if (!publishedAt) return i18n.t('criteria.set.notPublished');
+  return joinDetails(
+    i18n.t('criteria.version', { version }),
+    formatInstantDate(publishedAt, timeZone),
+  );
 }
 
 export function normalizeTitle(title: string): string {

@@ -51,3 +51,12 @@ export function buildCriteriaCoverage(): Schemas['CriteriaCoverage'] {
     allowedActions: ['edit'],
   };
 }
+
+/** A draft of Speed and Care, in which Care weighs 30. */
+export function buildCriteriaDraft({ speedWeight = 70, baseVersion = 2 } = {}) {
+  return {
+    baseVersion,
+    revision: 'revision-1',
+    criteria: [buildCriterion('Speed', speedWeight), buildCriterion('Care', 30)],
+  };
+}

@@ -3,14 +3,15 @@ import { Hint } from '@/components/ui/Banner';
 import { IconTile } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
+import { i18n } from '@/i18n';
 import {
+  getDisplayTitle,
   hasChanges,
   listChangedScores,
   type CriteriaDiff,
   type CriterionChange,
 } from '@/utils/criteria';
 import { joinDetails } from '@/utils/format';
-import type { TFunction } from 'i18next';
 
 const changeIcons = {
   added: { name: 'plus', tone: 'success' },
@@ -19,19 +20,20 @@ const changeIcons = {
   reordered: { name: 'list', tone: 'neutral' },
 } as const;
 
-function describeChange(t: TFunction, change: CriterionChange): string {
+function formatChange(change: CriterionChange): string {
   const { criterion } = change;
   if (change.kind !== 'edited')
-    return t(`criteria.changes.${change.kind}`, { weight: criterion.weight });
+    return i18n.t(`criteria.changes.${change.kind}`, { weight: criterion.weight });
   const { previous } = change;
   const scores = listChangedScores(previous, criterion);
   return joinDetails(
-    previous.title !== criterion.title && t('criteria.changes.renamed', { title: previous.title }),
+    previous.title !== criterion.title &&
+      i18n.t('criteria.changes.renamed', { title: previous.title }),
     previous.weight !== criterion.weight &&
-      t('criteria.changes.weight', { from: previous.weight, to: criterion.weight }),
-    previous.description !== criterion.description && t('criteria.changes.description'),
+      i18n.t('criteria.changes.weight', { from: previous.weight, to: criterion.weight }),
+    previous.description !== criterion.description && i18n.t('criteria.changes.description'),
     scores.length > 0 &&
-      t('criteria.changes.scores', { count: scores.length, scores: scores.join(', ') }),
+      i18n.t('criteria.changes.scores', { count: scores.length, scores: scores.join(', ') }),
   );
 }
 
@@ -68,8 +70,8 @@ export function ChangeList({ diff }: { diff: CriteriaDiff }) {
         <ChangeRow
           key={change.criterion.id}
           kind={change.kind}
-          title={change.criterion.title || t('criteria.untitled')}
-          detail={describeChange(t, change)}
+          title={getDisplayTitle(change.criterion)}
+          detail={formatChange(change)}
         />
       ))}
       {diff.isReordered && <ChangeRow kind="reordered" title={t('criteria.changes.reordered')} />}

@@ -1,55 +1,27 @@
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { Badge, type BadgeProps } from '@/components/ui/Badge';
-import { Icon } from '@/components/ui/Icon';
+import { Badge } from '@/components/ui/Badge';
 import { Column, Row } from '@/components/ui/Layout';
-import { ListGroup } from '@/components/ui/ListGroup';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import type { CellStatus, CoverageCell, CoverageRow } from '@/hooks/criteria/useCriteriaSets';
+import type { CoverageRow } from '@/hooks/criteria/useCriteriaSets';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useMeasuredWidth } from '@/hooks/useMeasuredWidth';
 import type { Selection } from '@/navigation/ListDetail';
-import type { Tone } from '@/theme/colors';
 import { radius } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
-import { getSetName } from '@/utils/criteria';
-import { joinDetails } from '@/utils/format';
+import { describeCell } from './coverageCells';
+import { CoverageList } from './CoverageList';
 
 const GRADE_LABEL_WIDTH = 68;
 const CELL_MIN_WIDTH = 92;
 const CELL_GAP = 8;
 
-const statusTones: Record<CellStatus, Tone> = {
-  published: 'success',
-  draft: 'warning',
-  pending: 'warning',
-  missing: 'danger',
-  unused: 'neutral',
-};
-
 interface CoverageMatrixProps extends Selection {
   rows: CoverageRow[];
 }
 
-function useCellText() {
-  const { t } = useTranslation();
-  return ({ status, criterionCount, userCount }: CoverageCell) => ({
-    badge: { label: t(`criteria.statuses.${status}`), tone: statusTones[status] },
-    criteria: criterionCount > 0 && t('criteria.criterionCount', { count: criterionCount }),
-    people:
-      userCount > 0 ? t('common.peopleCount', { count: userCount }) : t('criteria.coverage.nobody'),
-  });
-}
-
-/** People without published criteria cannot be evaluated, even while a draft exists. */
-function isUncovered(cell: CoverageCell): boolean {
-  return cell.version === 0 && cell.userCount > 0;
-}
-
 function CoverageGrid({ rows, selectedId, onSelect }: CoverageMatrixProps) {
   const styles = useStyles();
-  const getCellText = useCellText();
   return (
     <Column gap={CELL_GAP}>
       <Row aria-hidden gap={CELL_GAP} align="flex-end">
@@ -66,15 +38,15 @@ function CoverageGrid({ rows, selectedId, onSelect }: CoverageMatrixProps) {
             <Text variant="label">{grade.name}</Text>
           </Column>
           {cells.map((cell) => {
-            const { badge, criteria, people } = getCellText(cell);
+            const { isUncovered, badge, criteria, people, accessibilityLabel } = describeCell(cell);
             return (
               <Touchable
                 key={cell.id}
-                aria-label={joinDetails(getSetName(cell), badge.label, criteria, people)}
+                aria-label={accessibilityLabel}
                 style={[
                   styles.cell,
                   cell.status === 'unused' && styles.unused,
-                  isUncovered(cell) && styles.uncovered,
+                  isUncovered && styles.uncovered,
                   cell.id === selectedId && styles.selected,
                 ]}
                 onPress={() => onSelect(cell.id)}
@@ -86,7 +58,7 @@ function CoverageGrid({ rows, selectedId, onSelect }: CoverageMatrixProps) {
                       {criteria}
                     </Text>
                   )}
-                  <Text variant="caption" color={isUncovered(cell) ? 'danger' : 'secondary'}>
+                  <Text variant="caption" color={isUncovered ? 'danger' : 'secondary'}>
                     {people}
                   </Text>
                 </View>
@@ -96,57 +68,6 @@ function CoverageGrid({ rows, selectedId, onSelect }: CoverageMatrixProps) {
         </Row>
       ))}
     </Column>
-  );
-}
-
-function CoverageList({ rows, selectedId, onSelect }: CoverageMatrixProps) {
-  const getCellText = useCellText();
-  return rows.map(({ grade, cells }) => (
-    <ListGroup key={grade.id} title={grade.name}>
-      {cells.map((cell) => {
-        const { badge, criteria, people } = getCellText(cell);
-        return (
-          <CoverageListRow
-            key={cell.id}
-            cell={cell}
-            badge={badge}
-            details={joinDetails(criteria, people)}
-            isSelected={cell.id === selectedId}
-            onPress={() => onSelect(cell.id)}
-          />
-        );
-      })}
-    </ListGroup>
-  ));
-}
-
-interface CoverageListRowProps {
-  cell: CoverageCell;
-  badge: BadgeProps;
-  details: string;
-  isSelected: boolean;
-  onPress(): void;
-}
-
-/** Unlike a `ListRow`, it is announced with its grade, which is only in the group's title on screen. */
-function CoverageListRow({ cell, badge, details, isSelected, onPress }: CoverageListRowProps) {
-  const styles = useStyles();
-  return (
-    <Touchable
-      aria-label={joinDetails(getSetName(cell), badge.label, details)}
-      style={[styles.listRow, isSelected && styles.selectedListRow]}
-      onPress={onPress}
-    >
-      {isUncovered(cell) && <Icon name="alert-triangle" color="error" />}
-      <Column gap={2} fill>
-        <Text variant="cardTitle">{cell.courseName}</Text>
-        <Text variant="caption" color={isUncovered(cell) ? 'danger' : 'secondary'}>
-          {details}
-        </Text>
-      </Column>
-      <Badge {...badge} />
-      <Icon name="chevron-right" />
-    </Touchable>
   );
 }
 
@@ -191,13 +112,4 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.accent,
     boxShadow: `0 0 0 1px ${colors.accent}`,
   },
-  listRow: {
-    minHeight: 60,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
-    paddingHorizontal: 16,
-    paddingVertical: 10,
-  },
-  selectedListRow: { backgroundColor: colors.selected },
 }));

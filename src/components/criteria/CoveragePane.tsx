@@ -6,6 +6,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ListGroup, ListRow } from '@/components/ui/ListGroup';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
+import { useReportEmptyList } from '@/contexts/PaneContext';
 import { useCriteriaCoverage } from '@/hooks/criteria/useCriteriaSets';
 import { useCriteriaExport } from '@/hooks/criteria/useCriteriaSpreadsheet';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -86,6 +87,7 @@ export function CoveragePane(selection: Selection) {
   const { query, rows } = useCriteriaCoverage();
   const cells = query.data?.cells ?? [];
   const publishedCount = cells.filter((cell) => cell.version > 0).length;
+  useReportEmptyList(query.data?.cells.length === 0);
 
   return (
     <Screen

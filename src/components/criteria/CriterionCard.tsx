@@ -1,17 +1,16 @@
 import { useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Badge, type BadgeProps } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { getSeriesColor } from '@/components/ui/WeightBar';
 import { radius } from '@/theme/metrics';
-import { createThemedStyles, useColors } from '@/theme/useColors';
+import { createThemedStyles } from '@/theme/useColors';
 import type { Criterion } from '@/utils/criteria';
-import { SCORE_VALUES } from '@/utils/scores';
+import { getScoreDescription, getScoreName, SCORE_VALUES } from '@/utils/scores';
+import { SeriesDot } from './SeriesDot';
 
 interface CriterionCardProps {
   criterion: Criterion;
@@ -22,18 +21,11 @@ interface CriterionCardProps {
   highlightedScore?: number;
 }
 
-export function SeriesDot({ index }: { index: number }) {
-  return (
-    <View style={[useStyles().dot, { backgroundColor: getSeriesColor(useColors(), index) }]} />
-  );
-}
-
 function ScoreDescriptions({ criterion, highlightedScore }: Omit<CriterionCardProps, 'index'>) {
-  const { t } = useTranslation();
   const styles = useStyles();
   return (
     <Column gap={4} style={styles.scores}>
-      {SCORE_VALUES.map((score, index) => (
+      {SCORE_VALUES.map((score) => (
         <Row
           key={score}
           gap={12}
@@ -47,11 +39,8 @@ function ScoreDescriptions({ criterion, highlightedScore }: Omit<CriterionCardPr
             {score}
           </Text>
           <Column gap={0} fill>
-            <Text variant="label">{t(`evaluations.levels.score${score}.name`)}</Text>
-            <Text color="secondary">
-              {criterion.levelDescriptions[index] ||
-                t(`evaluations.levels.score${score}.description`)}
-            </Text>
+            <Text variant="label">{getScoreName(score)}</Text>
+            <Text color="secondary">{getScoreDescription(score, criterion.levelDescriptions)}</Text>
           </Column>
         </Row>
       ))}
@@ -82,7 +71,7 @@ export function CriterionCard({
           <Text variant="cardTitle" fill>
             {title}
           </Text>
-          <Badge {...(badge ?? { label: t('criteria.percent', { weight }) })} />
+          <Badge {...(badge ?? { label: t('evaluations.percent', { weight }) })} />
           <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} />
         </Row>
         {description ? <Text color="secondary">{description}</Text> : null}
@@ -97,7 +86,7 @@ export function CriterionCardList({ criteria }: { criteria: Criterion[] }) {
   return (
     <Column gap={8}>
       {criteria.map((criterion, index) => (
-        <CriterionCard key={criterion.title} criterion={criterion} index={index} />
+        <CriterionCard key={criterion.id} criterion={criterion} index={index} />
       ))}
     </Column>
   );
@@ -106,7 +95,6 @@ export function CriterionCardList({ criteria }: { criteria: Criterion[] }) {
 const useStyles = createThemedStyles((colors) => ({
   card: { padding: 0, gap: 0 },
   summary: { gap: 4, padding: 16 },
-  dot: { width: 10, height: 10, borderRadius: 3 },
   scores: { paddingHorizontal: 12, paddingBottom: 12 },
   score: {
     paddingHorizontal: 12,

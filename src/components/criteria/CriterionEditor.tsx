@@ -4,6 +4,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { CriterionScoreCard } from '@/components/evaluations/CriterionScoreCard';
 import { Button, IconButton } from '@/components/ui/Button';
+import { COLUMNS_MAX_WIDTH } from '@/components/ui/Columns';
 import { Column, Row } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -12,7 +13,13 @@ import { createCriterionSchema } from '@/forms/criterionForm';
 import { useCriteriaDraft } from '@/hooks/criteria/useCriteriaDraft';
 import { useMeasuredWidth } from '@/hooks/useMeasuredWidth';
 import type { Schemas } from '@/services/api/types';
-import { countDescribedScores, getSetName, type Criterion } from '@/utils/criteria';
+import {
+  countDescribedScores,
+  getDisplayTitle,
+  getSetName,
+  MAX_CRITERION_COUNT,
+  type Criterion,
+} from '@/utils/criteria';
 import { SCORE_VALUES } from '@/utils/scores';
 import { sumWeights, TOTAL_WEIGHT } from '@/utils/weights';
 import { CriterionFields } from './CriterionFields';
@@ -42,7 +49,7 @@ function LivePreview({ criterion }: { criterion: Criterion }) {
     <Column gap={6} fill>
       <Text variant="label">{t('criteria.preview.title')}</Text>
       <CriterionScoreCard
-        criterion={{ ...criterion, title: criterion.title || t('criteria.untitled') }}
+        criterion={{ ...criterion, title: getDisplayTitle(criterion) }}
         value={score}
         onChange={setScore}
       />
@@ -97,7 +104,7 @@ export function CriterionEditor({ set, criterionId, onAddAnother, onClose }: Cri
   async function removeCriterion() {
     const isConfirmed = await confirm({
       title: t('criteria.criterion.removeTitle', {
-        name: criterion.title || t('criteria.untitled'),
+        name: getDisplayTitle(criterion),
       }),
       message: t('criteria.criterion.removeMessage'),
       confirmLabel: t('common.remove'),
@@ -108,13 +115,13 @@ export function CriterionEditor({ set, criterionId, onAddAnother, onClose }: Cri
     onClose();
   }
 
-  const canAddAnother = isNew && siblings.length + 1 < TOTAL_WEIGHT;
+  const canAddAnother = isNew && siblings.length + 1 < MAX_CRITERION_COUNT;
   const showsPreview = width >= PREVIEW_MIN_WIDTH;
   return (
     <Screen
       title={t(isNew ? 'criteria.criterion.newTitle' : 'criteria.criterion.editTitle')}
       subtitle={getSetName(set)}
-      maxWidth={1040}
+      maxWidth={COLUMNS_MAX_WIDTH}
       actions={
         stored && (
           <IconButton

@@ -1,5 +1,6 @@
 import { Controller, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { WeightStepper } from '@/components/evaluations/WeightStepper';
 import { Hint } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { FieldError } from '@/components/ui/Field';
@@ -9,9 +10,8 @@ import { Text } from '@/components/ui/Text';
 import { FormTextField } from '@/components/ui/TextField';
 import { maxTextLengths } from '@/forms/criterionForm';
 import type { Criterion } from '@/utils/criteria';
-import { SCORE_VALUES } from '@/utils/scores';
+import { getScoreDescription, getScoreName, SCORE_VALUES } from '@/utils/scores';
 import { TOTAL_WEIGHT } from '@/utils/weights';
-import { WeightStepper } from './CriterionRows';
 
 interface CriterionFieldsProps {
   control: Control<Criterion>;
@@ -73,9 +73,9 @@ export function CriterionFields({ control, totalWeight }: CriterionFieldsProps) 
             name={`levelDescriptions.${index}`}
             label={t('criteria.scoreName', {
               score,
-              name: t(`evaluations.levels.score${score}.name`),
+              name: getScoreName(score),
             })}
-            placeholder={t(`evaluations.levels.score${score}.description`)}
+            placeholder={getScoreDescription(score)}
             maxLength={maxTextLengths.levelDescription}
             multiline
             minHeight={68}

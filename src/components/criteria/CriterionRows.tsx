@@ -2,22 +2,27 @@ import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { WeightStepper } from '@/components/evaluations/WeightStepper';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { DraggableList } from '@/components/ui/DraggableList';
 import { Column, Row } from '@/components/ui/Layout';
-import { NumberStepper } from '@/components/ui/NumberStepper';
 import { ReorderButtons } from '@/components/ui/ReorderButtons';
-import { Text } from '@/components/ui/Text';
+import { Text, type ContentColor } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { listCriterionProblems } from '@/forms/criterionForm';
 import { useMeasuredWidth } from '@/hooks/useMeasuredWidth';
+import { i18n } from '@/i18n';
 import { TOUCH_TARGET } from '@/theme/metrics';
 import { moveItem } from '@/utils/arrays';
-import { countDescribedScores, type Criterion } from '@/utils/criteria';
+import {
+  countDescribedScores,
+  getDisplayTitle,
+  MAX_CRITERION_COUNT,
+  type Criterion,
+} from '@/utils/criteria';
 import { MAX_SCORE } from '@/utils/scores';
-import { TOTAL_WEIGHT } from '@/utils/weights';
-import { SeriesDot } from './CriterionCard';
+import { SeriesDot } from './SeriesDot';
 
 /** Below this width, at normal text size, the controls go under the title. */
 const SINGLE_LINE_MIN_WIDTH = 320;
@@ -28,45 +33,15 @@ interface CriterionRowsProps {
   onOpen(criterionId: string): void;
 }
 
-interface WeightStepperProps {
-  label: string;
-  value: number;
-  onChange(weight: number): void;
-}
-
-export function WeightStepper(props: WeightStepperProps) {
-  const { t } = useTranslation();
-  return (
-    <NumberStepper
-      {...props}
-      min={1}
-      max={TOTAL_WEIGHT}
-      step={5}
-      unit={t('criteria.percentSign')}
-    />
-  );
-}
-
-function CriterionStatus({ criterion, problem }: { criterion: Criterion; problem?: string }) {
-  const { t } = useTranslation();
+function getCaption(
+  criterion: Criterion,
+  problem: string | undefined,
+): { text: string; color: ContentColor } {
+  if (problem) return { text: problem, color: 'error' };
   const count = countDescribedScores(criterion);
-  if (problem)
-    return (
-      <Text variant="caption" color="error">
-        {problem}
-      </Text>
-    );
-  if (count === MAX_SCORE)
-    return (
-      <Text variant="caption" color="secondary">
-        {t('criteria.set.allDescribed')}
-      </Text>
-    );
-  return (
-    <Text variant="caption" color="warning">
-      {count === 0 ? t('criteria.set.noneDescribed') : t('criteria.set.someDescribed', { count })}
-    </Text>
-  );
+  return count === MAX_SCORE
+    ? { text: i18n.t('criteria.set.allDescribed'), color: 'secondary' }
+    : { text: i18n.t('criteria.set.described', { count }), color: 'warning' };
 }
 
 export function CriterionRows({ criteria, onChange, onOpen }: CriterionRowsProps) {
@@ -84,7 +59,8 @@ export function CriterionRows({ criteria, onChange, onOpen }: CriterionRowsProps
     );
 
   function renderRow(criterion: Criterion, index: number, handle: ReactElement) {
-    const name = criterion.title || t('criteria.untitled');
+    const name = getDisplayTitle(criterion);
+    const caption = getCaption(criterion, problems[index]);
     return (
       <Card style={styles.card}>
         {handle}
@@ -94,7 +70,9 @@ export function CriterionRows({ criteria, onChange, onOpen }: CriterionRowsProps
               <SeriesDot index={index} />
               <Text variant="label">{name}</Text>
             </Row>
-            <CriterionStatus criterion={criterion} problem={problems[index]} />
+            <Text variant="caption" color={caption.color}>
+              {caption.text}
+            </Text>
           </Touchable>
           {isReordering ? (
             <ReorderButtons
@@ -123,7 +101,7 @@ export function CriterionRows({ criteria, onChange, onOpen }: CriterionRowsProps
           variant="link"
           icon="plus"
           label={t('criteria.set.add')}
-          isDisabled={criteria.length >= TOTAL_WEIGHT}
+          isDisabled={criteria.length >= MAX_CRITERION_COUNT}
           onPress={() => onOpen(randomUUID())}
         />
         {criteria.length > 1 && (

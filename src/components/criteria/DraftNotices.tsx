@@ -1,16 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { Banner, Hint } from '@/components/ui/Banner';
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { Column } from '@/components/ui/Layout';
-import { Text } from '@/components/ui/Text';
-import { useSession } from '@/contexts/SessionContext';
 import type { CriteriaDraft } from '@/hooks/criteria/useCriteriaDraft';
-import { useIsOnline } from '@/hooks/useIsOnline';
 import type { Schemas } from '@/services/api/types';
 import { getErrorMessage } from '@/utils/errorMessages';
-import { useStore } from 'zustand';
-
-const statusIcons = { saved: 'check', saving: 'refresh-cw', savedOnDevice: 'smartphone' } as const;
 
 interface DraftNoticesProps {
   set: Schemas['CriteriaSet'];
@@ -66,24 +59,5 @@ export function DraftNotices({ set, draft, onOpenHistory }: DraftNoticesProps) {
         </Banner>
       )}
     </>
-  );
-}
-
-export function DraftStatus({ draft, detail }: { draft: CriteriaDraft; detail?: string | false }) {
-  const { t } = useTranslation();
-  const isOnline = useIsOnline();
-  const isServerReachable = useStore(useSession().connection, (state) => state.isServerReachable);
-  let status: keyof typeof statusIcons = 'savedOnDevice';
-  if (draft.isSynced) status = 'saved';
-  else if (isOnline && isServerReachable && !draft.syncError) status = 'saving';
-  return (
-    <Column gap={2} fill>
-      <Hint icon={statusIcons[status]} message={t(`criteria.draft.${status}`)} />
-      {detail ? (
-        <Text variant="caption" color="secondary">
-          {detail}
-        </Text>
-      ) : null}
-    </Column>
   );
 }

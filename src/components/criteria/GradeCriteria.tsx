@@ -107,9 +107,9 @@ export function NextGradeCriteria({ gradeName, criteria }: NextGrade) {
     { key: 'continuing', tone: 'neutral', members: continuing },
   ] as const;
 
-  const describeWeight = ({ weight, currentWeight }: NextGrade['criteria'][number]) =>
+  const formatWeight = ({ weight, currentWeight }: NextGrade['criteria'][number]) =>
     currentWeight === null || currentWeight === weight
-      ? t('criteria.percent', { weight })
+      ? t('evaluations.percent', { weight })
       : t('criteria.changes.weight', { from: currentWeight, to: weight });
 
   return (
@@ -135,7 +135,7 @@ export function NextGradeCriteria({ gradeName, criteria }: NextGrade) {
                 key={criterion.id}
                 criterion={criterion}
                 index={criteria.indexOf(criterion)}
-                badge={{ tone, label: describeWeight(criterion) }}
+                badge={{ tone, label: formatWeight(criterion) }}
               />
             ))}
           </Column>

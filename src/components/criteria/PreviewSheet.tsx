@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Sheet } from '@/components/ui/Sheet';
-import type { Criterion } from '@/utils/criteria';
+import { getDisplayTitle, type Criterion } from '@/utils/criteria';
 import { formatScore } from '@/utils/format';
 import { computeRunningScore, type Scores } from '@/utils/scores';
 
@@ -26,7 +26,7 @@ function SelfEvaluationPreview({ criteria }: { criteria: Criterion[] }) {
         fraction={(index + 1) / criteria.length}
       />
       <CriterionScoreCard
-        criterion={{ ...criterion, title: criterion.title || t('criteria.untitled') }}
+        criterion={{ ...criterion, title: getDisplayTitle(criterion) }}
         value={scores[criterion.id]}
         onChange={(score) => setScores({ ...scores, [criterion.id]: score })}
       />

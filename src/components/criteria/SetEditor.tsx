@@ -2,24 +2,25 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { Button, IconButton } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/Button';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import type { IconName } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
-import { useConfirm } from '@/contexts/FeedbackContext';
+import { useCurrentUser } from '@/contexts/SessionContext';
 import { useCriteriaDraft } from '@/hooks/criteria/useCriteriaDraft';
 import { useMeasuredWidth } from '@/hooks/useMeasuredWidth';
 import { useAppNavigation } from '@/navigation/types';
 import type { Schemas } from '@/services/api/types';
-import { getSetId, getSetName } from '@/utils/criteria';
+import { formatVersionCaption, getSetId, getSetName } from '@/utils/criteria';
 import { CopySheet } from './CopySheet';
 import { CriterionRows } from './CriterionRows';
-import { DraftNotices, DraftStatus } from './DraftNotices';
+import { DraftFooter } from './DraftFooter';
+import { DraftNotices } from './DraftNotices';
 import { EmptySet } from './EmptySet';
 import { PreviewSheet } from './PreviewSheet';
 import { PublishSheet } from './PublishSheet';
-import { SetReader, useVersionCaption } from './SetReader';
+import { SetReader } from './SetReader';
 import { WeightSummary } from './WeightSummary';
 
 /** From this pane width, the tools are icons in the header and the footer has room for a note. */
@@ -35,16 +36,14 @@ interface SetEditorProps {
 export function SetEditor({ set, onRefresh }: SetEditorProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const confirm = useConfirm();
+  const { companyTimeZone } = useCurrentUser();
   const draft = useCriteriaDraft(set);
-  const versionCaption = useVersionCaption(set);
   const { height, fontScale } = useWindowDimensions();
   const { width, onLayout } = useMeasuredWidth();
   const [openSheet, setOpenSheet] = useState<'preview' | 'copy' | 'publish'>();
 
   const { criteria } = draft;
   const setId = getSetId(set);
-  const name = getSetName(set);
   const isEmpty = criteria.length === 0;
   const isWidePane = width >= WIDE_PANE_MIN_WIDTH * fontScale;
   const pinsSummary = height >= PINNED_SUMMARY_MIN_HEIGHT * fontScale;
@@ -52,16 +51,6 @@ export function SetEditor({ set, onRefresh }: SetEditorProps) {
   const openHistory = () => navigation.navigate('CriteriaHistory', { setId });
   const openCriterion = (criterionId: string) =>
     navigation.navigate('Criterion', { setId, criterionId });
-
-  async function discardDraft() {
-    const isConfirmed = await confirm({
-      title: t('criteria.draft.discardTitle'),
-      message: t('criteria.draft.discardMessage', { name }),
-      confirmLabel: t('common.discard'),
-      isDestructive: true,
-    });
-    if (isConfirmed) await draft.discard();
-  }
 
   // The open sheet waits for the server's first response, after which a queued publish locks the set.
   if (draft.pendingCriteria && openSheet !== 'publish') {
@@ -82,44 +71,25 @@ export function SetEditor({ set, onRefresh }: SetEditorProps) {
     set.version > 0
       ? t('criteria.set.draftOverVersion', { version: set.version })
       : t('criteria.set.firstDraft');
-  const inProgressNote =
-    set.inProgressEvaluationCount > 0 &&
-    t('criteria.publish.inProgress', { count: set.inProgressEvaluationCount });
   const summary = !isEmpty && <WeightSummary criteria={criteria} onChange={draft.setCriteria} />;
-  const footer = (
-    <>
-      <DraftStatus draft={draft} detail={isWidePane && inProgressNote} />
-      {isWidePane ? (
-        <Button
-          variant="secondary"
-          label={t('common.discard')}
-          accessibilityLabel={t('criteria.draft.discard')}
-          onPress={discardDraft}
-        />
-      ) : (
-        <IconButton
-          variant="secondary"
-          icon="trash-2"
-          label={t('criteria.draft.discard')}
-          onPress={discardDraft}
-        />
-      )}
-      <Button
-        label={t('criteria.publish.action')}
-        isDisabled={draft.isOutdated || !draft.hasChanges}
-        onPress={() => setOpenSheet('publish')}
-      />
-    </>
-  );
 
   return (
     <Column fill onLayout={onLayout}>
       <Screen
-        title={name}
-        subtitle={draft.exists ? draftCaption : versionCaption}
+        title={getSetName(set)}
+        subtitle={draft.exists ? draftCaption : formatVersionCaption(set, companyTimeZone)}
         actions={isWidePane && tools.map((tool) => <IconButton key={tool.icon} {...tool} />)}
         toolbar={pinsSummary && summary}
-        footer={draft.exists && footer}
+        footer={
+          draft.exists && (
+            <DraftFooter
+              set={set}
+              draft={draft}
+              isWidePane={isWidePane}
+              onPublish={() => setOpenSheet('publish')}
+            />
+          )
+        }
         onRefresh={onRefresh}
       >
         <DraftNotices set={set} draft={draft} onOpenHistory={openHistory} />

@@ -6,8 +6,7 @@ import { Screen } from '@/components/ui/Screen';
 import { WeightBar } from '@/components/ui/WeightBar';
 import { useCurrentUser } from '@/contexts/SessionContext';
 import type { Schemas } from '@/services/api/types';
-import { getSetName, type Criterion } from '@/utils/criteria';
-import { formatInstantDate, joinDetails } from '@/utils/format';
+import { formatVersionCaption, getSetName, type Criterion } from '@/utils/criteria';
 import { CriterionCardList } from './CriterionCard';
 
 interface SetReaderProps {
@@ -17,24 +16,18 @@ interface SetReaderProps {
   onRefresh(): Promise<unknown>;
 }
 
-export function useVersionCaption({ version, publishedAt }: Schemas['CriteriaSet']): string {
-  const { t } = useTranslation();
-  const { companyTimeZone } = useCurrentUser();
-  if (!publishedAt) return t('criteria.set.notPublished');
-  return joinDetails(
-    t('criteria.version', { version }),
-    formatInstantDate(publishedAt, companyTimeZone),
-  );
-}
-
 export function SetReader({ set, pendingCriteria, onRefresh }: SetReaderProps) {
   const { t } = useTranslation();
-  const versionCaption = useVersionCaption(set);
+  const { companyTimeZone } = useCurrentUser();
   const criteria = pendingCriteria ?? set.criteria;
   return (
     <Screen
       title={getSetName(set)}
-      subtitle={versionCaption}
+      subtitle={
+        pendingCriteria
+          ? t('criteria.version', { version: set.version + 1 })
+          : formatVersionCaption(set, companyTimeZone)
+      }
       actions={pendingCriteria && <PendingBadge />}
       onRefresh={onRefresh}
     >

@@ -6,13 +6,8 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import type { ApiError } from '@/services/api/ApiError';
 import type { Schemas } from '@/services/api/types';
 import { diffCriteria, getSetId, getSetName, hasChanges, type Criterion } from '@/utils/criteria';
-import {
-  DISCARD_DRAFT,
-  getRecordKey,
-  PUBLISH_SET,
-  useCriteriaWrites,
-  type LocalDraft,
-} from './useCriteriaWrites';
+import { DISCARD_DRAFT, PUBLISH_SET } from './criteriaEndpoints';
+import { getRecordKey, useCriteriaWrites, type LocalDraft } from './useCriteriaWrites';
 
 const AUTOSAVE_DELAY_MS = 800;
 
@@ -34,7 +29,7 @@ export function useCriteriaDraft(set: Schemas['CriteriaSet']) {
   useFocusEffect(
     useCallback(() => {
       if (!localDraft) return undefined;
-      // Offline, the queue keeps only the last save, so there is no request to spare by waiting.
+      // Offline, the queue keeps only the last save, so a delay would avoid no request.
       const delayMs = isOnline ? AUTOSAVE_DELAY_MS : 0;
       const timeout = setTimeout(() => void syncDraft(setId).then(setSyncError), delayMs);
       return () => clearTimeout(timeout);

@@ -5,14 +5,8 @@ import { useOnlineAction } from '@/hooks/api/useOnlineAction';
 import { usePendingWrites } from '@/hooks/api/usePendingWrites';
 import type { Schemas } from '@/services/api/types';
 import { getSetId, parseSetId } from '@/utils/criteria';
-import {
-  DISCARD_DRAFT,
-  GET_HISTORY,
-  GET_SET,
-  getRecordKey,
-  PUBLISH_SET,
-  type LocalDraft,
-} from './useCriteriaWrites';
+import { DISCARD_DRAFT, GET_HISTORY, GET_SET, PUBLISH_SET } from './criteriaEndpoints';
+import { getRecordKey, type LocalDraft } from './useCriteriaWrites';
 
 export type CellStatus = 'published' | 'draft' | 'pending' | 'missing' | 'unused';
 

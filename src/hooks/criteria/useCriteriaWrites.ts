@@ -1,17 +1,14 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '@/contexts/SessionContext';
+import { useSetApiData } from '@/hooks/api/useApiQuery';
 import { useWrite } from '@/hooks/api/useWrite';
 import type { ApiError } from '@/services/api/ApiError';
 import type { Schemas } from '@/services/api/types';
-import { getSetId, parseSetId, type Criterion } from '@/utils/criteria';
-
-const SET_PATH = '/grades/{gradeId}/courses/{courseId}/criteria';
-export const GET_SET = `GET ${SET_PATH}` as const;
-export const GET_HISTORY = `GET ${SET_PATH}/versions` as const;
-export const PUBLISH_SET = `PUT ${SET_PATH}` as const;
-export const SAVE_DRAFT = `PUT ${SET_PATH}/draft` as const;
-export const DISCARD_DRAFT = `DELETE ${SET_PATH}/draft` as const;
+import type { WriteQueue } from '@/services/offline/WriteQueue';
+import type { WriteOutcome } from '@/services/offline/writeTypes';
+import { parseSetId, type Criterion } from '@/utils/criteria';
+import { DISCARD_DRAFT, GET_SET, PUBLISH_SET, SAVE_DRAFT } from './criteriaEndpoints';
 
 /** Edits that the server has not acknowledged. While they exist, they take precedence over the server's draft. */
 export interface LocalDraft {
@@ -20,48 +17,58 @@ export interface LocalDraft {
   criteria: Criterion[];
 }
 
+type SaveOutcome = WriteOutcome<Schemas['CriteriaSet']>;
+
 /** Identifies a set in both the draft store and the write queue. */
-export const getRecordKey = (setId: string) => `criteria:${setId}`;
+export function getRecordKey(setId: string): string {
+  return `criteria:${setId}`;
+}
+
+/** Resolves with the response to the queued save of `body`, or with undefined if a later save has replaced it. */
+function waitForSaveResponse(queue: WriteQueue, recordKey: string, body: LocalDraft) {
+  return new Promise<SaveOutcome | undefined>((resolve) => {
+    const removeListener = queue.addResponseListener((write, outcome) => {
+      if (write.endpoint !== SAVE_DRAFT || write.recordKey !== recordKey) return;
+      removeListener();
+      resolve(write.input.body === body ? (outcome as SaveOutcome) : undefined);
+    });
+  });
+}
 
 export function useCriteriaWrites() {
   const { t } = useTranslation();
-  const { drafts, queryClient } = useSession();
+  const { drafts, queue, queryClient } = useSession();
   const { send, isSending } = useWrite();
+  const setApiData = useSetApiData();
 
-  const cacheSet = useCallback(
-    async (set: Schemas['CriteriaSet']) => {
-      const queryKey = [GET_SET, { path: parseSetId(getSetId(set)) }];
-      // A read that started before the write would put the older set back.
-      await queryClient.cancelQueries({ queryKey });
-      queryClient.setQueryData(queryKey, set);
-    },
-    [queryClient],
-  );
-
-  /** Sends the set's local draft, if it has one. Resolves with the error if the server refuses it. */
+  /** Sends the set's local draft, if it has one, and removes it once the server has it. Resolves with the error if the server refuses it. */
   const syncDraft = useCallback(
     async (setId: string): Promise<ApiError | undefined> => {
       const recordKey = getRecordKey(setId);
       const body = drafts.get<LocalDraft>(recordKey);
       if (!body) return undefined;
 
-      const outcome = await send(
+      const firstOutcome = await send(
         SAVE_DRAFT,
         { path: parseSetId(setId), body },
         { recordKey, label: t('criteria.writeLabels.draft'), isAutosave: true },
       );
-      if (outcome.status === 'refused') {
+      const outcome =
+        firstOutcome.status === 'queued'
+          ? await waitForSaveResponse(queue, recordKey, body)
+          : firstOutcome;
+      if (outcome?.status === 'refused') {
         await queryClient.invalidateQueries({ queryKey: [GET_SET] });
         return outcome.error;
       }
-      if (outcome.status === 'sent') {
-        await cacheSet(outcome.data);
+      if (outcome?.status === 'sent') {
+        setApiData(GET_SET, { path: parseSetId(setId) }, outcome.data);
         await queryClient.invalidateQueries({ queryKey: ['GET /criteria'] });
         if (drafts.get(recordKey) === body) await drafts.remove(recordKey);
       }
       return undefined;
     },
-    [cacheSet, drafts, queryClient, send, t],
+    [drafts, queryClient, queue, send, setApiData, t],
   );
 
   async function publishSet(setId: string, name: string, { baseVersion, criteria }: LocalDraft) {
@@ -76,7 +83,7 @@ export function useCriteriaWrites() {
         successMessage: t('criteria.publish.done', { name }),
       },
     );
-    if (outcome.status === 'sent') await cacheSet(outcome.data);
+    if (outcome.status === 'sent') setApiData(GET_SET, { path: parseSetId(setId) }, outcome.data);
     return outcome;
   }
 

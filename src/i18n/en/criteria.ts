@@ -1,8 +1,6 @@
 export const criteria = {
   title: 'Criteria',
   untitled: 'Untitled criterion',
-  percent: '{{weight}}%',
-  percentSign: '%',
   version: 'Version {{version}}',
   criterionCount_one: '{{count}} criterion',
   criterionCount_other: '{{count}} criteria',
@@ -60,8 +58,9 @@ export const criteria = {
     reorder: 'Reorder',
     weightOf: 'Weight of {{name}}',
     allDescribed: 'All 5 scores described',
-    someDescribed: '{{count}} of 5 scores described',
-    noneDescribed: 'No scores described',
+    described_zero: 'No scores described',
+    described_one: '{{count}} of 5 scores described',
+    described_other: '{{count}} of 5 scores described',
   },
   weights: {
     total: '{{total}} of 100',

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CurrentGradeCriteria, NextGradeCriteria } from '@/components/criteria/GradeCriteria';
 import { Hint } from '@/components/ui/Banner';
+import { COLUMNS_MAX_WIDTH } from '@/components/ui/Columns';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Column, Row } from '@/components/ui/Layout';
 import { QueryView } from '@/components/ui/QueryView';
@@ -55,7 +56,7 @@ export function MyCriteriaScreen() {
     <Screen
       title={t('criteria.mine.title')}
       subtitle={joinDetails(gradeName, courseName)}
-      maxWidth={nextGrade ? 1040 : undefined}
+      maxWidth={nextGrade ? COLUMNS_MAX_WIDTH : undefined}
       scrollKey={view}
       onRefresh={query.refetch}
       toolbar={

@@ -1,7 +1,8 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- jest.mock factories run before imports. */
+import '@testing-library/react-native/dont-cleanup-after-each';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager, onlineManager, timeoutManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { act, cleanupAsync, configure } from '@testing-library/react-native';
 import { defaultDeviceSettings, useDeviceSettings } from '@/services/deviceSettings';
 import { setWindowSize } from './device';
 
@@ -56,3 +57,6 @@ beforeEach(async () => {
   onlineManager.setOnline(true);
   setWindowSize('phone');
 });
+
+// The library's own cleanup first yields to the event loop, where the mounted tree's timers would fire outside `act`.
+afterEach(cleanupAsync);

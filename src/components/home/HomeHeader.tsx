@@ -8,7 +8,8 @@ import { useNow } from '@/hooks/useNow';
 import { useAppNavigation } from '@/navigation/types';
 import { radius } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
-import { formatInstantTime, joinDetails } from '@/utils/format';
+import { getLocalTime } from '@/utils/dates';
+import { joinDetails } from '@/utils/format';
 
 function getDayPart(localTime: string) {
   if (localTime < '04:00' || localTime >= '18:00') return 'evening';
@@ -27,7 +28,7 @@ export function HomeHeader({ unreadCount }: { unreadCount: number }) {
   const navigation = useAppNavigation();
   const user = useCurrentUser();
   const { width } = useWindowDimensions();
-  const dayPart = getDayPart(formatInstantTime(useNow().toISOString(), user.timeZone));
+  const dayPart = getDayPart(getLocalTime(useNow(), user.timeZone));
 
   return (
     <Row gap={12}>

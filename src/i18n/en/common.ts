@@ -66,6 +66,12 @@ export const common = {
     email: 'Enter an e-mail address, such as name@example.com.',
     invalid: 'Check this entry.',
   },
+  draft: {
+    restored: 'Your unsaved changes from last time are back.',
+    discard: 'Discard draft',
+    discardTitle: 'Discard this draft?',
+    discardMessage: 'What you have entered here will be lost.',
+  },
   connection: {
     offline: 'Offline. Showing what is saved on this device.',
     unreachable: 'Can’t reach the server. Showing what is saved.',

@@ -5,6 +5,7 @@ import { ListGroup, ListRow } from '@/components/ui/ListGroup';
 import { Screen } from '@/components/ui/Screen';
 import { useCurrentUser } from '@/contexts/SessionContext';
 import { useAppNavigation } from '@/navigation/types';
+import { TWO_PANE_MIN_WIDTH } from '@/theme/metrics';
 
 const groups = {
   people: [
@@ -31,6 +32,7 @@ const groups = {
   ],
 } as const;
 
+/** A menu, not a list with a detail: each entry opens a screen that needs both of a tablet's panes. */
 export function AdminScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -58,6 +60,7 @@ export function AdminScreen() {
       maxWidth={COLUMNS_MAX_WIDTH}
     >
       <Columns
+        minWidth={TWO_PANE_MIN_WIDTH}
         first={[renderGroup('people'), renderGroup('evaluation')]}
         second={[renderGroup('company'), renderGroup('operations')]}
       />

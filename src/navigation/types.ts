@@ -27,7 +27,7 @@ export type Routes = { Tabs: { screen: string; params?: object } | undefined } &
   SignedOutRoutes &
   UserRoutes;
 
-export type AppNavigation = NativeStackNavigationProp<Routes>;
+type AppNavigation = NativeStackNavigationProp<Routes>;
 
 /** Call it in the screen, not inside a sheet: a sheet renders outside the screen's navigator. */
 export function useAppNavigation(): AppNavigation {

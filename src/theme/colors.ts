@@ -1,6 +1,6 @@
 export type Tone = 'neutral' | 'info' | 'success' | 'warning' | 'danger' | 'violet';
 
-export interface ToneColors {
+interface ToneColors {
   /** For card edges, dots and chart marks. Never for text. */
   edge: string;
   /** Readable on `fill`, on a card and on the background. */

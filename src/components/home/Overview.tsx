@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/Badge';
+import { CaptionedText } from '@/components/ui/CaptionedText';
 import { Card, FigureCard } from '@/components/ui/Card';
-import { Column, Row } from '@/components/ui/Layout';
+import { Row } from '@/components/ui/Layout';
 import { Section } from '@/components/ui/Section';
-import { Text } from '@/components/ui/Text';
 import { useCurrentUser } from '@/contexts/SessionContext';
 import { useAppNavigation } from '@/navigation/types';
 import type { Schemas } from '@/services/api/types';
@@ -17,12 +17,11 @@ function PeriodProgressCard({ period }: { period: Schemas['HomePeriodProgress'] 
   return (
     <Card onPress={() => navigation.navigate('Periods', { selectedId: period.id })}>
       <Row>
-        <Column gap={2} fill>
-          <Text variant="cardTitle">{period.name}</Text>
-          <Text variant="caption" color="secondary">
-            {t('home.tasks.doneOfTotal', { doneCount: stageCounts.done, totalCount })}
-          </Text>
-        </Column>
+        <CaptionedText
+          variant="cardTitle"
+          text={period.name}
+          caption={t('home.tasks.doneOfTotal', { doneCount: stageCounts.done, totalCount })}
+        />
         {overdueCount > 0 && (
           <Badge label={t('home.overview.overdueCount', { count: overdueCount })} tone="danger" />
         )}

@@ -57,7 +57,7 @@ export function Banner({
   );
 }
 
-/** A quiet line of guidance, such as who can read what the user types. */
+/** A low-emphasis line of guidance, such as who can read what the user types. */
 export function Hint({ message, icon = 'info' }: { message: string; icon?: IconName }) {
   return (
     <Row align="flex-start">

@@ -3,7 +3,8 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import type { Tone } from '@/theme/colors';
 import { radius } from '@/theme/metrics';
 import { createThemedStyles, useColors } from '@/theme/useColors';
-import { Column, Row } from './Layout';
+import { CaptionedText } from './CaptionedText';
+import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -64,14 +65,7 @@ export function ItemCard({
     <Card {...cardProps} style={[styles.item, style]}>
       <Row gap={12}>
         {leading}
-        <Column gap={2} fill>
-          <Text variant="label">{title}</Text>
-          {description ? (
-            <Text variant="caption" color="secondary">
-              {description}
-            </Text>
-          ) : null}
-        </Column>
+        <CaptionedText text={title} caption={description} />
         {trailing}
       </Row>
       {children}

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { radius } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
+import { CaptionedText } from './CaptionedText';
 import { Icon } from './Icon';
-import { Column } from './Layout';
-import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const icons = {
@@ -37,14 +36,11 @@ export function ChoiceRow({
       onPress={() => onPress()}
     >
       {leading}
-      <Column gap={2} fill>
-        <Text variant={isChecked ? 'cardTitle' : 'reading'}>{label}</Text>
-        {description ? (
-          <Text variant="caption" color="secondary">
-            {description}
-          </Text>
-        ) : null}
-      </Column>
+      <CaptionedText
+        text={label}
+        caption={description}
+        variant={isChecked ? 'cardTitle' : 'reading'}
+      />
       <Icon
         name={icons[role][isChecked ? 'checked' : 'unchecked']}
         color={isChecked ? 'accent' : 'secondary'}

@@ -79,7 +79,7 @@ function DraggableRow({
   );
 }
 
-/** Dragging needs sight and a steady hand, so the screen must also offer `ReorderButtons`. */
+/** Dragging is not accessible to every user, so the screen must also offer `ReorderButtons`. */
 export function DraggableList<Item extends { id: string }>({
   items,
   renderItem,

@@ -14,19 +14,26 @@ export interface EmptyStateProps {
   action?: ButtonProps;
 }
 
+/** A centered heading with its explanation. A screen reader announces changes to it. */
+export function StateMessage({ title, message }: Pick<EmptyStateProps, 'title' | 'message'>) {
+  return (
+    <Column gap={4} aria-live="polite" style={styles.text}>
+      <Text role="heading" variant="section" align="center">
+        {title}
+      </Text>
+      <Text color="secondary" align="center">
+        {message}
+      </Text>
+    </Column>
+  );
+}
+
 export function EmptyState({ icon, title, message, tone = 'info', action }: EmptyStateProps) {
   useReportEmptyList(true);
   return (
     <Column gap={16} align="center" justify="center" style={styles.container}>
       <IconTile name={icon} tone={tone} size={64} isRound />
-      <Column gap={4} style={styles.text}>
-        <Text role="heading" variant="section" align="center">
-          {title}
-        </Text>
-        <Text color="secondary" align="center">
-          {message}
-        </Text>
-      </Column>
+      <StateMessage title={title} message={message} />
       {action && <Button {...action} />}
     </Column>
   );

@@ -20,7 +20,7 @@ interface QueryOptions {
   keepsPreviousData?: boolean;
   refetchInterval?: number | false;
   staleTime?: number;
-  /** How long the result stays cached once unused. The default is for good. */
+  /** How long the result stays cached once unused. The default is no limit. */
   gcTime?: number;
 }
 

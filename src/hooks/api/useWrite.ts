@@ -9,7 +9,7 @@ import type { RequestInput, ResponseBody, UntypedInput, WriteEndpoint } from '@/
 import type { NewWrite, WriteOutcome } from '@/services/offline/writeTypes';
 import { getErrorMessage } from '@/utils/errorMessages';
 
-export interface WriteOptions<Values extends FieldValues> extends Omit<
+interface WriteOptions<Values extends FieldValues> extends Omit<
   NewWrite,
   'endpoint' | 'input' | 'draft'
 > {

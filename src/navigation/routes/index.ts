@@ -38,8 +38,6 @@ export const tabs = screens.flatMap(({ tab, name, ...screen }) =>
   tab ? [{ ...screen, ...tab, name: `${name}Tab` }] : [],
 );
 
-export type Tab = (typeof tabs)[number];
-
 export function filterByRole<Entry extends Pick<ScreenDefinition, 'roles'>>(
   entries: Entry[],
   role: Schemas['Role'],

@@ -2,9 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { TodayChecklist } from '@/components/hygiene/TodayChecklist';
 import { TopBarLayout } from '@/components/settings/TopBarLayout';
 import { Button } from '@/components/ui/Button';
+import { CaptionedText } from '@/components/ui/CaptionedText';
 import { IconTile } from '@/components/ui/Icon';
-import { Column } from '@/components/ui/Layout';
-import { Text } from '@/components/ui/Text';
 import { PaneContext, type Pane } from '@/contexts/PaneContext';
 import { useSignOutWhenSynced } from '@/hooks/settings/useIdleLock';
 import { useSignOut } from '@/hooks/settings/useSignOut';
@@ -22,14 +21,10 @@ export function LockedTabletScreen() {
   const bar = (
     <>
       <IconTile name="lock" tone="warning" size={32} isRound />
-      <Column gap={0} fill>
-        <Text variant="label">{t('settings.sharedTablet.locked')}</Text>
-        {!isOnline && (
-          <Text variant="caption" color="secondary">
-            {t('settings.sharedTablet.lockedMessage')}
-          </Text>
-        )}
-      </Column>
+      <CaptionedText
+        text={t('settings.sharedTablet.locked')}
+        caption={isOnline ? undefined : t('settings.sharedTablet.lockedMessage')}
+      />
       {isOnline && (
         <Button
           variant="tinted"

@@ -2,7 +2,7 @@ import type { ComponentType } from 'react';
 import type { DeviceSettings } from '@/services/deviceSettings';
 import type { PhotoServices, VideoServices } from './MediaServices';
 
-export interface TokenStorage {
+interface TokenStorage {
   read(): Promise<string | null>;
   write(value: string): Promise<void>;
   erase(): Promise<void>;

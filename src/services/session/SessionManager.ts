@@ -5,7 +5,7 @@ import type { Schemas } from '@/services/api/types';
 import type { PlatformServices } from '@/services/platform/PlatformServices';
 import { openUserSession, type UserSession } from './openUserSession';
 
-export type SessionState =
+type SessionState =
   | { status: 'restoring'; session?: undefined }
   | { status: 'signedOut'; session?: undefined; wasEndedByServer?: boolean }
   | { status: 'signedIn'; session: UserSession };

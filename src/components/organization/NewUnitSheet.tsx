@@ -1,21 +1,21 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { FormTextField } from '@/components/ui/TextField';
 import { useCurrentUser } from '@/contexts/SessionContext';
-import { unitFormSchema, type UnitFormValues } from '@/forms/unitForm';
+import { unitFormSchema } from '@/forms/unitForm';
+import { useDraftForm } from '@/hooks/api/useDraft';
 import type { UnitKind } from '@/hooks/organization/useOrganization';
-import { useUnitWrites } from '@/hooks/organization/useUnits';
+import { getNewUnitDraftKey, useUnitWrites } from '@/hooks/organization/useUnits';
 import { TimeZoneField } from './TimeZoneField';
 
 export function NewUnitSheet({ kind, onClose }: { kind: UnitKind; onClose(): void }) {
   const { t } = useTranslation();
   const { companyTimeZone } = useCurrentUser();
   const { createUnit, isSending } = useUnitWrites(kind);
-  const form = useForm<UnitFormValues>({
-    resolver: zodResolver(unitFormSchema),
+  const form = useDraftForm({
+    draftKey: getNewUnitDraftKey(kind),
+    schema: unitFormSchema,
     defaultValues: { name: '', timeZone: kind === 'store' ? companyTimeZone : undefined },
   });
 

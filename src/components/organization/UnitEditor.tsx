@@ -20,7 +20,7 @@ import { TimeZoneField } from './TimeZoneField';
 import { UnitUsage } from './UnitUsage';
 
 function getFormValues(unit: UnitDetail): UnitFormValues {
-  return 'timeZone' in unit
+  return 'evaluatorCandidates' in unit
     ? { name: unit.name, timeZone: unit.timeZone, evaluatorId: unit.evaluatorId }
     : { name: unit.name };
 }
@@ -77,7 +77,7 @@ function UnitForm({ kind, storedUnit, onClose }: UnitFormProps) {
         label={t('organization.name')}
         autoCapitalize="words"
       />
-      {'timeZone' in unit && (
+      {'evaluatorCandidates' in unit && (
         <>
           <TimeZoneField control={form.control} />
           <FormSelectField

@@ -16,6 +16,7 @@ type UnitForm = ErrorTargetForm<UnitFormValues>;
 const getRecordKey = (kind: UnitKind) => `${kind}s`;
 
 export const getUnitDraftKey = (id: string) => `unit:${id}`;
+export const getNewUnitDraftKey = (kind: UnitKind) => `unit:new-${kind}`;
 
 /** The units of one kind, with the queued additions, edits and order applied. */
 export function useUnits(kind: UnitKind) {
@@ -79,7 +80,7 @@ export function useUnitWrites(kind: UnitKind) {
       send(
         `POST /${kind}s`,
         { body: { id: randomUUID(), ...values } },
-        { ...describeSave(values.name), form },
+        { ...describeSave(values.name), form, draftKey: getNewUnitDraftKey(kind) },
       ),
     updateUnit: ({ id, name }: Schemas['Unit'], body: UnitFormValues, form: UnitForm) =>
       send(

@@ -61,6 +61,19 @@ it('lists a grade added offline as pending', async () => {
   expect(screen.getByText('Pending')).toBeOnTheScreen();
 });
 
+it('keeps the name of a queued grade that the server refuses', async () => {
+  const refusal = { status: 422, error: { code: 'name_taken' } };
+  await renderApp(createServer().on('POST /grades', refusal), { user: admin, path: 'grades' });
+  await setOnline(false);
+  await addGrade('Leader');
+  await setOnline(true);
+  await screen.findByText(/was not saved/);
+
+  await pressButton('Add grade');
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Leader');
+});
+
 it('sends the new order when a grade moves up', async () => {
   const server = createServer().on('PUT /grades/order', { status: 204 });
   await renderApp(server, { user: admin, path: 'grades' });

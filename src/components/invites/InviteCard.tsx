@@ -5,14 +5,14 @@ import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useCurrentUser } from '@/contexts/SessionContext';
+import type { InviteWithPending } from '@/hooks/invites/useInvites';
 import { i18n } from '@/i18n';
 import type { Schemas } from '@/services/api/types';
 import { formatInstantDate, joinDetails } from '@/utils/format';
 import { InviteStatusBadge } from './InviteStatusBadge';
 
 interface InviteCardProps {
-  invite: Schemas['Invite'];
-  isPending: boolean;
+  invite: InviteWithPending;
   isSelected: boolean;
   onPress(): void;
 }
@@ -28,10 +28,10 @@ function describeLatestDate(
   return i18n.t(status === 'expired' ? 'invites.dates.expired' : 'invites.dates.expires', { date });
 }
 
-export function InviteCard({ invite, isPending, ...cardProps }: InviteCardProps) {
+export function InviteCard({ invite, ...cardProps }: InviteCardProps) {
   const { t } = useTranslation();
   const { timeZone } = useCurrentUser();
-  const { displayName, email, role, storeName, status } = invite;
+  const { displayName, email, role, storeName } = invite;
   return (
     <Card {...cardProps} style={styles.card}>
       <Row gap={12}>
@@ -41,7 +41,7 @@ export function InviteCard({ invite, isPending, ...cardProps }: InviteCardProps)
             <Text variant="label" numberOfLines={2} fill>
               {displayName}
             </Text>
-            <InviteStatusBadge status={status} isPending={isPending} />
+            <InviteStatusBadge invite={invite} />
           </Row>
           <Text variant="caption" color="secondary" numberOfLines={1}>
             {email}

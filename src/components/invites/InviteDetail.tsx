@@ -7,19 +7,18 @@ import { QueryScreen } from '@/components/ui/QueryScreen';
 import { Screen } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
 import { useInviteLinks } from '@/hooks/invites/useInviteLinks';
-import { useInvite, useIsInvitePending } from '@/hooks/invites/useInvites';
+import { useInvite, type InviteWithPending } from '@/hooks/invites/useInvites';
 import { useInviteWrites } from '@/hooks/invites/useInviteWrites';
 import { useAppNavigation } from '@/navigation/types';
-import type { Schemas } from '@/services/api/types';
 import { CorrectAddressSheet } from './CorrectAddressSheet';
 import { InviteeCard } from './InviteeCard';
 import { InviteLinkPanel } from './InviteLinkPanel';
 import { InviteStatusBadge } from './InviteStatusBadge';
 import { InviteTimeline } from './InviteTimeline';
 
-type Invite = Schemas['Invite'];
-
-function getNotice({ status, isAddressRejected, allowedActions }: Invite) {
+function getNotice({ status, isAddressRejected, allowedActions, isPending }: InviteWithPending) {
+  // Each notice asks for an action, and one is already queued.
+  if (isPending) return undefined;
   if (status === 'mail_failed')
     return { key: isAddressRejected ? 'rejected' : 'retrying', tone: 'danger' } as const;
   if (status === 'expired') return { key: 'expired', tone: 'warning' } as const;
@@ -31,15 +30,20 @@ function getNotice({ status, isAddressRejected, allowedActions }: Invite) {
   return undefined;
 }
 
-function InviteOverview({ invite, onRefresh }: { invite: Invite; onRefresh(): Promise<unknown> }) {
+interface InviteOverviewProps {
+  invite: InviteWithPending;
+  onRefresh(): Promise<unknown>;
+}
+
+function InviteOverview({ invite, onRefresh }: InviteOverviewProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const isPending = useIsInvitePending()(invite);
+  const { isPending } = invite;
   const { resendInvite, revokeInvite } = useInviteWrites();
   const { createLink, isRunning } = useInviteLinks();
   const [link, setLink] = useState<{ inviteUrl: string }>();
   const [isCorrecting, setIsCorrecting] = useState(false);
-  const isAllowed = (action: Invite['allowedActions'][number]) =>
+  const isAllowed = (action: InviteWithPending['allowedActions'][number]) =>
     invite.allowedActions.includes(action);
   const notice = getNotice(invite);
 
@@ -69,7 +73,7 @@ function InviteOverview({ invite, onRefresh }: { invite: Invite; onRefresh(): Pr
   return (
     <Screen
       title={t('invites.detail.title')}
-      actions={<InviteStatusBadge status={invite.status} isPending={isPending} />}
+      actions={<InviteStatusBadge invite={invite} />}
       footer={footer}
       onRefresh={onRefresh}
     >

@@ -7,7 +7,7 @@ import { QueryList } from '@/components/ui/QueryList';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { SectionHeader } from '@/components/ui/Section';
-import { useInvites, useIsBulkResendPending, useIsInvitePending } from '@/hooks/invites/useInvites';
+import { useInvites, useIsBulkResendPending } from '@/hooks/invites/useInvites';
 import { useInviteWrites } from '@/hooks/invites/useInviteWrites';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import type { Selection } from '@/navigation/ListDetail';
@@ -32,7 +32,6 @@ export function InviteList({ selectedId, onSelect }: Selection) {
   const [chipFilter, setChipFilter] = useState<InviteChipFilter>({ status: initialStatus });
   const filter = { ...chipFilter, search: useDebouncedValue(searchText.trim()) || undefined };
   const { query, invites, counts } = useInvites(filter);
-  const isInvitePending = useIsInvitePending();
   const isResendPending = useIsBulkResendPending();
   const { resendInvites } = useInviteWrites();
   const matchCount = counts?.[filter.status] ?? 0;
@@ -126,7 +125,6 @@ export function InviteList({ selectedId, onSelect }: Selection) {
         renderItem={(invite) => (
           <InviteCard
             invite={invite}
-            isPending={isInvitePending(invite)}
             isSelected={invite.id === selectedId}
             onPress={() => onSelect(invite.id)}
           />

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Badge, PendingBadge } from '@/components/ui/Badge';
+import type { InviteWithPending } from '@/hooks/invites/useInvites';
 import type { Schemas } from '@/services/api/types';
 import type { Tone } from '@/theme/colors';
 
@@ -12,14 +13,9 @@ const statusTones: Record<Schemas['InviteStatus'], Tone> = {
   revoked: 'neutral',
 };
 
-export function InviteStatusBadge({
-  status,
-  isPending,
-}: {
-  status: Schemas['InviteStatus'];
-  isPending: boolean;
-}) {
+export function InviteStatusBadge({ invite }: { invite: InviteWithPending }) {
   const { t } = useTranslation();
+  const { status, isPending } = invite;
   return isPending ? (
     <PendingBadge />
   ) : (

@@ -3,9 +3,11 @@ import { useEffect } from 'react';
 import { useApiPages, useApiQuery } from '@/hooks/api/useApiQuery';
 import { usePendingWrites } from '@/hooks/api/usePendingWrites';
 import type { RequestBody, Schemas } from '@/services/api/types';
+import { applyPendingEdits } from '@/utils/pendingEdits';
 import { getSearchOptions } from '@/utils/searchOptions';
 
 export type InviteFilter = RequestBody<'POST /invites/resend'>;
+export type InviteWithPending = Schemas['Invite'] & { isPending: boolean };
 
 const SENDING_POLL_INTERVAL_MS = 2000;
 const RETRYING_POLL_INTERVAL_MS = 15_000;
@@ -32,32 +34,37 @@ export function useInvites(filter: InviteFilter & { limit?: number }) {
     { query: filter },
     getSearchOptions(filter.search),
   );
+  const applyPendingWrites = useApplyPendingWrites();
   const counts = firstPage?.counts;
   useMailPolling(query.refetch, {
     isSending: Boolean(counts?.sending),
     hasFailed: Boolean(counts?.mail_failed),
   });
-  return { query, invites: items, counts };
+  return { query, invites: items?.map(applyPendingWrites), counts };
 }
 
 export function useInvite(id: string) {
   const query = useApiQuery('GET /invites/{id}', { path: { id } });
+  const applyPendingWrites = useApplyPendingWrites();
   const status = query.data?.status;
   useMailPolling(query.refetch, {
     isSending: status === 'sending',
     hasFailed: status === 'mail_failed',
   });
-  return query;
+  const { data, error, isPaused, refetch } = query;
+  return { data: data && applyPendingWrites(data), error, isPaused, refetch };
 }
 
-/** Returns a predicate for invites that have a resend, revoke or address change in the queue. */
-export function useIsInvitePending(): (invite: Schemas['Invite']) => boolean {
-  const pendingIds = usePendingWrites(
-    'POST /invites/{id}/resend',
-    'POST /invites/{id}/revoke',
-    'PATCH /users/{id}',
-  ).map(({ input }) => input.path.id);
-  return ({ id, userId }) => pendingIds.includes(id) || pendingIds.includes(userId);
+/** Returns a function that applies a queued address change to an invite, and marks any queued write to it. */
+function useApplyPendingWrites(): (invite: Schemas['Invite']) => InviteWithPending {
+  const actions = usePendingWrites('POST /invites/{id}/resend', 'POST /invites/{id}/revoke');
+  const userEdits = usePendingWrites('PATCH /users/{id}');
+  const pendingIds = [...actions, ...userEdits].map(({ input }) => input.path.id);
+  return (invite) => ({
+    ...invite,
+    email: applyPendingEdits({ id: invite.userId, email: invite.email }, userEdits).email,
+    isPending: pendingIds.includes(invite.id) || pendingIds.includes(invite.userId),
+  });
 }
 
 export function useIsBulkResendPending(): boolean {

@@ -113,6 +113,17 @@ describe('an invite', () => {
     expect(await screen.findByText('Pending')).toBeOnTheScreen();
   });
 
+  it('shows an address that was corrected offline', async () => {
+    await renderApp(createServer(), { user, path });
+    await pressButton(/^Correct the address/);
+    await setOnline(false);
+    fireEvent.changeText(screen.getByLabelText('E-mail'), 'leon@example.com');
+
+    await pressButton('Save and resend');
+
+    expect(await screen.findByText('leon@example.com')).toBeOnTheScreen();
+  });
+
   it('sends a corrected address', async () => {
     const server = createServer().on('PATCH /users/{id}', { status: 204 });
     await renderApp(server, { user, path });

@@ -1,4 +1,6 @@
 import type { Schemas } from '@/services/api/types';
+import { FakeHttpServer } from '../../dev/FakeHttpServer';
+import { buildOrganization } from './session';
 
 const CREATED_AT = '2026-01-05T15:00:00.000Z';
 
@@ -49,4 +51,10 @@ export function buildViewer(): Schemas['VideoViewer'] {
     positionSec: 40,
     completedAt: null,
   };
+}
+
+export function createVideosServer(...items: Schemas['Video'][]) {
+  return new FakeHttpServer()
+    .on('GET /organization', { body: buildOrganization() })
+    .on('GET /videos', { body: { items, nextCursor: null } });
 }

@@ -42,6 +42,8 @@ export function VideoCover({ video, size, style, children }: PropsWithChildren<V
         end={{ x: 1, y: 1 }}
         style={StyleSheet.absoluteFill}
       />
+      {/* Under the photo, so that it shows when there is none or it cannot be loaded. */}
+      {!children && <PlayMark size={32} />}
       {coverPath && (
         <Photo
           isTransparent
@@ -50,7 +52,7 @@ export function VideoCover({ video, size, style, children }: PropsWithChildren<V
           style={[StyleSheet.absoluteFill, styles.photo]}
         />
       )}
-      {children ?? (!coverPath && <PlayMark size={32} />)}
+      {children}
       <Row gap={6} justify="flex-end" style={styles.footer}>
         {isInProgress(video) && (
           <View style={styles.track}>

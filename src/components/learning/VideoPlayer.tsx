@@ -26,17 +26,22 @@ export function VideoPlayer({ video }: { video: Schemas['Video'] }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { apiUrl, videos } = usePlatform();
-  const { token } = useSession();
+  const { token, queryClient } = useSession();
   const isOnline = useIsOnline();
   const [state, setState] = useState<PlayerState>({ status: 'idle' });
   const resumeSec = getResumePositionSec(video);
-  const showFailure = () => setState({ status: 'failed' });
+
+  function handleFailure() {
+    setState({ status: 'failed' });
+    // The player reports no HTTP status, so a refetch detects an ended session or a deleted video.
+    void queryClient.invalidateQueries();
+  }
 
   function playFrom(startSec: number) {
     setState({ status: 'opening' });
     videos
       .openStream(buildMediaSource(apiUrl, token, `/media/${video.storagePath}`))
-      .then((source) => setState({ status: 'open', source, startSec }), showFailure);
+      .then((source) => setState({ status: 'open', source, startSec }), handleFailure);
   }
 
   function getPlayLabel(): string {
@@ -51,7 +56,7 @@ export function VideoPlayer({ video }: { video: Schemas['Video'] }) {
           video={video}
           source={state.source}
           startSec={state.startSec}
-          onError={showFailure}
+          onError={handleFailure}
         />
       </View>
     );

@@ -28,7 +28,7 @@ interface VideoUploadCallbacks {
 export function useVideoUpload({ onUploaded, onCover }: VideoUploadCallbacks) {
   const { t } = useTranslation();
   const { apiUrl, photos, videos } = usePlatform();
-  const { token } = useSession();
+  const { token, queryClient } = useSession();
   const [state, setState] = useState<VideoUploadState>({ status: 'idle' });
   const controllerRef = useRef<AbortController>(undefined);
 
@@ -55,6 +55,8 @@ export function useVideoUpload({ onUploaded, onCover }: VideoUploadCallbacks) {
         },
       );
       if (signal.aborted) return;
+      // The native uploader bypasses the API client, which ends the session on the refetch's 401.
+      if (status === 401) void queryClient.invalidateQueries();
       if (status !== 201) {
         const message = translateErrorCode(JSON.parse(body));
         setState({ status: 'failed', message, video: status >= 500 ? video : undefined });

@@ -1,5 +1,6 @@
 import type { HygieneItem } from '../../src/modules/hygiene/tables.js';
-import type { TestCompany, TestUser } from '../support/test-company.js';
+import { createTestCompany, type TestCompany, type TestUser } from '../support/test-company.js';
+import type { TestServer } from '../support/test-server.js';
 
 /** The hygiene day at `TEST_INSTANT`. */
 export const TODAY = '2027-03-10';
@@ -15,6 +16,16 @@ export function saveTemplate(
     items: [{ id: ITEM_ID, label: 'Toilets', ...item }],
     ...options,
   });
+}
+
+export async function createCompanyWithTemplate(
+  server: TestServer,
+  item?: Partial<HygieneItem>,
+  options?: { cutoffTime: string },
+) {
+  const testCompany = await createTestCompany(server);
+  await saveTemplate(testCompany, item, options);
+  return testCompany;
 }
 
 export function submitCheck(

@@ -1,23 +1,17 @@
 import { describe, expect, it } from 'vitest';
-import { generatePhotoPath, insertPhoto } from '../../dev/factories/media.js';
-import { insertStore } from '../../dev/factories/organization.js';
-import { createContext } from '../../src/context.js';
 import { DAY_MS } from '../../src/dates.js';
-import type { HygieneItem } from '../../src/modules/hygiene/tables.js';
 import { createTestCompany, type TestCompany } from '../support/test-company.js';
 import { startTestServer } from '../support/test-server.js';
-import { ITEM_ID, saveTemplate, submitCheck, submitFlaggedCheck, TODAY } from './arrange.js';
+import {
+  createCompanyWithTemplate,
+  ITEM_ID,
+  saveTemplate,
+  submitCheck,
+  submitFlaggedCheck,
+  TODAY,
+} from './arrange.js';
 
 const server = await startTestServer();
-
-async function createCompanyWithTemplate(
-  item?: Partial<HygieneItem>,
-  options?: { cutoffTime: string },
-) {
-  const testCompany = await createTestCompany(server);
-  await saveTemplate(testCompany, item, options);
-  return testCompany;
-}
 
 async function getToday({ staff, store }: TestCompany) {
   return (await staff.api.get(`/stores/${store.id}/hygiene-today`)).body;
@@ -32,7 +26,7 @@ describe('results', () => {
     ['a reading on a plain item', { [ITEM_ID]: { ok: true, reading: 4 } }, 'validation_failed'],
     ['a foreign item', { [crypto.randomUUID()]: { ok: true } }, 'hygiene_unknown_item'],
   ])('rejects %s', async (_, results, code) => {
-    const { staff } = await createCompanyWithTemplate();
+    const { staff } = await createCompanyWithTemplate(server);
 
     const response = await submitCheck(staff, {}, { results });
 
@@ -47,7 +41,9 @@ describe('results', () => {
     ['min', 63, 63, true],
     ['min', 63, 62.9, false],
   ] as const)('with %s %d, decides that %d has ok=%s', async (bound, limit, reading, ok) => {
-    const { staff } = await createCompanyWithTemplate({ temperature: { bound, limit, unit: 'C' } });
+    const { staff } = await createCompanyWithTemplate(server, {
+      temperature: { bound, limit, unit: 'C' },
+    });
 
     const { body } = await submitCheck(staff, { ok: !ok, reading, note: 'Probed twice' });
 
@@ -60,13 +56,13 @@ describe('results', () => {
     ['NG without a reading', { ok: false, note: 'The probe is broken' }, 201],
   ])('answers a temperature item that is %s', async (_, result, status) => {
     const temperature = { bound: 'max', limit: 5, unit: 'C' } as const;
-    const { staff } = await createCompanyWithTemplate({ temperature });
+    const { staff } = await createCompanyWithTemplate(server, { temperature });
 
     expect((await submitCheck(staff, result)).status).toBe(status);
   });
 
   it('keeps the labels that a check was filled in against', async () => {
-    const testCompany = await createCompanyWithTemplate({ label: 'Old label' });
+    const testCompany = await createCompanyWithTemplate(server, { label: 'Old label' });
     await saveTemplate(testCompany, { label: 'New label' });
 
     const { body } = await submitCheck(testCompany.staff, { ok: true }, { templateVersion: 1 });
@@ -81,7 +77,7 @@ describe('results', () => {
   });
 
   it('credits a shared tablet check to the typed name, not to the signed-in account', async () => {
-    const { manager } = await createCompanyWithTemplate();
+    const { manager } = await createCompanyWithTemplate(server);
 
     const { body } = await submitCheck(
       manager,
@@ -102,21 +98,21 @@ describe('the hygiene day', () => {
     ['05:00', '2027-03-14T08:59:00Z', '2027-03-13'],
     ['05:00', '2027-03-14T09:00:00Z', '2027-03-14'],
   ])('with cutoff %s at %s is %s', async (cutoffTime, instant, expectedDate) => {
-    const testCompany = await createCompanyWithTemplate({}, { cutoffTime });
+    const testCompany = await createCompanyWithTemplate(server, {}, { cutoffTime });
     server.clock.set(instant);
 
     expect((await getToday(testCompany)).date).toBe(expectedDate);
   });
 
   it('marks a check that arrives a day later as late, under its own date', async () => {
-    const { staff } = await createCompanyWithTemplate();
+    const { staff } = await createCompanyWithTemplate(server);
     server.clock.advance(DAY_MS);
 
     expect((await submitCheck(staff)).body).toMatchObject({ date: TODAY, isLate: true });
   });
 
   it('stays open when the previous day’s check arrives late', async () => {
-    const testCompany = await createCompanyWithTemplate();
+    const testCompany = await createCompanyWithTemplate(server);
     server.clock.advance(DAY_MS);
 
     await submitCheck(testCompany.staff);
@@ -128,7 +124,7 @@ describe('the hygiene day', () => {
   });
 
   it('rejects the next date until the cutoff has passed', async () => {
-    const { staff } = await createCompanyWithTemplate();
+    const { staff } = await createCompanyWithTemplate(server);
     server.clock.set('2027-03-11T09:00:00Z');
 
     const response = await submitCheck(staff, { ok: true }, { date: '2027-03-11' });
@@ -139,7 +135,7 @@ describe('the hygiene day', () => {
 
 describe('a second check of a day', () => {
   it('gives 409 and names who submitted', async () => {
-    const { staff, manager } = await createCompanyWithTemplate();
+    const { staff, manager } = await createCompanyWithTemplate(server);
     const first = await submitCheck(staff);
 
     const second = await submitCheck(manager);
@@ -151,7 +147,7 @@ describe('a second check of a day', () => {
   });
 
   it('loses to the first when both arrive at once', async () => {
-    const { staff, manager } = await createCompanyWithTemplate();
+    const { staff, manager } = await createCompanyWithTemplate(server);
 
     const responses = await Promise.all([submitCheck(staff), submitCheck(manager)]);
 
@@ -159,7 +155,7 @@ describe('a second check of a day', () => {
   });
 
   it('flags an item that the first check found OK, without changing that result', async () => {
-    const testCompany = await createCompanyWithTemplate();
+    const testCompany = await createCompanyWithTemplate(server);
     const { body: check } = await submitCheck(testCompany.manager);
 
     await testCompany.staff.api.post(`/hygiene-checks/${check.id}/report`, {
@@ -199,93 +195,5 @@ describe('a second check of a day', () => {
     });
 
     expect(response.status).toBe(422);
-  });
-});
-
-describe('photos', () => {
-  async function submitWithPhoto({ staff }: TestCompany) {
-    const photoPath = await insertPhoto(createContext(server.dependencies), staff);
-    const { body: check } = await submitCheck(staff, { ok: false, note: 'Torn seal', photoPath });
-    return { check, photoPath };
-  }
-
-  it('lets the store’s manager read the photo of an NG', async () => {
-    const testCompany = await createCompanyWithTemplate();
-
-    const { photoPath } = await submitWithPhoto(testCompany);
-
-    expect((await testCompany.manager.api.get(`/media/${photoPath}`)).status).toBe(200);
-  });
-
-  it.each([
-    ['staff', 0, 200],
-    ['staff', 1, 404],
-    ['manager', 1, 200],
-  ] as const)(
-    'gives the store’s %s, after dayCount=%i, status %i for the photo',
-    async (role, dayCount, status) => {
-      const testCompany = await createCompanyWithTemplate();
-      const reader = await testCompany.addUser({ role });
-      const { photoPath } = await submitWithPhoto(testCompany);
-
-      server.clock.advance(dayCount * DAY_MS);
-
-      expect((await reader.api.get(`/media/${photoPath}`)).status).toBe(status);
-    },
-  );
-
-  it('hides the photo from another store’s manager', async () => {
-    const testCompany = await createCompanyWithTemplate();
-    const otherStore = await insertStore(server.db, testCompany.company);
-    const otherStoreUser = await testCompany.addUser({ role: 'manager', storeId: otherStore.id });
-
-    const { photoPath } = await submitWithPhoto(testCompany);
-
-    expect((await otherStoreUser.api.get(`/media/${photoPath}`)).status).toBe(404);
-  });
-
-  it('keeps the first photo readable when a second check adds its own', async () => {
-    const testCompany = await createCompanyWithTemplate();
-    const { manager, admin } = testCompany;
-    const first = await submitWithPhoto(testCompany);
-    const photoPath = await insertPhoto(createContext(server.dependencies), manager);
-
-    await manager.api.post(`/hygiene-checks/${first.check.id}/report`, {
-      results: { [ITEM_ID]: { ok: false, note: 'Worse now', photoPath } },
-    });
-
-    expect((await admin.api.get(`/media/${first.photoPath}`)).status).toBe(200);
-    expect((await admin.api.get(`/media/${photoPath}`)).status).toBe(200);
-  });
-
-  it('rejects a photo that was never uploaded', async () => {
-    const { staff } = await createCompanyWithTemplate();
-
-    const response = await submitCheck(staff, {
-      ok: false,
-      note: 'Torn seal',
-      photoPath: generatePhotoPath(),
-    });
-
-    expect(response.body.code).toBe('media_missing');
-  });
-});
-
-describe('access', () => {
-  it('refuses a check from another store’s staff', async () => {
-    const { company, store, addUser } = await createCompanyWithTemplate();
-    const otherStoreUser = await addUser({ storeId: (await insertStore(server.db, company)).id });
-
-    const response = await submitCheck(otherStoreUser, { ok: true }, { storeId: store.id });
-
-    expect(response.status).toBe(403);
-  });
-
-  it('hides an earlier day’s check from staff', async () => {
-    const testCompany = await createTestCompany(server);
-    const { check } = await submitFlaggedCheck(testCompany);
-    server.clock.advance(DAY_MS);
-
-    expect((await testCompany.staff.api.get(`/hygiene-checks/${check.id}`)).status).toBe(403);
   });
 });

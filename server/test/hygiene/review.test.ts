@@ -123,12 +123,31 @@ describe('flags', () => {
     expect((await otherStoreUser.api.get('/hygiene-flags')).body.items).toEqual([]);
   });
 
+  it('lists nothing when a manager filters by another store', async () => {
+    const testCompany = await createTestCompany(server);
+    await submitFlaggedCheck(testCompany);
+    const otherStoreUser = await addOtherStoreManager(testCompany);
+
+    const response = await otherStoreUser.api.get(`/hygiene-flags?storeId=${testCompany.store.id}`);
+
+    expect(response.body.items).toEqual([]);
+  });
+
+  it('gives a manager the status of their own store only', async () => {
+    const testCompany = await createTestCompany(server);
+    const otherStoreUser = await addOtherStoreManager(testCompany);
+
+    const response = await otherStoreUser.api.get('/hygiene-statuses');
+
+    expect(response.body.items).toMatchObject([{ storeId: otherStoreUser.storeId }]);
+  });
+
   it('refuses a follow-up from another store’s manager', async () => {
     const testCompany = await createTestCompany(server);
     const { flag } = await submitFlaggedCheck(testCompany);
     const otherStoreUser = await addOtherStoreManager(testCompany);
 
-    expect((await addFollowUp(otherStoreUser, flag.id, 'resolved')).status).toBe(403);
+    expect((await addFollowUp(otherStoreUser, flag.id, 'resolved')).status).toBe(404);
   });
 
   it('pages through the flags, newest first', async () => {
@@ -209,7 +228,7 @@ describe('history', () => {
       `/stores/${testCompany.store.id}/hygiene-history`,
     );
 
-    expect(response.status).toBe(403);
+    expect(response.status).toBe(404);
   });
 });
 

@@ -1,7 +1,12 @@
 import { and, eq } from 'drizzle-orm';
 import type { ActorContext } from '../../context.js';
 import { acquireTransactionLock, getOnlyRow } from '../../db/queries.js';
-import { createFieldError, createUnknownReferenceError, DomainError } from '../../errors.js';
+import {
+  createFieldError,
+  createNotFoundError,
+  createUnknownReferenceError,
+  DomainError,
+} from '../../errors.js';
 import { holdMedia } from '../media/holding.js';
 import { buildAuthorValues, formatAuthor } from './authors.js';
 import { attachFlags, loadCheck, loadChecks, type CheckView } from './check-queries.js';
@@ -9,7 +14,7 @@ import { raiseFlags } from './flag-changes.js';
 import { getHygieneDate } from './hygiene-date.js';
 import { decideResults } from './results.js';
 import type { CreateCheckInput, Submission } from './schemas.js';
-import { findCompanyStore, requireStoreMember } from './store-access.js';
+import { canAccessStore, findAccessibleStore } from './store-access.js';
 import { hygieneChecks, type HygieneTemplate } from './tables.js';
 import { createNoTemplateError, findTemplate } from './templates.js';
 
@@ -57,9 +62,8 @@ async function holdPhotos(context: ActorContext, check: CheckView): Promise<void
 export async function createCheck(context: ActorContext, input: CreateCheckInput) {
   const { db, actor, now } = context;
   const { storeId, date } = input;
-  const store = await findCompanyStore(context, storeId);
+  const store = await findAccessibleStore(context, storeId);
   if (!store) throw createUnknownReferenceError('storeId', storeId);
-  requireStoreMember(actor, storeId);
 
   const { cutoffTime } = await getSubmittedTemplate(context, storeId, undefined);
   const today = getHygieneDate(now, store.timeZone, cutoffTime);
@@ -105,7 +109,9 @@ export async function reportResults(
   input: Submission,
 ): Promise<void> {
   const check = await loadCheck(context, checkId);
-  requireStoreMember(context.actor, check.storeId);
+  if (!canAccessStore(context.actor, check.storeId)) {
+    throw createNotFoundError('Hygiene check', checkId);
+  }
 
   const template = await getSubmittedTemplate(context, check.storeId, input.templateVersion);
   const items = template.items.filter((item) => item.id in input.results);

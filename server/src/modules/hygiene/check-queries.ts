@@ -1,14 +1,14 @@
 import { and, desc, eq, gt, type SQL } from 'drizzle-orm';
 import type { ActorContext } from '../../context.js';
 import { addDays } from '../../dates.js';
-import { createForbiddenError, createNotFoundError } from '../../errors.js';
+import { createNotFoundError } from '../../errors.js';
 import { canManageStore } from '../auth/actor.js';
 import { stores } from '../organization/tables.js';
 import { users } from '../users/tables.js';
 import { selectAuthor } from './authors.js';
 import { loadFlags } from './flag-queries.js';
 import { DEFAULT_CUTOFF_TIME, getHygieneDate } from './hygiene-date.js';
-import { getMemberStore } from './store-access.js';
+import { getAccessibleStore } from './store-access.js';
 import { hygieneChecks, hygieneFlags, hygieneTemplates } from './tables.js';
 import { buildTemplateView, findTemplate } from './templates.js';
 
@@ -75,15 +75,13 @@ export async function canReadCheck(
 
 export async function getCheck(context: ActorContext, id: string) {
   const check = await loadCheck(context, id);
-  if (!(await canReadCheck(context, check))) {
-    throw createForbiddenError(`No access to this hygiene check, received id=${id}`);
-  }
+  if (!(await canReadCheck(context, check))) throw createNotFoundError('Hygiene check', id);
   return attachFlags(context, check);
 }
 
 export async function getToday(context: ActorContext, storeId: string) {
   const { db, now } = context;
-  const store = await getMemberStore(context, storeId);
+  const store = await getAccessibleStore(context, storeId);
   const template = buildTemplateView(store, await findTemplate(db, storeId));
   const date = getHygieneDate(now, store.timeZone, template.cutoffTime);
 

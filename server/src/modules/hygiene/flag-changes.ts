@@ -3,13 +3,13 @@ import type { ActorContext } from '../../context.js';
 import { formatDate } from '../../dates.js';
 import { getOnlyRow, matchCompanyRow } from '../../db/queries.js';
 import { createFieldError, createNotFoundError } from '../../errors.js';
+import { canManageStore, requireRole } from '../auth/actor.js';
 import { sendNotifications } from '../notifications/send-notifications.js';
 import { matchStoreManagers } from '../users/roles.js';
 import { users } from '../users/tables.js';
 import type { buildAuthorValues } from './authors.js';
 import { loadFlags, type FlagView } from './flag-queries.js';
 import type { CreateFollowUpInput } from './schemas.js';
-import { requireStoreManager } from './store-access.js';
 import { hygieneFlags, hygieneFollowUps, type HygieneItem, type HygieneResult } from './tables.js';
 
 interface Report {
@@ -91,13 +91,15 @@ export async function addFollowUp(
   { action, note }: CreateFollowUpInput,
 ): Promise<FlagView> {
   const { db, actor, now } = context;
+  requireRole(actor, 'manager', 'admin');
   const [flag] = await db
     .select()
     .from(hygieneFlags)
     .where(matchCompanyRow(hygieneFlags, actor, flagId))
     .for('update');
-  if (!flag) throw createNotFoundError('Hygiene flag', flagId);
-  requireStoreManager(actor, flag.storeId);
+  if (!flag || !canManageStore(actor, flag.storeId)) {
+    throw createNotFoundError('Hygiene flag', flagId);
+  }
   if (action === 'noted' && note === '') {
     throw createFieldError('note', 'validation_failed', 'note is required for action=noted');
   }

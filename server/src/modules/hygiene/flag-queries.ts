@@ -9,7 +9,6 @@ import { stores } from '../organization/tables.js';
 import { users } from '../users/tables.js';
 import { selectAuthor } from './authors.js';
 import type { FlagQuery } from './schemas.js';
-import { requireStoreMember } from './store-access.js';
 import { hygieneFlags, hygieneFollowUps, type HygieneFlag } from './tables.js';
 
 const cursorSchema = z.tuple([dateSchema, idSchema]);
@@ -72,9 +71,8 @@ export type FlagView = Awaited<ReturnType<typeof loadFlags>>[number];
 export async function listFlags(context: ActorContext, query: FlagQuery) {
   const { actor } = context;
   requireRole(actor, 'manager', 'admin');
-  if (query.storeId) requireStoreMember(actor, query.storeId);
-  const storeId = actor.role === 'admin' ? query.storeId : actor.storeId;
-  if (storeId === null) return buildSinglePage<FlagView>([]);
+  const storeId = query.storeId ?? (actor.role === 'admin' ? null : actor.storeId);
+  if (!canManageStore(actor, storeId)) return buildSinglePage<FlagView>([]);
 
   const cursor = parseCursor(query.cursor, cursorSchema);
   const flags = await loadFlags(

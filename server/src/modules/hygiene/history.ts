@@ -6,7 +6,7 @@ import { users } from '../users/tables.js';
 import { selectAuthor } from './authors.js';
 import { DEFAULT_CUTOFF_TIME, getHygieneDate } from './hygiene-date.js';
 import type { Day } from './schemas.js';
-import { getMemberStore } from './store-access.js';
+import { getAccessibleStore } from './store-access.js';
 import { hygieneChecks, hygieneFlags } from './tables.js';
 import { findTemplate } from './templates.js';
 
@@ -47,7 +47,7 @@ function getCheckStatus(flagCount: number, resolvedCount: number): Day['status']
 export async function getHistory(context: ActorContext, storeId: string, requestedMonth?: string) {
   const { db, actor, now } = context;
   requireRole(actor, 'manager', 'admin');
-  const store = await getMemberStore(context, storeId);
+  const store = await getAccessibleStore(context, storeId);
   const firstTemplate = await findTemplate(db, storeId, 1);
   const cutoffTime = (await findTemplate(db, storeId))?.cutoffTime ?? DEFAULT_CUTOFF_TIME;
   const getDate = (instant: Date) => getHygieneDate(instant, store.timeZone, cutoffTime);

@@ -15,7 +15,7 @@ import {
   monthQuerySchema,
   storeStatusSchema,
 } from './schemas.js';
-import { listManagedStoreStatuses } from './store-statuses.js';
+import { listStoreStatuses } from './store-statuses.js';
 
 export const reviewRoutes = createRouter();
 
@@ -26,7 +26,7 @@ reviewRoutes.openapi(
     operationId: 'listHygieneStatuses',
     responses: describeJsonResponse(200, createPageSchema(storeStatusSchema)),
   }),
-  async (c) => c.json(buildSinglePage(await listManagedStoreStatuses(c.var.context)), 200),
+  async (c) => c.json(buildSinglePage(await listStoreStatuses(c.var.context)), 200),
 );
 
 reviewRoutes.openapi(

@@ -1,26 +1,20 @@
 import type { ActorContext } from '../../context.js';
 import { matchCompanyRow } from '../../db/queries.js';
-import { createForbiddenError, createNotFoundError } from '../../errors.js';
-import { requireRole, type Actor } from '../auth/actor.js';
+import { createNotFoundError } from '../../errors.js';
+import type { Actor } from '../auth/actor.js';
 import { stores, type Store } from '../organization/tables.js';
 
-export function requireStoreMember(actor: Actor, storeId: string): void {
-  if (actor.role !== 'admin' && actor.storeId !== storeId) {
-    throw createForbiddenError(
-      `Requires a member of the store or an admin, received storeId=${storeId}`,
-    );
-  }
+/** True for the store's own people, whatever their role, and for admins. */
+export function canAccessStore(actor: Actor, storeId: string): boolean {
+  return actor.role === 'admin' || actor.storeId === storeId;
 }
 
-export function requireStoreManager(actor: Actor, storeId: string): void {
-  requireRole(actor, 'manager', 'admin');
-  requireStoreMember(actor, storeId);
-}
-
-export async function findCompanyStore(
+/** Treats a store that the actor cannot access like an unknown one. */
+export async function findAccessibleStore(
   { db, actor }: ActorContext,
   id: string,
 ): Promise<Store | undefined> {
+  if (!canAccessStore(actor, id)) return undefined;
   const [store] = await db
     .select()
     .from(stores)
@@ -28,10 +22,9 @@ export async function findCompanyStore(
   return store;
 }
 
-/** Loads the store named in a request path, for one of its members or an admin. */
-export async function getMemberStore(context: ActorContext, id: string): Promise<Store> {
-  const store = await findCompanyStore(context, id);
+/** Loads the store that a request path names. */
+export async function getAccessibleStore(context: ActorContext, id: string): Promise<Store> {
+  const store = await findAccessibleStore(context, id);
   if (!store) throw createNotFoundError('store', id);
-  requireStoreMember(context.actor, id);
   return store;
 }

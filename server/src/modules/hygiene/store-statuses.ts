@@ -5,8 +5,9 @@ import { stores } from '../organization/tables.js';
 import { DEFAULT_CUTOFF_TIME, getHygieneDate } from './hygiene-date.js';
 import { hygieneChecks, hygieneFlags, hygieneTemplates } from './tables.js';
 
-/** Today's state of the company's stores that are not archived, or of one of them. */
-async function listStoreStatuses({ db, actor, now }: ActorContext, storeId?: string) {
+/** Today's state of the stores that the actor manages, without the archived ones. */
+export async function listStoreStatuses({ db, actor, now }: ActorContext) {
+  requireRole(actor, 'manager', 'admin');
   const template = db
     .select({
       itemCount: sql<number | null>`jsonb_array_length(${hygieneTemplates.items})`.as('item_count'),
@@ -49,7 +50,7 @@ async function listStoreStatuses({ db, actor, now }: ActorContext, storeId?: str
       and(
         eq(stores.companyId, actor.companyId),
         isNull(stores.archivedAt),
-        storeId ? eq(stores.id, storeId) : undefined,
+        actor.role === 'admin' ? undefined : sql`${stores.id} = ${actor.storeId}`,
       ),
     )
     .orderBy(stores.order, stores.name);
@@ -59,11 +60,4 @@ async function listStoreStatuses({ db, actor, now }: ActorContext, storeId?: str
     const isSubmitted = lastCheckDate !== null && lastCheckDate >= date;
     return { ...store, date, itemCount: itemCount ?? 0, isSubmitted };
   });
-}
-
-export async function listManagedStoreStatuses(context: ActorContext) {
-  const { actor } = context;
-  requireRole(actor, 'manager', 'admin');
-  if (actor.role === 'admin') return listStoreStatuses(context);
-  return actor.storeId ? listStoreStatuses(context, actor.storeId) : [];
 }

@@ -8,7 +8,7 @@ import { requireRole } from '../auth/actor.js';
 import { stores, type Store } from '../organization/tables.js';
 import { DEFAULT_CUTOFF_TIME } from './hygiene-date.js';
 import type { SaveTemplateInput, TemplateView } from './schemas.js';
-import { getMemberStore } from './store-access.js';
+import { getAccessibleStore } from './store-access.js';
 import { hygieneTemplates, type HygieneTemplate } from './tables.js';
 
 /** Without `version`, finds the current template. */
@@ -43,7 +43,7 @@ export function buildTemplateView(store: Store, template?: HygieneTemplate): Tem
 }
 
 export async function getTemplate(context: ActorContext, storeId: string): Promise<TemplateView> {
-  const store = await getMemberStore(context, storeId);
+  const store = await getAccessibleStore(context, storeId);
   return buildTemplateView(store, await findTemplate(context.db, storeId));
 }
 

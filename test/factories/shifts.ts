@@ -75,7 +75,9 @@ export function buildPreference(
   overrides: Partial<Schemas['ShiftPreference']> = {},
 ): Schemas['ShiftPreference'] {
   return {
-    id: 'month-1',
+    id: null,
+    shiftMonthId: 'month-1',
+    userId: 'user-1',
     month: MONTH,
     prefDeadline: '2021-04-20',
     status: 'collecting',

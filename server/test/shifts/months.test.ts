@@ -1,7 +1,9 @@
+import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { insertStore } from '../../dev/factories/organization.js';
 import { insertPreference, insertShift, insertShiftMonth } from '../../dev/factories/shifts.js';
 import { remindOfPreferenceDeadlines } from '../../src/modules/shifts/jobs.js';
+import { shiftPreferences } from '../../src/modules/shifts/tables.js';
 import { createTestCompany } from '../support/test-company.js';
 import { startTestServer } from '../support/test-server.js';
 import { confirmed, createShiftScenario, drafting } from './shift-scenario.js';
@@ -166,6 +168,18 @@ describe('preferences', () => {
     const response = await staff.api.put(`${monthPath}/preference`, { days });
 
     expect(response.body.days).toEqual(days);
+  });
+
+  it('names its own id, its month and its user', async () => {
+    const { month, monthPath, staff } = await createShiftScenario(server);
+
+    const { body } = await staff.api.put(`${monthPath}/preference`, { days });
+
+    const [row] = await server.db
+      .select()
+      .from(shiftPreferences)
+      .where(eq(shiftPreferences.userId, staff.id));
+    expect(body).toMatchObject({ id: row?.id, shiftMonthId: month.id, userId: staff.id });
   });
 
   it('allows no action after the deadline', async () => {

@@ -21,7 +21,7 @@ export function usePreferenceEditor(preference: Schemas['ShiftPreference']) {
   const { t } = useTranslation();
   const { drafts } = useSession();
   const { send, isSending } = useWrite();
-  const key = getPreferenceKey(preference.id);
+  const key = getPreferenceKey(preference.shiftMonthId);
   const draft = useDraft<PreferenceDays>(key);
   const pendingDays = usePendingWrites('PUT /shift-months/{id}/preference')
     .filter(({ recordKey }) => recordKey === key)
@@ -43,7 +43,7 @@ export function usePreferenceEditor(preference: Schemas['ShiftPreference']) {
   const submit = () =>
     send(
       'PUT /shift-months/{id}/preference',
-      { path: { id: preference.id }, body: { days } },
+      { path: { id: preference.shiftMonthId }, body: { days } },
       {
         recordKey: key,
         draftKey: key,

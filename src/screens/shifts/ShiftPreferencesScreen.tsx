@@ -10,7 +10,11 @@ export function ShiftPreferencesScreen() {
   return (
     <QueryScreen title={t('shifts.preferences.title')} query={query}>
       {(preference) => (
-        <PreferenceEditor key={preference.id} preference={preference} onRefresh={query.refetch} />
+        <PreferenceEditor
+          key={preference.shiftMonthId}
+          preference={preference}
+          onRefresh={query.refetch}
+        />
       )}
     </QueryScreen>
   );

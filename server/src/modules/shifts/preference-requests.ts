@@ -16,7 +16,7 @@ const titleBuilders = {
 export async function requestPreferences(
   context: Context,
   shiftMonthIds: string[],
-  occasion: keyof typeof titleBuilders,
+  reason: keyof typeof titleBuilders,
   senderId?: string,
 ): Promise<number> {
   const recipients = await context.db
@@ -44,7 +44,7 @@ export async function requestPreferences(
     context,
     recipients.map(({ userId, shiftMonthId, month, prefDeadline }) => ({
       userId,
-      title: titleBuilders[occasion](formatMonth(month)),
+      title: titleBuilders[reason](formatMonth(month)),
       body: `Tell your manager when you can work by the end of ${formatDate(prefDeadline)}.`,
       subjectType: 'shift_preference',
       subjectId: shiftMonthId,

@@ -24,29 +24,40 @@ export async function getPreference(
   shiftMonthId: string,
 ): Promise<Preference> {
   const { db, actor } = context;
-  const { storeId, timeZone, ...month } = await getOwnStoreMonth(context, shiftMonthId, 'read');
+  const { storeId, storeName, month, prefDeadline, status } = await getOwnStoreMonth(
+    context,
+    shiftMonthId,
+    'read',
+  );
   const { slots } = await loadShiftSetup(context, storeId);
   const latestPreferences = await db
     .select({
-      isCurrent: sql<boolean>`${shiftMonths.id} = ${month.id}`.as('is_current'),
+      id: shiftPreferences.id,
+      isCurrent: sql<boolean>`${shiftMonths.id} = ${shiftMonthId}`.as('is_current'),
       days: shiftPreferences.days,
       submittedAt: shiftPreferences.submittedAt,
     })
     .from(shiftPreferences)
     .innerJoin(shiftMonths, eq(shiftMonths.id, shiftPreferences.shiftMonthId))
-    .where(and(eq(shiftPreferences.userId, actor.id), lte(shiftMonths.month, month.month)))
+    .where(and(eq(shiftPreferences.userId, actor.id), lte(shiftMonths.month, month)))
     .orderBy(({ isCurrent }) => [desc(isCurrent), desc(shiftMonths.month)])
     .limit(2);
   const current = latestPreferences.find(({ isCurrent }) => isCurrent);
   const previous = latestPreferences.find(({ isCurrent }) => !isCurrent);
 
   return {
-    ...month,
+    id: current?.id ?? null,
+    shiftMonthId,
+    userId: actor.id,
     days: current?.days ?? {},
     submittedAt: current?.submittedAt.toISOString() ?? null,
+    storeName,
+    month,
+    prefDeadline,
+    status,
     slots: slots.map(({ name, start, end }) => ({ name, start, end })),
     weeklyPattern: computeWeeklyPattern(previous?.days ?? {}),
-    allowedActions: month.status === 'collecting' ? ['submit'] : [],
+    allowedActions: status === 'collecting' ? ['submit'] : [],
   };
 }
 

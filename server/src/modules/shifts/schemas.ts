@@ -93,8 +93,12 @@ export const preferenceMonthSchema = shiftMonthSchema
 
 export const preferenceSchema = z
   .object({
-    ...preferenceMonthSchema.shape,
+    /** Null, with no `days`, until the person submits. */
+    id: idSchema.nullable(),
+    shiftMonthId: idSchema,
+    userId: idSchema,
     ...submitPreferenceSchema.shape,
+    ...preferenceMonthSchema.omit({ id: true }).shape,
     storeName: z.string(),
     slots: z.array(z.object({ name: z.string(), ...timeRangeFields })),
     /** The usual answer of the person's latest earlier month by weekday, from Sunday. */

@@ -56,7 +56,7 @@ export function buildItem(values: ItemFormValues, id = randomUUID()): Item {
   return limit === undefined ? { id, label } : { id, label, temperature: { bound, limit, unit } };
 }
 
-const usualItems = [
+const defaultItems = [
   { key: 'deliveries' },
   { key: 'fridge', temperature: { bound: 'max', limit: 5, unit: 'C' } },
   { key: 'freezer', temperature: { bound: 'max', limit: -15, unit: 'C' } },
@@ -67,10 +67,10 @@ const usualItems = [
   { key: 'hands' },
 ] as const;
 
-export function buildUsualItems(): Item[] {
-  return usualItems.map(({ key, ...item }) => ({
+export function buildDefaultItems(): Item[] {
+  return defaultItems.map(({ key, ...item }) => ({
     ...item,
     id: randomUUID(),
-    label: i18n.t(`hygiene.templates.usual.${key}`),
+    label: i18n.t(`hygiene.templates.defaultItems.${key}`),
   }));
 }

@@ -1,7 +1,6 @@
 import { i18n } from '@/i18n';
 import type { Schemas } from '@/services/api/types';
-import { addDays, getLocalDate } from './dates';
-import { formatInstantTime } from './format';
+import { addDays, getLocalDate, getLocalTime } from './dates';
 
 /**
  * The hygiene day at `elapsedMs` after `today` was fetched. Counting from the server's clock keeps it right
@@ -10,7 +9,7 @@ import { formatInstantTime } from './format';
 export function getHygieneDate(today: Schemas['HygieneToday'], elapsedMs: number): string {
   const instant = new Date(Date.parse(today.asOf) + Math.max(0, elapsedMs));
   const localDate = getLocalDate(instant, today.timeZone);
-  const localTime = formatInstantTime(instant.toISOString(), today.timeZone);
+  const localTime = getLocalTime(instant, today.timeZone);
   return localTime < today.template.cutoffTime ? addDays(localDate, -1) : localDate;
 }
 

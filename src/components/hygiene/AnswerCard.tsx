@@ -20,7 +20,7 @@ import { ResultBadge } from './ResultList';
 import { ResultPicker } from './ResultPicker';
 import { TemperatureInput } from './TemperatureInput';
 
-/** "-1" on the way to "-18" is past a freezer's limit, so a reading is judged once typing pauses. */
+/** "-1" on the way to "-18" is past a freezer's limit, so a reading is evaluated once typing pauses. */
 const READING_DEBOUNCE_MS = 600;
 
 interface AnswerCardProps {
@@ -42,8 +42,8 @@ export function AnswerCard({ control, index, isInline }: AnswerCardProps) {
   const photos = useController({ control, name: `answers.${index}.photoPaths` });
 
   const { label, temperature } = answer.item;
-  const settledReading = useDebouncedValue(answer.reading, READING_DEBOUNCE_MS);
-  const isOk = decideIsOk({ ...answer, reading: settledReading });
+  const debouncedReading = useDebouncedValue(answer.reading, READING_DEBOUNCE_MS);
+  const isOk = decideIsOk({ ...answer, reading: debouncedReading });
   const showsInput = needsReading(answer);
   const Layout = isInline ? Row : Column;
 

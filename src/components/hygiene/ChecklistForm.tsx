@@ -40,10 +40,10 @@ export function ChecklistForm(props: ChecklistFormProps) {
   const { storeId, version } = props.today.template;
   const draftKey = getCheckKey(storeId, props.date);
   const draft = useSession().drafts.get<CheckFormValues>(draftKey);
-  return <Form key={`${draftKey}:${draft?.templateVersion ?? version}`} {...props} />;
+  return <AnswersForm key={`${draftKey}:${draft?.templateVersion ?? version}`} {...props} />;
 }
 
-function Form({ frame, today, date, isAnonymous, onRefresh, children }: ChecklistFormProps) {
+function AnswersForm({ frame, today, date, isAnonymous, onRefresh, children }: ChecklistFormProps) {
   const { t } = useTranslation();
   const showToast = useToast();
   const { width, onLayout } = useMeasuredWidth();

@@ -8,7 +8,7 @@ import {
   requiredFollowUpFormSchema,
 } from '@/forms/hygieneCheckForm';
 import { useDraftForm } from '@/hooks/api/useDraft';
-import { getFlagKey, useAddFollowUp, type FollowUpAction } from '@/hooks/hygiene/useFlags';
+import { getFlagKey, useFlagWrites, type FollowUpAction } from '@/hooks/hygiene/useFlags';
 import type { Schemas } from '@/services/api/types';
 
 interface FollowUpSheetProps {
@@ -19,7 +19,7 @@ interface FollowUpSheetProps {
 
 export function FollowUpSheet({ flag, action, onClose }: FollowUpSheetProps) {
   const { t } = useTranslation();
-  const { addFollowUp, isSending } = useAddFollowUp(flag);
+  const { addFollowUp, isSending } = useFlagWrites(flag);
   const form = useDraftForm({
     draftKey: getFlagKey(flag.id),
     schema: action === 'noted' ? requiredFollowUpFormSchema : followUpFormSchema,

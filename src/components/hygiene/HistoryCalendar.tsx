@@ -1,16 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
+import { Icon, type IconName } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
 import { MonthCalendar } from '@/components/ui/MonthCalendar';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useReportEmptyList } from '@/contexts/PaneContext';
 import type { Selection } from '@/navigation/ListDetail';
 import type { Schemas } from '@/services/api/types';
+import type { Tone } from '@/theme/colors';
 import { radius } from '@/theme/metrics';
 import { createThemedStyles, useColors } from '@/theme/useColors';
+import { getDayOfMonth } from '@/utils/dates';
 import { formatDate, joinDetails } from '@/utils/format';
 import { dayStyles } from './dayStyles';
 
@@ -26,7 +28,7 @@ function DayCell({ day: { date, status, check }, isSelected, onPress }: DayCellP
   const { t } = useTranslation();
   const styles = useStyles();
   const { tones } = useColors();
-  const look = status === 'none' ? undefined : dayStyles[status];
+  const appearance = status === 'none' ? undefined : dayStyles[status];
   return (
     <Touchable
       aria-label={joinDetails(
@@ -37,23 +39,34 @@ function DayCell({ day: { date, status, check }, isSelected, onPress }: DayCellP
       disabled={!onPress}
       style={[
         styles.cell,
-        look && { backgroundColor: tones[look.tone].fill },
+        appearance && { backgroundColor: tones[appearance.tone].fill },
         isSelected && styles.selected,
       ]}
       onPress={onPress}
     >
       <Text
-        variant={look ? 'label' : 'body'}
-        color={look?.tone ?? 'secondary'}
+        variant={appearance ? 'label' : 'body'}
+        color={appearance?.tone ?? 'secondary'}
         maxFontSizeMultiplier={1.4}
       >
-        {Number(date.slice(8))}
+        {getDayOfMonth(date)}
       </Text>
       <View style={styles.marker}>
-        {look && <Icon name={look.icon} size={14} color={look.tone} />}
-        {check?.isLate && <Icon name="clock" size={12} color={look?.tone} />}
+        {appearance && <Icon name={appearance.icon} size={14} color={appearance.tone} />}
+        {check?.isLate && <Icon name="clock" size={12} color={appearance?.tone} />}
       </View>
     </Touchable>
+  );
+}
+
+function LegendItem({ icon, tone, label }: { icon: IconName; tone: Tone; label: string }) {
+  return (
+    <Row gap={3}>
+      <Icon name={icon} size={12} color={tone} />
+      <Text variant="caption" color={tone}>
+        {label}
+      </Text>
+    </Row>
   );
 }
 
@@ -66,37 +79,34 @@ export function HistoryCalendar(props: HistoryCalendarProps) {
   const { history, selectedId, onSelect, onOpenToday } = props;
   const { t } = useTranslation();
   const styles = useStyles();
+  useReportEmptyList(!history.days.some((day) => day.check));
 
   function renderDay(date: string) {
     const day = history.days.find((other) => other.date === date);
     if (!day) return null;
     const { check, status } = day;
-    if (check) {
-      return (
-        <DayCell
-          day={day}
-          isSelected={check.id === selectedId}
-          onPress={() => onSelect(check.id)}
-        />
-      );
-    }
+    const openToday = status === 'open' ? onOpenToday : undefined;
     return (
-      <DayCell day={day} isSelected={false} onPress={status === 'open' ? onOpenToday : undefined} />
+      <DayCell
+        day={day}
+        isSelected={check !== null && check.id === selectedId}
+        onPress={check ? () => onSelect(check.id) : openToday}
+      />
     );
   }
 
   return (
     <Card style={styles.card}>
       <MonthCalendar month={history.month} renderDay={renderDay} />
-      <Row wrap gap={6} justify="center">
+      <Row wrap gap={8} justify="center">
         {legendStatuses.map((status) => (
-          <Badge
+          <LegendItem
             key={status}
             {...dayStyles[status]}
             label={t(`hygiene.history.statuses.${status}`)}
           />
         ))}
-        <Badge icon="clock" label={t('hygiene.late')} />
+        <LegendItem icon="clock" tone="neutral" label={t('hygiene.late')} />
       </Row>
     </Card>
   );

@@ -6,7 +6,7 @@ import { FigureCard, ItemCard } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { MonthSwitcher } from '@/components/ui/MonthCalendar';
-import { QueryView } from '@/components/ui/QueryView';
+import { getVisibleData, QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { useHistory, useMonthExport } from '@/hooks/hygiene/useHistory';
@@ -34,12 +34,11 @@ export function MonthHistory({ frame, storeId, onOpenToday, ...selection }: Mont
   const { exportMonth, isExporting } = useMonthExport(storeId);
   // The current month's response gives the switcher its range, also while another month loads or is not cached.
   const current = useHistory(storeId, undefined).data;
-  const history = query.data;
+  const history = getVisibleData(query);
 
   return (
     <Screen
       {...frame}
-      subtitle={current?.storeName}
       onRefresh={query.refetch}
       footer={
         history && (

@@ -2,21 +2,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FilterChip } from '@/components/ui/Chip';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { countUnresolvedFlags, useStoreStatuses } from '@/hooks/hygiene/useStoreStatuses';
 import type { HygieneView } from '@/navigation/routes/hygiene';
+import type { Schemas } from '@/services/api/types';
 
 interface ViewSwitcherProps {
   view: HygieneView;
-  storeId: string | undefined;
+  unresolvedFlagCount: number;
   onChange(view: HygieneView): void;
 }
 
-export function ViewSwitcher({ view, storeId, onChange }: ViewSwitcherProps) {
+export function ViewSwitcher({ view, unresolvedFlagCount: count, onChange }: ViewSwitcherProps) {
   const { t } = useTranslation();
-  const { statuses } = useStoreStatuses();
-  const count = countUnresolvedFlags(
-    statuses.filter((status) => !storeId || status.storeId === storeId),
-  );
   return (
     <View style={styles.switcher}>
       <SegmentedControl<HygieneView>
@@ -40,13 +36,13 @@ export function ViewSwitcher({ view, storeId, onChange }: ViewSwitcherProps) {
 }
 
 interface StoreChipProps {
+  statuses: Schemas['HygieneStoreStatus'][];
   storeId: string | undefined;
   onChange(storeId: string | undefined): void;
 }
 
-export function StoreChip({ storeId, onChange }: StoreChipProps) {
+export function StoreChip({ statuses, storeId, onChange }: StoreChipProps) {
   const { t } = useTranslation();
-  const { statuses } = useStoreStatuses();
   return (
     <View style={styles.chip}>
       <FilterChip

@@ -9,7 +9,7 @@ import { Icon, IconTile } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { ReorderButtons } from '@/components/ui/ReorderButtons';
 import { Section } from '@/components/ui/Section';
-import { buildUsualItems, type TemplateFormValues } from '@/forms/hygieneTemplateForm';
+import { buildDefaultItems, type TemplateFormValues } from '@/forms/hygieneTemplateForm';
 import type { Schemas } from '@/services/api/types';
 import { moveItem } from '@/utils/arrays';
 import { formatLimit } from '@/utils/temperature';
@@ -93,8 +93,8 @@ export function TemplateItems({ control, storeId }: TemplateItemsProps) {
               title={t('hygiene.templates.emptyTitle')}
               message={t('hygiene.templates.emptyMessage')}
               action={{
-                label: t('hygiene.templates.useUsual'),
-                onPress: () => onChange(buildUsualItems()),
+                label: t('hygiene.templates.useDefaults'),
+                onPress: () => onChange(buildDefaultItems()),
               }}
             />
           </Card>

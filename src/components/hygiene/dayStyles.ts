@@ -2,7 +2,7 @@ import type { IconName } from '@/components/ui/Icon';
 import type { Schemas } from '@/services/api/types';
 import type { Tone } from '@/theme/colors';
 
-export type DueDayStatus = Exclude<Schemas['HygieneDay']['status'], 'none'>;
+type DueDayStatus = Exclude<Schemas['HygieneDay']['status'], 'none'>;
 
 export const dayStyles: Record<DueDayStatus, { tone: Tone; icon: IconName }> = {
   done: { tone: 'success', icon: 'check' },

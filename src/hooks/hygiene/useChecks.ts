@@ -102,7 +102,8 @@ export function useCheckWrites(today: Schemas['HygieneToday'], isFromSharedTable
     );
     if (outcome.status === 'sent' && !outcome.data.isLate) {
       const check = outcome.data;
-      const updated = { ...today, asOf: check.submittedAt, date, check };
+      const recentChecks = [check, ...today.recentChecks];
+      const updated = { ...today, asOf: check.submittedAt, date, check, recentChecks };
       setApiData('GET /stores/{id}/hygiene-today', { path: { id: storeId } }, updated);
     }
     return outcome;

@@ -22,7 +22,7 @@ export function usePendingFollowUps(flagId: string) {
   );
 }
 
-export function useAddFollowUp(flag: Schemas['HygieneFlag']) {
+export function useFlagWrites(flag: Schemas['HygieneFlag']) {
   const { t } = useTranslation();
   const { send, isSending } = useWrite();
   const addFollowUp = (action: FollowUpAction, note: string) =>

@@ -162,7 +162,7 @@ export const hygiene = {
     unsaved: 'Unsaved',
     emptyTitle: 'No items yet',
     emptyMessage: 'Start from the usual daily checks and adjust them, or write your own.',
-    useUsual: 'Start from the usual checks',
+    useDefaults: 'Start from the usual checks',
     items: 'Items',
     reorder: 'Reorder',
     addItem: 'Add an item',
@@ -204,7 +204,7 @@ export const hygiene = {
     replaceTitle_other: 'Replace the checklists of {{count}} stores?',
     replaceMessage: 'Checks that were already submitted stay as they are.',
     replace: 'Replace',
-    usual: {
+    defaultItems: {
       deliveries: 'Deliveries arrived cold, sealed and in date',
       fridge: 'Fridge',
       freezer: 'Freezer',

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { Endpoint } from '@/services/api/types';
 import { FakeHttpServer } from '../../../dev/FakeHttpServer';
 import { setOnline } from '../../../test/device';
@@ -12,6 +12,7 @@ import {
   freezerItem,
   toiletsItem,
 } from '../../../test/factories/hygiene';
+import { pressButton, pressControl, pressDialogButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
 
 const manager = { role: 'manager' } as const;
@@ -41,11 +42,6 @@ function createServer(template = buildTemplate({ items: [toiletsItem, freezerIte
     .on(SAVE_ENDPOINT, { body: template });
 }
 
-async function press(name: string | RegExp, role: 'button' | 'radio' | 'checkbox' = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
-  await act(async () => {});
-}
-
 function expectBodies(server: FakeHttpServer, endpoint: Endpoint, bodies: object[]) {
   return waitFor(() =>
     expect(server.getRequests(endpoint).map(({ body }) => body)).toMatchObject(bodies),
@@ -63,18 +59,38 @@ describe('the Hygiene tab', () => {
 
   it('opens a flagged day from the calendar', async () => {
     await renderApp(createServer(), { user: manager, path: 'tabs/hygiene' });
-    await press('History', 'radio');
+    await pressControl('radio', 'History');
 
-    await press('Wednesday, March 10 · Flagged');
+    await pressButton('Wednesday, March 10 · Flagged');
 
     expect(await screen.findByText('No soap')).toBeOnTheScreen();
+  });
+
+  it('opens a check from the list of flagged items', async () => {
+    await renderApp(createServer(), { user: manager, path: 'tabs/hygiene' });
+    await pressControl('radio', 'Flagged (1)');
+
+    await pressButton(/^Toilets/);
+
+    expect(await screen.findByRole('button', { name: 'Resolve: Toilets' })).toBeOnTheScreen();
+  });
+
+  it('returns to the current month when an admin chooses another store', async () => {
+    const server = createServer();
+    await renderApp(server, { user: admin, path: 'tabs/hygiene?view=history&storeId=store-1' });
+    await pressButton('Previous month');
+
+    await pressButton('Riverside');
+    await pressControl('radio', 'Old Town');
+
+    expect(await screen.findByRole('heading', { name: 'March 2027' })).toBeOnTheScreen();
   });
 
   it('shares the month as a workbook', async () => {
     const path = 'tabs/hygiene?view=history';
     const { services } = await renderApp(createServer(), { user: manager, path });
 
-    await press('Export March');
+    await pressButton('Export March');
 
     await waitFor(() =>
       expect(services.files.share).toHaveBeenCalledWith(
@@ -87,7 +103,7 @@ describe('the Hygiene tab', () => {
     const server = createServer();
     await renderApp(server, { user: admin, path: 'tabs/hygiene' });
 
-    await press(/^Old Town/);
+    await pressButton(/^Old Town/);
 
     await screen.findByText('Toilets');
     expect(server.getRequests('GET /stores/{id}/hygiene-today')).toMatchObject([
@@ -102,10 +118,10 @@ describe('a flagged item', () => {
   it('is resolved with a note', async () => {
     const server = createServer();
     await renderApp(server, options);
-    await press('Resolve: Toilets');
+    await pressButton('Resolve: Toilets');
     fireEvent.changeText(screen.getByLabelText('What was done? (optional)'), 'Refilled');
 
-    await press('Mark as resolved');
+    await pressButton('Mark as resolved');
 
     await expectBodies(server, 'POST /hygiene-flags/{id}/follow-ups', [
       { action: 'resolved', note: 'Refilled' },
@@ -114,11 +130,11 @@ describe('a flagged item', () => {
 
   it('shows a follow-up written offline as pending', async () => {
     await renderApp(createServer(), options);
-    await press('Add note: Toilets');
+    await pressButton('Add note: Toilets');
     await setOnline(false);
     fireEvent.changeText(screen.getByLabelText('Note'), 'Soap ordered');
 
-    await press('Save note');
+    await pressButton('Save note');
 
     expect(await screen.findByText('Soap ordered')).toBeOnTheScreen();
     expect(screen.getByText('Pending')).toBeOnTheScreen();
@@ -129,14 +145,14 @@ describe('the template editor', () => {
   const options = { user: admin, path: 'hygiene-templates/store-1' };
 
   async function moveFreezerUp() {
-    await press('Reorder');
-    await press('Move Freezer up');
+    await pressButton('Reorder');
+    await pressButton('Move Freezer up');
   }
 
   it('starts from the usual checks', async () => {
     await renderApp(createServer(buildTemplate({ version: 0, items: [] })), options);
 
-    await press('Start from the usual checks');
+    await pressButton('Start from the usual checks');
 
     expect(screen.getByText('At most -15 °C')).toBeOnTheScreen();
   });
@@ -144,14 +160,14 @@ describe('the template editor', () => {
   it('saves a new item with a lower limit', async () => {
     const server = createServer();
     await renderApp(server, options);
-    await press('Add an item');
+    await pressButton('Add an item');
     fireEvent.changeText(screen.getByLabelText('What to check'), 'Soup');
     fireEvent(screen.getByLabelText('Ask for a temperature'), 'valueChange', true);
-    await press('At least', 'radio');
+    await pressControl('radio', 'At least');
     fireEvent.changeText(screen.getByLabelText('Limit'), '62,5');
-    await press('Add');
+    await pressButton('Add');
 
-    await press('Save');
+    await pressButton('Save');
 
     const soupItem = { label: 'Soup', temperature: { bound: 'min', limit: 62.5, unit: 'C' } };
     await expectBodies(server, SAVE_ENDPOINT, [{ items: [toiletsItem, freezerItem, soupItem] }]);
@@ -163,11 +179,23 @@ describe('the template editor', () => {
     await moveFreezerUp();
     fireEvent.changeText(screen.getByLabelText('A new day starts at'), '03:00');
 
-    await press('Save');
+    await pressButton('Save');
 
     await expectBodies(server, SAVE_ENDPOINT, [
       { items: [freezerItem, toiletsItem], cutoffTime: '03:00', expectedVersion: 1 },
     ]);
+  });
+
+  it('saves without an item that was removed', async () => {
+    const server = createServer();
+    await renderApp(server, options);
+    await pressButton(/^Freezer/);
+    await pressButton('Remove');
+    await pressDialogButton('Remove');
+
+    await pressButton('Save');
+
+    await expectBodies(server, SAVE_ENDPOINT, [{ items: [toiletsItem] }]);
   });
 
   it('builds a second offline save on the first', async () => {
@@ -175,10 +203,10 @@ describe('the template editor', () => {
     await renderApp(server, options);
     await moveFreezerUp();
     await setOnline(false);
-    await press('Save');
+    await pressButton('Save');
     await screen.findByRole('button', { name: 'Copy to other stores' });
     fireEvent.changeText(screen.getByLabelText('A new day starts at'), '03:00');
-    await press('Save');
+    await pressButton('Save');
 
     await setOnline(true);
 
@@ -196,7 +224,7 @@ describe('the template editor', () => {
       .on(SAVE_ENDPOINT, { status: 409, error: { code: 'hygiene_template_changed' } })
       .on('GET /stores/{id}/hygiene-template', { body: buildTemplate({ version: 2 }) });
 
-    await press('Save');
+    await pressButton('Save');
 
     expect(await screen.findByText('Someone else saved this checklist')).toBeOnTheScreen();
     expect(screen.getByText('Freezer')).toBeOnTheScreen();
@@ -205,10 +233,9 @@ describe('the template editor', () => {
   it('restores the saved template when changes are discarded', async () => {
     await renderApp(createServer(), options);
     fireEvent.changeText(await screen.findByLabelText('A new day starts at'), '03:00');
-    await press('Discard');
+    await pressButton('Discard');
 
-    fireEvent.press(within(screen.getByTestId('confirm-dialog')).getByText('Discard'));
-    await act(async () => {});
+    await pressDialogButton('Discard');
 
     expect(screen.getByLabelText('A new day starts at')).toHaveDisplayValue('05:00');
     expect(screen.queryByRole('button', { name: 'Save' })).not.toBeOnTheScreen();
@@ -217,11 +244,11 @@ describe('the template editor', () => {
   it('copies to another store after a confirmation', async () => {
     const server = createServer();
     await renderApp(server, options);
-    await press('Copy to other stores');
-    await press(/^Old Town/, 'checkbox');
-    await press('Copy to 1 store');
+    await pressButton('Copy to other stores');
+    await pressControl('checkbox', /^Old Town/);
+    await pressButton('Copy to 1 store');
 
-    await press('Replace');
+    await pressDialogButton('Replace');
 
     await expectBodies(server, 'POST /stores/{id}/hygiene-template/copy', [
       { storeIds: ['store-2'] },

@@ -6,6 +6,7 @@ import { StoreChip, ViewSwitcher } from '@/components/hygiene/ReviewControls';
 import { StoreOverview } from '@/components/hygiene/StoreOverview';
 import { TodayChecklist } from '@/components/hygiene/TodayChecklist';
 import { useCurrentUser } from '@/contexts/SessionContext';
+import { countUnresolvedFlags, useStoreStatuses } from '@/hooks/hygiene/useStoreStatuses';
 import { ListDetail } from '@/navigation/ListDetail';
 import type { HygieneView } from '@/navigation/routes/hygiene';
 import { useAppNavigation, useRouteParams } from '@/navigation/types';
@@ -23,6 +24,11 @@ function HygieneReview() {
   const { view = 'today', storeId: chosenStoreId } = useRouteParams<'Hygiene'>() ?? {};
   const isAdmin = user.role === 'admin';
   const storeId = isAdmin ? chosenStoreId : (user.storeId ?? undefined);
+  const { statuses } = useStoreStatuses();
+  const storeStatus = statuses.find((status) => status.storeId === storeId);
+  const flagCount = storeId
+    ? (storeStatus?.unresolvedFlagCount ?? 0)
+    : countUnresolvedFlags(statuses);
 
   const selectView = (nextView: HygieneView) =>
     navigation.setParams({ view: nextView, selectedId: undefined });
@@ -31,8 +37,9 @@ function HygieneReview() {
 
   const frame = {
     title: t('hygiene.title'),
-    actions: isAdmin && <StoreChip storeId={storeId} onChange={selectStore} />,
-    toolbar: <ViewSwitcher view={view} storeId={storeId} onChange={selectView} />,
+    subtitle: storeStatus?.storeName,
+    actions: isAdmin && <StoreChip statuses={statuses} storeId={storeId} onChange={selectStore} />,
+    toolbar: <ViewSwitcher view={view} unresolvedFlagCount={flagCount} onChange={selectView} />,
     // Keeps the switcher at the left edge, where the two-pane views have it.
     maxWidth: Infinity,
   };
@@ -68,6 +75,7 @@ function HygieneReview() {
         listShare={LIST_SHARE}
         renderList={(selection) => (
           <MonthHistory
+            key={storeId}
             frame={frame}
             storeId={storeId}
             onOpenToday={() => selectView('today')}

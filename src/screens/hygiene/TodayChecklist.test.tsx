@@ -1,11 +1,10 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { IDLE_TIMEOUT_MS } from '@/hooks/settings/useIdleLock';
 import { useDeviceSettings } from '@/services/deviceSettings';
 import { DAY_MS } from '@/utils/dates';
 import { FakeHttpServer } from '../../../dev/FakeHttpServer';
-import { setOnline } from '../../../test/device';
+import { restoreClock, returnToAppAfter, setClock, setOnline } from '../../../test/device';
 import {
   buildCheck,
   buildFlag,
@@ -16,6 +15,7 @@ import {
 } from '../../../test/factories/hygiene';
 import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
+import { waitForPersistedText } from '../../../test/waitForPersistedText';
 
 const TODAY_ENDPOINT = 'GET /stores/{id}/hygiene-today';
 const duplicateRefusal = { status: 409, error: { code: 'hygiene_check_exists' } };
@@ -41,35 +41,12 @@ async function waitForSubmission(server: FakeHttpServer) {
   return server.getRequests('POST /hygiene-checks')[0]?.body;
 }
 
-afterEach(() => {
-  jest.useRealTimers();
-});
+afterEach(restoreClock);
 
-/** Restarts offline a day later, once the persister has written the cache. */
 async function restartOfflineNextDay(restart: () => Promise<void>) {
-  await waitFor(async () => {
-    const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
-    expect(JSON.stringify(entries)).toContain('cutoffTime');
-  });
+  await waitForPersistedText('cutoffTime');
   await setOnline(false);
-  // Only the date is faked: React and the write queue keep their real timers.
-  jest.useFakeTimers({
-    now: Date.now() + DAY_MS,
-    doNotFake: [
-      'cancelAnimationFrame',
-      'clearImmediate',
-      'clearInterval',
-      'clearTimeout',
-      'hrtime',
-      'nextTick',
-      'performance',
-      'queueMicrotask',
-      'requestAnimationFrame',
-      'setImmediate',
-      'setInterval',
-      'setTimeout',
-    ],
-  });
+  setClock(Date.now() + DAY_MS);
   await restart();
 }
 
@@ -251,11 +228,10 @@ describe('a second check of the day', () => {
 
 describe('on a locked shared tablet', () => {
   async function lockTabletOffline(today = buildToday()) {
-    jest.useFakeTimers();
     const { server } = await openChecklist(today);
     await act(async () => useDeviceSettings.setState({ isSharedTablet: true }));
     await setOnline(false);
-    await act(() => jest.advanceTimersByTimeAsync(IDLE_TIMEOUT_MS + 5000));
+    await returnToAppAfter(IDLE_TIMEOUT_MS);
     await screen.findByText('Tablet locked');
     return server;
   }

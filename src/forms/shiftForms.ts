@@ -7,6 +7,13 @@ export const MAX_POSITION_COUNT = 20;
 export const MAX_HEADCOUNT = 99;
 const MAX_NAME_LENGTH = 30;
 
+export const defaultSlot = {
+  name: '',
+  start: '11:00',
+  end: '15:00',
+  headcounts: [2, 2, 2, 2, 2, 2, 2],
+};
+
 export const timeRangeSchema = z
   .object({ start: z.string(), end: z.string() })
   .refine(({ start, end }) => start !== end, {

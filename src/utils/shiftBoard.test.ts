@@ -5,7 +5,13 @@ import {
   lunchSlot,
   MONTH,
 } from '../../test/factories/shifts';
-import { applyPendingChange, isInSlot, listAvailablePeople, suggestRange } from './shiftBoard';
+import {
+  applyPendingChange,
+  isInSlot,
+  listAvailablePeople,
+  suggestPosition,
+  suggestRange,
+} from './shiftBoard';
 
 const date = `${MONTH}-01`;
 const shift = buildBoardShift();
@@ -64,3 +70,17 @@ it.each([
 ])('suggests %s', (_, shiftDate, start) => {
   expect(suggestRange(buildBoard(), kei, shiftDate).start).toBe(start);
 });
+
+it.each([
+  ['Bar', ['Grill', 'Bar'], 'Bar'],
+  ['Sushi', ['Grill', 'Bar'], 'Grill'],
+  ['Sushi', [], 'Sushi'],
+  [null, [], ''],
+])(
+  'after the position %s, in a store with %j, suggests "%s"',
+  (lastPosition, positions, expected) => {
+    expect(suggestPosition(buildBoard({ positions }), buildBoardPerson({ lastPosition }))).toBe(
+      expected,
+    );
+  },
+);

@@ -1,8 +1,8 @@
 import type { Schemas } from '@/services/api/types';
-import { countDaysBetween } from './dates';
+import { countDaysBetween, getDayOfMonth } from './dates';
 import {
+  DEFAULT_TIME_RANGE,
   getAvailableRange,
-  getDayOfMonth,
   isOvernight,
   type DayPreference,
   type TimeRange,
@@ -32,10 +32,12 @@ export interface PendingShiftChange {
   values?: Partial<Schemas['ShiftDetails']> & { userId?: string };
 }
 
-const DEFAULT_RANGE = { start: '09:00', end: '17:00' };
-
 export function listAssignments(people: BoardPerson[]): Assignment[] {
   return people.flatMap((person) => person.shifts.map((shift) => ({ person, shift })));
+}
+
+export function buildShiftTarget({ person, shift }: Assignment): ShiftTarget {
+  return { userId: person.id, date: shift.date, shiftId: shift.id };
 }
 
 /** Keeps the identity of every person whom the change does not touch, so that their rows do not re-render. */
@@ -60,8 +62,9 @@ export function getPreference(person: BoardPerson, date: string): DayPreference 
   return person.preferences.find(({ days }) => days.includes(getDayOfMonth(date)))?.preference;
 }
 
+/** Leaves out the shifts whose removal is queued, which can no longer be edited. */
 export function listShiftsOn(person: BoardPerson, date: string): BoardShift[] {
-  return person.shifts.filter((shift) => shift.date === date);
+  return person.shifts.filter((shift) => shift.date === date && shift.pending !== 'removal');
 }
 
 export function isFlagged({ person, shift }: Assignment): boolean {
@@ -95,23 +98,26 @@ function coversSlot(range: TimeRange, slot: TimeRange, dayOffset = 0): boolean {
 
 export function isInSlot(assignment: Assignment, slot: TimeRange, date: string): boolean {
   const dayOffset = countDaysBetween(assignment.shift.date, date);
-  const isInReach = dayOffset === 0 || dayOffset === 1;
-  return isInReach && !isFlagged(assignment) && coversSlot(assignment.shift, slot, dayOffset);
+  const isSameOrNextDay = dayOffset === 0 || dayOffset === 1;
+  return isSameOrNextDay && !isFlagged(assignment) && coversSlot(assignment.shift, slot, dayOffset);
 }
 
-/** Lists the members who offered the whole slot and have no shift that day, fewest hours first. */
+/** True if the person offered the whole of `slot` on `date`, or any hours when there is no `slot`. */
+export function isAvailable(person: BoardPerson, date: string, slot?: TimeRange): boolean {
+  const preference = getPreference(person, date);
+  const range = getAvailableRange(preference);
+  return preference?.kind === 'available' && (!range || !slot || coversSlot(range, slot));
+}
+
+/** Lists the available members who have no shift that day, fewest hours first. */
 export function listAvailablePeople(people: BoardPerson[], date: string, slot?: TimeRange) {
   return people
-    .filter((person) => {
-      const preference = getPreference(person, date);
-      const range = getAvailableRange(preference);
-      return (
+    .filter(
+      (person) =>
         person.membership === 'member' &&
-        preference?.kind === 'available' &&
-        (!range || !slot || coversSlot(range, slot)) &&
-        listShiftsOn(person, date).length === 0
-      );
-    })
+        isAvailable(person, date, slot) &&
+        listShiftsOn(person, date).length === 0,
+    )
     .sort((a, b) => a.minuteCount - b.minuteCount);
 }
 
@@ -124,5 +130,10 @@ export function suggestRange(board: Board, person: BoardPerson, date: string): T
     ({ slot }) => !shifts.some((shift) => coversSlot(shift, slot)),
   );
   const slotCount = freeSlots.find(({ isShort }) => isShort) ?? freeSlots[0];
-  return offeredRange || (slotCount?.slot ?? DEFAULT_RANGE);
+  return offeredRange || (slotCount?.slot ?? DEFAULT_TIME_RANGE);
+}
+
+/** The person's last position, unless the store has positions and that is not one of them. */
+export function suggestPosition({ positions }: Board, { lastPosition }: BoardPerson): string {
+  return positions.find((name) => name === lastPosition) ?? positions[0] ?? lastPosition ?? '';
 }

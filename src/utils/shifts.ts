@@ -1,6 +1,6 @@
 import { i18n } from '@/i18n';
 import type { Schemas } from '@/services/api/types';
-import { MINUTE_MS } from './dates';
+import { addDays, addMonths, MINUTE_MS } from './dates';
 import { formatDate, formatNumber, joinDetails } from './format';
 
 export type DayPreference = Schemas['ShiftDayPreference'];
@@ -10,6 +10,8 @@ export interface TimeRange {
   start: string;
   end: string;
 }
+
+export const DEFAULT_TIME_RANGE: TimeRange = { start: '09:00', end: '17:00' };
 
 export function isOvernight({ start, end }: TimeRange): boolean {
   return end < start;
@@ -29,12 +31,17 @@ export function getShiftPhase(
   return elapsedMinutes < minuteCount ? 'running' : 'past';
 }
 
-export function sumMinutes(items: { minuteCount: number }[]): number {
-  return items.reduce((total, { minuteCount }) => total + minuteCount, 0);
+/** The 20th of the month before, but at least three days from `today`, and never after the month. */
+export function suggestDeadline(month: string, today: string): string {
+  const defaultDate = `${addMonths(month, -1)}-20`;
+  const earliestDate = addDays(today, 3);
+  const lastDate = addDays(`${addMonths(month, 1)}-01`, -1);
+  if (defaultDate >= earliestDate) return defaultDate;
+  return earliestDate < lastDate ? earliestDate : lastDate;
 }
 
-export function getDayOfMonth(date: string): number {
-  return Number(date.slice(8));
+export function sumMinutes(items: { minuteCount: number }[]): number {
+  return items.reduce((total, { minuteCount }) => total + minuteCount, 0);
 }
 
 /** Without the spaces of `formatRange`, to fit a calendar cell or a chip. */

@@ -71,6 +71,22 @@ export function buildBoard(overrides: Partial<Schemas['ShiftBoard']> = {}): Sche
   };
 }
 
+export function buildShiftChange(
+  overrides: Partial<Schemas['ShiftChange']> = {},
+): Schemas['ShiftChange'] {
+  const details = { date: `${MONTH}-01`, start: '10:00', end: '15:00', position: 'Grill' };
+  return {
+    id: 1,
+    before: details,
+    after: details,
+    actorName: 'Sam Okafor',
+    beforeUserName: 'Ana Lima',
+    afterUserName: 'Ana Lima',
+    createdAt: '2021-04-25T12:00:00.000Z',
+    ...overrides,
+  };
+}
+
 export function buildPreference(
   overrides: Partial<Schemas['ShiftPreference']> = {},
 ): Schemas['ShiftPreference'] {

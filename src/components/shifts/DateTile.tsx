@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import type { Tone } from '@/theme/colors';
 import { useColors } from '@/theme/useColors';
+import { getDayOfMonth } from '@/utils/dates';
 import { formatDate } from '@/utils/format';
-import { getDayOfMonth } from '@/utils/shifts';
 
 export function DateTile({ date, tone }: { date: string; tone: Tone }) {
   const backgroundColor = useColors().tones[tone].fill;

@@ -7,9 +7,9 @@ import { useNow, useToday } from '@/hooks/useNow';
 import type { Schemas } from '@/services/api/types';
 import { radius } from '@/theme/metrics';
 import { createThemedStyles, useColors } from '@/theme/useColors';
-import { countDaysBetween } from '@/utils/dates';
+import { countDaysBetween, getDayOfMonth } from '@/utils/dates';
 import { formatDate, formatDuration, formatRange, joinDetails } from '@/utils/format';
-import { getDayOfMonth, getShiftPhase, isOvernight } from '@/utils/shifts';
+import { getShiftPhase, isOvernight } from '@/utils/shifts';
 
 interface NextShiftCardProps {
   shift: Schemas['ShiftDetails'] &

@@ -40,7 +40,7 @@ export function usePreferenceEditor(preference: Schemas['ShiftPreference']) {
     void drafts.save(key, nextDays);
   }
 
-  const submit = () =>
+  const submitPreference = () =>
     send(
       'PUT /shift-months/{id}/preference',
       { path: { id: preference.shiftMonthId }, body: { days } },
@@ -59,6 +59,6 @@ export function usePreferenceEditor(preference: Schemas['ShiftPreference']) {
     isPending: pendingDays !== undefined,
     isSending,
     setAnswers,
-    submit,
+    submitPreference,
   };
 }

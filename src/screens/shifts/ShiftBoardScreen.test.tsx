@@ -7,9 +7,11 @@ import {
   buildBoard,
   buildBoardPerson,
   buildBoardShift,
+  buildShiftChange,
   buildShiftMonth,
   MONTH,
 } from '../../../test/factories/shifts';
+import { pressButton, pressControl, pressDialogButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
 
 const savedShift = {
@@ -30,18 +32,12 @@ async function renderBoard(board: Schemas['ShiftBoard'] = buildBoard()) {
   return server;
 }
 
-async function press(name: string | RegExp) {
-  const buttons = await screen.findAllByRole('button', { name });
-  // Discards the handler's promise, which stays pending while a confirmation is open.
-  await act(async () => void fireEvent.press(buttons[buttons.length - 1]!));
-}
-
 describe('assigning', () => {
   it("takes two taps for a slot's times and the person's last position", async () => {
     const server = await renderBoard();
 
-    await press(/^Ana Lima/);
-    await press('Assign');
+    await pressButton(/^Ana Lima/);
+    await pressButton('Assign');
 
     await screen.findByText('Shift assigned');
     expect(server.getRequests('POST /shifts')).toMatchObject([
@@ -64,10 +60,10 @@ describe('assigning', () => {
       status: 422,
       error: { code: 'shift_overlap', fieldErrors: { start: 'overlap' }, details },
     });
-    await press(/^Ana Lima/);
+    await pressButton(/^Ana Lima/);
     fireEvent.changeText(screen.getByLabelText('Start'), '14:00');
 
-    await press('Assign');
+    await pressButton('Assign');
 
     expect(
       await screen.findByText('This overlaps their shift from 10:00 to 15:00.'),
@@ -79,7 +75,7 @@ describe('assigning', () => {
     const server = await renderBoard();
     server.on('GET /shifts/preview', { body: { minuteCount: 240, warnings: ['short_rest'] } });
 
-    await press(/^Ana Lima/);
+    await pressButton(/^Ana Lima/);
 
     expect(await screen.findByText('Under 11 hours’ rest')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Assign' })).toBeEnabled();
@@ -87,7 +83,7 @@ describe('assigning', () => {
 
   it('marks an end before the start as overnight', async () => {
     await renderBoard();
-    await press(/^Ana Lima/);
+    await pressButton(/^Ana Lima/);
 
     fireEvent.changeText(screen.getByLabelText('End'), '01:00');
 
@@ -98,8 +94,8 @@ describe('assigning', () => {
     const server = await renderBoard();
     await setOnline(false);
 
-    await press(/^Ana Lima/);
-    await press('Assign');
+    await pressButton(/^Ana Lima/);
+    await pressButton('Assign');
     expect(await screen.findByText('Pending')).toBeOnTheScreen();
     await setOnline(true);
 
@@ -110,14 +106,29 @@ describe('assigning', () => {
   it('removes a shift after a confirmation', async () => {
     const server = await renderBoard(boardWithShift);
     server.on('DELETE /shifts/{id}', { status: 204 });
-    await press(/^Ana Lima/);
+    await pressButton(/^Ana Lima/);
 
-    await press('Remove');
-    await screen.findByText('Remove this shift?');
-    await press('Remove');
+    await pressButton('Remove');
+    await pressDialogButton('Remove');
 
     await screen.findByText('Shift removed');
     expect(server.getRequests('DELETE /shifts/{id}')).toMatchObject([{ path: '/shifts/shift-1' }]);
+  });
+
+  it('gives a shift to someone else', async () => {
+    const kei = buildBoardPerson({ id: 'person-2', displayName: 'Kei Tanaka' });
+    const server = await renderBoard(buildBoard({ people: [...boardWithShift.people, kei] }));
+    server.on('PATCH /shifts/{id}', { body: savedShift });
+    await pressButton(/^Ana Lima/);
+    await pressButton('Person: Ana Lima');
+    await pressControl('radio', /^Kei Tanaka/);
+
+    await pressButton('Save');
+
+    await screen.findByText('Saved');
+    expect(server.getRequests('PATCH /shifts/{id}')).toMatchObject([
+      { path: '/shifts/shift-1', body: { userId: 'person-2', start: '10:00', end: '15:00' } },
+    ]);
   });
 
   it('opens the flagged shift of a person who has left', async () => {
@@ -128,7 +139,7 @@ describe('assigning', () => {
     });
     await renderBoard(buildBoard({ people: [leaver] }));
 
-    await press(/^1 shift belongs to someone who has left/);
+    await pressButton(/^1 shift belongs to someone who has left/);
 
     expect(screen.getByRole('button', { name: 'Person: Ana Lima' })).toBeOnTheScreen();
   });
@@ -147,8 +158,8 @@ describe('month actions', () => {
       body: { copiedCount: 3, skipped: [{ ...skippedShift, reason: 'preferred_off' }] },
     });
 
-    await press('Copy');
-    await press(/^Asked for the day off/);
+    await pressButton('Copy');
+    await pressButton(/^Asked for the day off/);
 
     expect(screen.getByText('Kei Tanaka · Sat, May 8 · 10:00–15:00')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Copy 3 shifts' })).toBeEnabled();
@@ -157,10 +168,37 @@ describe('month actions', () => {
   it('lists the understaffed slots and still allows confirming', async () => {
     await renderBoard();
 
-    await press('Confirm month');
+    await pressButton('Confirm month');
 
     expect(screen.getByText('Sat, May 1 · Lunch')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Confirm and notify' })).toBeEnabled();
+  });
+
+  it('moves the deadline', async () => {
+    const server = await renderBoard();
+    server.on('PATCH /shift-months/{id}', { body: buildShiftMonth() });
+    await pressButton('More actions');
+    await pressButton(/^Move the deadline/);
+    fireEvent.changeText(screen.getByLabelText('Preference deadline'), '2021-04-25');
+
+    await pressButton('Save');
+
+    await waitFor(() =>
+      expect(server.getRequests('PATCH /shift-months/{id}')).toMatchObject([
+        { body: { prefDeadline: '2021-04-25' } },
+      ]),
+    );
+  });
+
+  it('lists the change notices of a confirmed month', async () => {
+    const shiftMonth = buildShiftMonth({ status: 'confirmed', allowedActions: [] });
+    const server = await renderBoard(buildBoard({ shiftMonth }));
+    const change = buildShiftChange({ afterUserName: 'Kei Tanaka' });
+    server.on('GET /shift-months/{id}/changes', { body: { items: [change], nextCursor: null } });
+
+    await pressButton('Change notices');
+
+    expect(await screen.findByText('Reassigned')).toBeOnTheScreen();
   });
 
   it('reminds the people who have not submitted', async () => {
@@ -174,8 +212,8 @@ describe('month actions', () => {
     );
     server.on('POST /shift-months/{id}/remind', { body: { recipientCount: 1 } });
 
-    await press('0 of 1 submitted');
-    await press('Remind them');
+    await pressButton('0 of 1 submitted');
+    await pressButton('Remind them');
 
     expect(await screen.findByText('Reminder sent')).toBeOnTheScreen();
   });
@@ -193,6 +231,18 @@ describe('grid', () => {
     await renderBoard(buildBoard({ people: [buildBoardPerson({ isSubmitted: false })] }));
 
     expect(await screen.findByText('Unsubmitted')).toBeOnTheScreen();
+  });
+
+  it('starts a new shift in a cell whose shift is waiting to be removed', async () => {
+    await renderBoard(boardWithShift);
+    await setOnline(false);
+    fireEvent.press(await screen.findByText('10:00–15:00'));
+    await pressButton('Remove');
+    await pressDialogButton('Remove');
+
+    fireEvent.press(await screen.findByText('Removing'));
+
+    expect(await screen.findByText('Assign')).toBeOnTheScreen();
   });
 
   it('loads 60 people in one request and mounts only the rows in view', async () => {

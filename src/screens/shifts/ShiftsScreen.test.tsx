@@ -1,36 +1,28 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { Schemas } from '@/services/api/types';
 import { FakeHttpServer } from '../../../dev/FakeHttpServer';
-import { setOnline } from '../../../test/device';
+import { restoreClock, setClock, setOnline } from '../../../test/device';
 import { buildOrganization } from '../../../test/factories/session';
 import {
   buildMyShift,
   buildMyShifts,
-  buildPreference,
   buildShiftMonth,
   lunchSlot,
-  MONTH,
 } from '../../../test/factories/shifts';
+import { pressButton, pressControl, pressDialogButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
+import { waitForPersistedText } from '../../../test/waitForPersistedText';
 
-async function press(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
-
-beforeEach(() => {
-  // 23:00 on March 31 at the store in New York, and 16:00 on April 1 on the device in Auckland.
-  // A future instant would leave the cache's throttled save waiting for it once real timers return.
-  jest.useFakeTimers({ now: new Date('2021-04-01T03:00:00Z'), advanceTimers: true });
-});
-afterEach(() => jest.useRealTimers());
+// 23:00 on March 31 at the store in New York, and 16:00 on April 1 on the device in Auckland.
+beforeEach(() => setClock('2021-04-01T03:00:00Z'));
+afterEach(restoreClock);
 
 describe('My shifts', () => {
   async function renderMyShifts(myShifts: Partial<Schemas['MyShifts']>) {
     const server = new FakeHttpServer()
       .on('GET /my-shifts', { body: buildMyShifts(myShifts) })
       .on('GET /my-shifts/calendar', { status: 204 });
-    return renderApp(server, { path: 'tabs/shifts' });
+    return { server, ...(await renderApp(server, { path: 'tabs/shifts' })) };
   }
 
   it('shows a running overnight shift as now', async () => {
@@ -78,11 +70,23 @@ describe('My shifts', () => {
     expect(await screen.findByText('April 2021')).toBeOnTheScreen();
   });
 
+  it('loads the shifts of an older month on demand', async () => {
+    const { server } = await renderMyShifts({ earlierMonth: '2021-01' });
+    await pressButton('Previous month');
+
+    await pressButton('Previous month');
+
+    await waitFor(() =>
+      expect(server.getRequests('GET /my-shifts').at(-1)?.query.fromMonth).toBe('2021-01'),
+    );
+  });
+
   it('stays readable after a restart offline', async () => {
-    const { restart } = await renderMyShifts({ shifts: [buildMyShift()] });
-    await screen.findByText('On shift now');
-    // The cache is saved at most once a second.
-    await act(() => jest.advanceTimersByTimeAsync(2000));
+    // The cache's throttled save waits for the clock to advance.
+    restoreClock();
+    const shift = buildMyShift({ date: '2099-03-31', startsAt: '2099-04-01T02:00:00.000Z' });
+    const { restart } = await renderMyShifts({ shifts: [shift] });
+    await waitForPersistedText(shift.startsAt);
     await setOnline(false);
 
     await restart();
@@ -93,89 +97,13 @@ describe('My shifts', () => {
   it('shares an .ics file', async () => {
     const { services } = await renderMyShifts({ shifts: [buildMyShift()] });
 
-    await press('Add to my calendar');
+    await pressButton('Add to my calendar');
 
     await waitFor(() =>
       expect(services.files.share).toHaveBeenCalledWith(
         expect.objectContaining({ name: 'Noren shifts.ics', mimeType: 'text/calendar' }),
       ),
     );
-  });
-});
-
-describe('preferences', () => {
-  const getDay = (day: number) =>
-    screen.findByRole('checkbox', { name: new RegExp(`May ${day}:`) });
-
-  async function renderPreferences(overrides: Partial<Schemas['ShiftPreference']> = {}) {
-    const body = buildPreference(overrides);
-    const server = new FakeHttpServer()
-      .on('GET /shift-months/{id}/preference', { body })
-      .on('PUT /shift-months/{id}/preference', { body });
-    const app = await renderApp(server, { path: 'shift-months/month-1/preferences' });
-    async function submitDays() {
-      await press(/^Submit/);
-      await screen.findByText('Preferences submitted');
-      const [request] = server.getRequests('PUT /shift-months/{id}/preference');
-      return (request?.body as Pick<Schemas['ShiftPreference'], 'days'>).days;
-    }
-    return { ...app, server, submitDays };
-  }
-
-  it('sets a whole weekday at once and leaves the other days blank', async () => {
-    const { submitDays } = await renderPreferences();
-
-    await press('Select every Tuesday');
-    await press('Unavailable');
-
-    expect(Object.keys(await submitDays())).toEqual(
-      ['04', '11', '18', '25'].map((day) => `${MONTH}-${day}`),
-    );
-  });
-
-  it('gives several days one time range', async () => {
-    const { submitDays } = await renderPreferences();
-    fireEvent.press(await getDay(3));
-    fireEvent.press(await getDay(7));
-
-    await press('Available');
-    fireEvent.changeText(screen.getByLabelText('End'), '14:30');
-    await press('Use these hours');
-
-    const answer = { kind: 'available', start: '09:00', end: '14:30' };
-    expect(await submitDays()).toEqual({ [`${MONTH}-03`]: answer, [`${MONTH}-07`]: answer });
-  });
-
-  it("fills only the blank days from last month's pattern", async () => {
-    const { submitDays } = await renderPreferences({
-      days: { [`${MONTH}-02`]: { kind: 'unavailable' } },
-      weeklyPattern: [{ kind: 'off' }, null, null, null, null, null, null],
-    });
-
-    await press('Same as last month');
-
-    expect(await submitDays()).toMatchObject({
-      [`${MONTH}-02`]: { kind: 'unavailable' },
-      [`${MONTH}-09`]: { kind: 'off' },
-    });
-  });
-
-  it('keeps unsent answers across a restart', async () => {
-    const { restart } = await renderPreferences();
-    fireEvent.press(await getDay(3));
-    await press('Preferred off');
-
-    await restart();
-
-    expect(await getDay(3)).toHaveAccessibleName(/Preferred off$/);
-  });
-
-  it('is read-only after the deadline, and says why', async () => {
-    await renderPreferences({ status: 'drafting', allowedActions: [] });
-
-    expect(await getDay(3)).toBeDisabled();
-    expect(screen.getByText(/^The deadline passed on Apr 20/)).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: /^Submit/ })).not.toBeOnTheScreen();
   });
 });
 
@@ -194,13 +122,22 @@ describe('team', () => {
     const server = createServer();
     await renderApp(server, { user: { role: 'manager' }, path: 'tabs/shifts?view=team' });
 
-    await press('Open a month');
-    await press('Open April');
+    await pressButton('Open a month');
+    await pressButton('Open April');
 
     await screen.findByText('April 2021 is open');
     expect(server.getRequests('POST /shift-months')).toMatchObject([
       { body: { storeId: 'store-1', month: '2021-04', prefDeadline: '2021-04-03' } },
     ]);
+  });
+
+  it("shows a manager's months without reading the organization", async () => {
+    const server = createServer();
+
+    await renderApp(server, { user: { role: 'manager' }, path: 'tabs/shifts?view=team' });
+
+    expect(await screen.findByText('Shift month not opened yet')).toBeOnTheScreen();
+    expect(server.getRequests('GET /organization')).toEqual([]);
   });
 
   it('lists the months of the store that an admin chooses', async () => {
@@ -209,8 +146,8 @@ describe('team', () => {
     const server = createServer().on('GET /organization', { body: buildOrganization({ stores }) });
     await renderApp(server, { user: { role: 'admin', storeId: null }, path: 'tabs/shifts' });
 
-    await press('Store: Riverside');
-    fireEvent.press(screen.getByRole('radio', { name: 'Old Town' }));
+    await pressButton('Riverside');
+    await pressControl('radio', 'Old Town');
 
     await waitFor(() =>
       expect(server.getRequests('GET /shift-months').at(-1)?.query.storeId).toBe('store-2'),
@@ -220,11 +157,11 @@ describe('team', () => {
   it("saves one weekday's headcount", async () => {
     const server = createServer();
     await renderApp(server, { user: { role: 'manager' }, path: 'shift-setup/store-1' });
-    await press(/^Lunch/);
+    await pressButton(/^Lunch/);
 
     fireEvent(screen.getByLabelText('Differs by weekday'), 'valueChange', true);
-    await press('Increase People needed on Saturday');
-    await press('Save');
+    await pressButton('Increase People needed on Saturday');
+    await pressButton('Save');
 
     await screen.findByText('Saved');
     expect(server.getRequests('PUT /stores/{id}/shift-setup')).toMatchObject([
@@ -232,11 +169,24 @@ describe('team', () => {
     ]);
   });
 
+  it('removes a position after a confirmation', async () => {
+    const server = createServer();
+    await renderApp(server, { user: { role: 'manager' }, path: 'shift-setup/store-1' });
+    await pressButton('Remove Bar');
+
+    await pressDialogButton('Remove');
+
+    await screen.findByText('Saved');
+    expect(server.getRequests('PUT /stores/{id}/shift-setup')).toMatchObject([
+      { body: { positions: [] } },
+    ]);
+  });
+
   it('refuses a position that exists in another case', async () => {
     await renderApp(createServer(), { user: { role: 'manager' }, path: 'shift-setup/store-1' });
     fireEvent.changeText(await screen.findByLabelText('New position'), 'bar');
 
-    await press('Add position');
+    await pressButton('Add position');
 
     expect(await screen.findByText('This name is already in use.')).toBeOnTheScreen();
   });

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MyShiftsView } from '@/components/shifts/mine/MyShiftsView';
 import { TeamShifts } from '@/components/shifts/team/TeamShifts';
-import { TWO_COLUMNS_MAX_WIDTH } from '@/components/shifts/TwoColumns';
+import { COLUMNS_MAX_WIDTH } from '@/components/ui/Columns';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -21,7 +21,7 @@ function MyShifts({ viewSwitcher }: { viewSwitcher: ReactNode }) {
       title={t(viewSwitcher ? 'shifts.tab' : 'shifts.views.mine')}
       subtitle={storeName ?? undefined}
       toolbar={viewSwitcher}
-      maxWidth={TWO_COLUMNS_MAX_WIDTH}
+      maxWidth={COLUMNS_MAX_WIDTH}
       onRefresh={query.refetch}
     >
       <QueryView query={query}>{(myShifts) => <MyShiftsView {...myShifts} />}</QueryView>

@@ -3,11 +3,12 @@ import { useCallback } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedRef, useScrollOffset } from 'react-native-reanimated';
 import { createThemedStyles } from '@/theme/useColors';
+import { getDayOfMonth } from '@/utils/dates';
 import type { Board, BoardPerson, ShiftTarget } from '@/utils/shiftBoard';
-import { getDayOfMonth } from '@/utils/shifts';
 import { GridHeader } from './GridHeader';
-import { DAY_COLUMN_WIDTH, ScrollOffsetContext, useNameColumnWidth } from './gridLayout';
+import { DAY_COLUMN_WIDTH, useNameColumnWidth } from './gridLayout';
 import { GridRow } from './GridRow';
+import { ScrollOffsetContext } from './PinnedCell';
 
 interface BoardGridProps {
   board: Board;

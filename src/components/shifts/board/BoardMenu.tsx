@@ -22,7 +22,7 @@ export function BoardMenu({ shiftMonth, onOpenSheet, onClose }: BoardMenuProps) 
   const { deleteMonth } = useMonthWrites(shiftMonth);
   const month = formatMonth(shiftMonth.month);
 
-  async function remove() {
+  async function confirmAndDelete() {
     const isConfirmed = await confirm({
       title: t('shifts.board.deleteTitle', { month }),
       message: t('shifts.board.deleteMessage'),
@@ -74,7 +74,7 @@ export function BoardMenu({ shiftMonth, onOpenSheet, onClose }: BoardMenuProps) 
           title: t('shifts.board.deleteMonth'),
           icon: 'trash-2',
           tone: 'danger',
-          onPress: remove,
+          onPress: confirmAndDelete,
         },
       ]}
     />

@@ -2,7 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { ItemCard } from '@/components/ui/Card';
 import { Icon, IconTile } from '@/components/ui/Icon';
 import { useAppNavigation } from '@/navigation/types';
-import { isFlagged, listAssignments, type Board, type ShiftTarget } from '@/utils/shiftBoard';
+import {
+  buildShiftTarget,
+  isFlagged,
+  listAssignments,
+  type Board,
+  type ShiftTarget,
+} from '@/utils/shiftBoard';
 
 interface BoardNoticesProps {
   board: Board;
@@ -16,23 +22,17 @@ export function BoardNotices({ board, onOpenShift }: BoardNoticesProps) {
   const flagged = listAssignments(board.people).filter(
     (assignment) => isFlagged(assignment) && !assignment.shift.pending,
   );
-  const [first] = flagged;
+  const [firstFlagged] = flagged;
   return (
     <>
-      {first && (
+      {firstFlagged && (
         <ItemCard
           edge="danger"
           title={t('shifts.board.flagged', { count: flagged.length })}
-          description={t('shifts.board.flaggedHint')}
+          description={t('shifts.board.flaggedHint', { count: flagged.length })}
           leading={<IconTile name="user-x" tone="danger" />}
           trailing={<Icon name="chevron-right" />}
-          onPress={() =>
-            onOpenShift({
-              userId: first.person.id,
-              date: first.shift.date,
-              shiftId: first.shift.id,
-            })
-          }
+          onPress={() => onOpenShift(buildShiftTarget(firstFlagged))}
         />
       )}
       {board.slots.length === 0 && (

@@ -46,9 +46,12 @@ export function BoardView({ storedBoard, onRefresh }: BoardViewProps) {
   const hasPeople = people.length > 0;
   const isGrid = hasPeople && (chosenLayout ? chosenLayout === 'grid' : isWide);
   const day = days.find(({ date }) => date === selectedDate);
-  const owner = people.find(({ id }) => id === target?.userId);
+  const targetPerson = people.find(({ id }) => id === target?.userId);
   const closeSheet = () => setSheetName(undefined);
   const notices = <BoardNotices board={board} onOpenShift={setTarget} />;
+  const weekStrip = hasPeople && (
+    <WeekStrip slots={slots} days={days} selectedDate={selectedDate} onSelect={setSelectedDate} />
+  );
 
   function openDay(date: string) {
     setSelectedDate(date);
@@ -79,18 +82,7 @@ export function BoardView({ storedBoard, onRefresh }: BoardViewProps) {
             />
           </>
         }
-        toolbar={
-          isGrid
-            ? notices
-            : hasPeople && (
-                <WeekStrip
-                  slots={slots}
-                  days={days}
-                  selectedDate={selectedDate}
-                  onSelect={setSelectedDate}
-                />
-              )
-        }
+        toolbar={isGrid ? notices : weekStrip}
         footer={<BoardActions shiftMonth={shiftMonth} onOpenSheet={setSheetName} />}
         scrolls={!isGrid}
         scrollKey={selectedDate}
@@ -118,11 +110,11 @@ export function BoardView({ storedBoard, onRefresh }: BoardViewProps) {
           />
         )}
       </Screen>
-      {target && owner && (
+      {target && targetPerson && (
         <ShiftSheet
           key={target.shiftId}
           board={board}
-          owner={owner}
+          targetPerson={targetPerson}
           target={target}
           onOpenShift={setTarget}
           onClose={() => setTarget(undefined)}

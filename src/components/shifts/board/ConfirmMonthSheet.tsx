@@ -11,7 +11,7 @@ import { formatDate, formatMonth, formatNumber, joinDetails } from '@/utils/form
 import { playTapHaptic } from '@/utils/haptics';
 import { listSlotCounts, type Board } from '@/utils/shiftBoard';
 import { sumMinutes } from '@/utils/shifts';
-import { CappedList } from '../CappedList';
+import { ExpandableList } from '../ExpandableList';
 
 export function ConfirmMonthSheet({ board, onClose }: { board: Board; onClose(): void }) {
   const { shiftMonth, people, slots, days } = board;
@@ -65,7 +65,7 @@ export function ConfirmMonthSheet({ board, onClose }: { board: Board; onClose():
             title={t('shifts.confirm.short', { count: shortSlots.length })}
             message={t('shifts.confirm.shortMessage')}
           />
-          <CappedList
+          <ExpandableList
             items={shortSlots}
             initialCount={6}
             renderItem={({ date, slot, assignedCount, requiredCount }) => (

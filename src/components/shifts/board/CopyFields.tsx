@@ -6,23 +6,19 @@ import { MonthCalendar } from '@/components/ui/MonthCalendar';
 import { SelectField } from '@/components/ui/SelectField';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import type { CopyInput } from '@/hooks/shifts/useShiftBoard';
+import type { CopyInput } from '@/hooks/shifts/useShifts';
 import { radius, TOUCH_TARGET } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
 import { toggleItem } from '@/utils/arrays';
-import { addDays, addMonths, getWeekStart, listDatesOfMonth } from '@/utils/dates';
+import { addDays, addMonths, getDayOfMonth } from '@/utils/dates';
 import { formatDate, formatRange } from '@/utils/format';
-import { getDayOfMonth } from '@/utils/shifts';
+import { listWeekStarts } from '@/utils/shiftCopy';
 import { ChipGroup } from '../ChipGroup';
 
 interface CopyFieldsProps {
   month: string;
   input: CopyInput;
   onChange(change: Partial<CopyInput>): void;
-}
-
-export function listWeekStarts(...months: string[]): string[] {
-  return [...new Set(months.flatMap(listDatesOfMonth).map(getWeekStart))];
 }
 
 function formatWeek(weekStart: string): string {

@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import type { Schemas } from '@/services/api/types';
 import { formatDate, joinDetails } from '@/utils/format';
 import { formatTimeRange } from '@/utils/shifts';
-import { CappedList } from '../CappedList';
+import { ExpandableList } from '../ExpandableList';
 
 type CopyResult = Schemas['ShiftCopyResult'];
 
@@ -39,7 +39,7 @@ export function CopyPreview({ copiedCount, skipped }: CopyResult) {
         />
         {isOpen && (
           <Column style={styles.shifts}>
-            <CappedList
+            <ExpandableList
               items={shifts.map((shift, index) => ({ ...shift, index }))}
               initialCount={8}
               renderItem={(shift) => (

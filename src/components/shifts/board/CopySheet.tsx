@@ -5,28 +5,12 @@ import { Button } from '@/components/ui/Button';
 import { ListGroup, SwitchRow } from '@/components/ui/ListGroup';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Sheet } from '@/components/ui/Sheet';
-import { useCopyPreview, useShiftWrites, type CopyInput } from '@/hooks/shifts/useShiftBoard';
-import { addDays, getWeekStart } from '@/utils/dates';
+import { useCopyPreview, useShiftWrites, type CopyInput } from '@/hooks/shifts/useShifts';
 import { getErrorMessage } from '@/utils/errorMessages';
-import { listAssignments, type Board } from '@/utils/shiftBoard';
-import { DayCopyFields, listWeekStarts, WeekCopyFields } from './CopyFields';
+import type { Board } from '@/utils/shiftBoard';
+import { suggestWeekCopy, WEEK_DAY_COUNT } from '@/utils/shiftCopy';
+import { DayCopyFields, WeekCopyFields } from './CopyFields';
 import { CopyPreview } from './CopyPreview';
-
-const WEEK_DAY_COUNT = 7;
-
-/** From the fullest week to the weeks after it. An empty month starts from the last whole week before it. */
-function suggestWeekCopy({ people, shiftMonth: { month } }: Board) {
-  const shiftWeeks = listAssignments(people).map(({ shift }) => getWeekStart(shift.date));
-  const countShifts = (weekStart: string) =>
-    shiftWeeks.filter((other) => other === weekStart).length;
-  const weekStarts = listWeekStarts(month);
-  const sourceDate = weekStarts.reduce(
-    (fullest, weekStart) => (countShifts(weekStart) > countShifts(fullest) ? weekStart : fullest),
-    addDays(getWeekStart(`${month}-01`), -WEEK_DAY_COUNT),
-  );
-  const targetDates = weekStarts.filter((date) => date > sourceDate && countShifts(date) === 0);
-  return { dayCount: WEEK_DAY_COUNT, sourceDate, targetDates };
-}
 
 interface CopySheetProps {
   board: Board;

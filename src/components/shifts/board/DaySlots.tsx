@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import type { Tone } from '@/theme/colors';
 import { formatRange } from '@/utils/format';
 import {
+  buildShiftTarget,
   isInSlot,
   listAssignments,
   listAvailablePeople,
@@ -58,7 +59,7 @@ interface DaySlotsProps {
 export function DaySlots({ board: { people, slots }, day, onOpenShift }: DaySlotsProps) {
   const { date } = day;
   const { t } = useTranslation();
-  const [choosing, setChoosing] = useState<{ range?: TimeRange }>();
+  const [personSheet, setPersonSheet] = useState<{ range?: TimeRange }>();
 
   const assignments = listAssignments(people).sort((a, b) =>
     a.shift.start.localeCompare(b.shift.start),
@@ -75,7 +76,7 @@ export function DaySlots({ board: { people, slots }, day, onOpenShift }: DaySlot
       key={shift.id}
       person={person}
       shift={shift}
-      onPress={() => onOpenShift({ userId: person.id, date: shift.date, shiftId: shift.id })}
+      onPress={() => onOpenShift(buildShiftTarget({ person, shift }))}
     />
   );
 
@@ -84,7 +85,7 @@ export function DaySlots({ board: { people, slots }, day, onOpenShift }: DaySlot
       people={listAvailablePeople(people, date, range)}
       isStaffed={isStaffed}
       onAssign={(userId) => onOpenShift({ userId, date, range })}
-      onChooseOther={() => setChoosing({ range })}
+      onChooseOther={() => setPersonSheet({ range })}
     />
   );
 
@@ -114,13 +115,13 @@ export function DaySlots({ board: { people, slots }, day, onOpenShift }: DaySlot
           {slotCounts.length === 0 && renderAvailablePeople(false)}
         </ShiftGroup>
       )}
-      {choosing && (
+      {personSheet && (
         <OptionSheet
           title={t('shifts.board.whoWorks')}
-          options={buildPersonOptions(people, date)}
+          options={buildPersonOptions(people, date, personSheet)}
           value=""
-          onChange={(userId) => onOpenShift({ userId, date, range: choosing.range })}
-          onClose={() => setChoosing(undefined)}
+          onChange={(userId) => onOpenShift({ userId, date, range: personSheet.range })}
+          onClose={() => setPersonSheet(undefined)}
         />
       )}
     </>

@@ -1,13 +1,13 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
-import { FormDateTimeField } from '@/components/ui/DateTimeField';
 import { Sheet } from '@/components/ui/Sheet';
 import { useMonthWrites } from '@/hooks/shifts/useShiftMonths';
 import { useToday } from '@/hooks/useNow';
 import type { Schemas } from '@/services/api/types';
 import { addDays } from '@/utils/dates';
 import { formatMonth } from '@/utils/format';
+import { DeadlineField } from '../DeadlineField';
 
 interface DeadlineSheetProps {
   shiftMonth: Schemas['ShiftMonth'];
@@ -20,7 +20,7 @@ export function DeadlineSheet({ shiftMonth, onClose }: DeadlineSheetProps) {
   const { moveDeadline, isSending } = useMonthWrites(shiftMonth);
   const form = useForm({ defaultValues: { prefDeadline: shiftMonth.prefDeadline } });
 
-  async function save(prefDeadline: string) {
+  async function saveDeadline(prefDeadline: string) {
     const outcome = await moveDeadline(prefDeadline, form);
     if (outcome.status !== 'refused') onClose();
   }
@@ -38,25 +38,19 @@ export function DeadlineSheet({ shiftMonth, onClose }: DeadlineSheetProps) {
               variant="secondary"
               fill
               isDisabled={isSending}
-              onPress={() => save(yesterday)}
+              onPress={() => saveDeadline(yesterday)}
             />
           )}
           <Button
             label={t('common.save')}
             fill
             isLoading={isSending}
-            onPress={form.handleSubmit(({ prefDeadline }) => save(prefDeadline))}
+            onPress={form.handleSubmit(({ prefDeadline }) => saveDeadline(prefDeadline))}
           />
         </>
       }
     >
-      <FormDateTimeField
-        control={form.control}
-        name="prefDeadline"
-        mode="date"
-        label={t('shifts.team.deadline')}
-        hint={t('shifts.team.deadlineHint')}
-      />
+      <DeadlineField control={form.control} />
     </Sheet>
   );
 }

@@ -21,7 +21,7 @@ import {
   getAvailableRange,
   type DayPreference,
 } from '@/utils/shifts';
-import { preferenceStyles } from '../tones';
+import { preferenceStyles } from '../preferenceStyles';
 import { DAY_COLUMN_WIDTH, GRID_FONT_SCALE } from './gridLayout';
 import { listShiftMarks } from './shiftMarks';
 
@@ -101,8 +101,9 @@ interface GridCellProps {
 export function GridCell({ person, date, onOpenShift }: GridCellProps) {
   const styles = useStyles();
   const preference = getPreference(person, date);
-  const shifts = listShiftsOn(person, date);
+  const shifts = person.shifts.filter((shift) => shift.date === date);
   const [firstShift, ...otherShifts] = shifts;
+  const [editableShift] = listShiftsOn(person, date);
   const details = joinDetails(
     ...shifts.flatMap((shift) => [
       formatTimeRange(shift),
@@ -116,9 +117,9 @@ export function GridCell({ person, date, onOpenShift }: GridCellProps) {
   return (
     <Touchable
       aria-label={`${person.displayName}, ${formatDate(date, 'long')}: ${details}`}
-      disabled={!firstShift && !isAssignable}
+      disabled={!editableShift && !isAssignable}
       style={[styles.cell, getWeekday(date) === 1 && styles.weekStart]}
-      onPress={() => onOpenShift({ userId: person.id, date, shiftId: firstShift?.id })}
+      onPress={() => onOpenShift({ userId: person.id, date, shiftId: editableShift?.id })}
     >
       {firstShift ? (
         <ShiftBlock person={person} shift={firstShift} otherShifts={otherShifts} />

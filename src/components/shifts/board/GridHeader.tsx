@@ -7,10 +7,12 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useIsWide } from '@/hooks/useIsWide';
 import { radius } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
+import { getDayOfMonth } from '@/utils/dates';
 import { formatDate, joinDetails } from '@/utils/format';
 import { listSlotCounts, type Board, type SlotCount } from '@/utils/shiftBoard';
-import { formatTimeRange, getDayOfMonth } from '@/utils/shifts';
-import { DAY_COLUMN_WIDTH, GRID_FONT_SCALE, PinnedCell } from './gridLayout';
+import { formatTimeRange } from '@/utils/shifts';
+import { DAY_COLUMN_WIDTH, GRID_FONT_SCALE } from './gridLayout';
+import { PinnedCell } from './PinnedCell';
 
 function SlotCountCell({ assignedCount, requiredCount, isShort, isUnused }: SlotCount) {
   const styles = useStyles();

@@ -9,7 +9,8 @@ import { listDatesOfMonth } from '@/utils/dates';
 import type { BoardPerson, ShiftTarget } from '@/utils/shiftBoard';
 import { formatHours } from '@/utils/shifts';
 import { GridCell } from './GridCell';
-import { GRID_FONT_SCALE, PinnedCell } from './gridLayout';
+import { GRID_FONT_SCALE } from './gridLayout';
+import { PinnedCell } from './PinnedCell';
 import { getPersonMark } from './shiftMarks';
 
 interface GridRowProps {

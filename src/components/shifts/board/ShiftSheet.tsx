@@ -6,64 +6,57 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/Badge';
 import { Banner, Hint } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { Chip } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Layout';
 import { FormSelectField } from '@/components/ui/SelectField';
 import { Sheet } from '@/components/ui/Sheet';
 import { useConfirm } from '@/contexts/FeedbackContext';
 import { shiftFormSchema, type ShiftFormValues } from '@/forms/shiftForms';
-import { useShiftPreview, useShiftWrites } from '@/hooks/shifts/useShiftBoard';
+import { useShiftPreview, useShiftWrites } from '@/hooks/shifts/useShifts';
 import { formatDate, formatDuration, joinDetails } from '@/utils/format';
 import { playTapHaptic } from '@/utils/haptics';
 import {
   getPreference,
-  listShiftsOn,
+  suggestPosition,
   suggestRange,
   type Board,
   type BoardPerson,
   type BoardShift,
   type ShiftTarget,
 } from '@/utils/shiftBoard';
-import {
-  describeShift,
-  formatTimeRange,
-  getAvailableRange,
-  isOvernight,
-  type TimeRange,
-} from '@/utils/shifts';
-import { ChipGroup } from '../ChipGroup';
+import { describeShift, isOvernight, type TimeRange } from '@/utils/shifts';
 import { TimeRangeFields } from '../TimeRangeFields';
-import { preferenceStyles } from '../tones';
+import { preferenceStyles } from '../preferenceStyles';
 import { buildPersonOptions, describeAvailability } from './personOptions';
 import { PositionField } from './PositionField';
+import { RangePresets } from './RangePresets';
+import { SameDayShifts } from './SameDayShifts';
 
 interface ShiftSheetProps {
   board: Board;
-  /** The person of `target`. */
-  owner: BoardPerson;
+  targetPerson: BoardPerson;
   target: ShiftTarget;
   onOpenShift(target: ShiftTarget): void;
   onClose(): void;
 }
 
-export function ShiftSheet({ board, owner, target, onOpenShift, onClose }: ShiftSheetProps) {
+export function ShiftSheet({ board, targetPerson, target, onOpenShift, onClose }: ShiftSheetProps) {
   const { shiftMonth, people, slots, positions } = board;
   const { date } = target;
   const { t } = useTranslation();
   const confirm = useConfirm();
   const { saveShift, removeShift, isSending } = useShiftWrites(shiftMonth.id);
-  // Fixed at opening, because saving a reassignment takes the shift out of the owner's row.
-  const [shift] = useState(() => owner.shifts.find(({ id }) => id === target.shiftId));
+  // Fixed at opening, because saving a reassignment takes the shift out of the row of `targetPerson`.
+  const [shift] = useState(() => targetPerson.shifts.find(({ id }) => id === target.shiftId));
   const [id] = useState(() => shift?.id ?? randomUUID());
 
-  const initialRange = shift ?? target.range ?? suggestRange(board, owner, date);
+  const initialRange = shift ?? target.range ?? suggestRange(board, targetPerson, date);
   const form = useForm<ShiftFormValues>({
     resolver: zodResolver(shiftFormSchema),
     defaultValues: {
-      userId: owner.id,
+      userId: targetPerson.id,
       start: initialRange.start,
       end: initialRange.end,
-      position: shift?.position ?? owner.lastPosition ?? positions[0] ?? '',
+      position: shift?.position ?? suggestPosition(board, targetPerson),
     },
   });
   const [userId, start, end] = useWatch({
@@ -79,17 +72,8 @@ export function ShiftSheet({ board, owner, target, onOpenShift, onClose }: Shift
     end,
   });
 
-  const person = people.find((other) => other.id === userId) ?? owner;
+  const person = people.find((other) => other.id === userId) ?? targetPerson;
   const preference = getPreference(person, date);
-  const offeredRange = getAvailableRange(preference);
-  const presets = [
-    offeredRange ? [{ ...offeredRange, name: t('shifts.assign.preference') }] : [],
-    slots,
-  ].flat();
-  const otherShifts = listShiftsOn(owner, date).filter((other) => other.id !== id);
-  const notice =
-    shiftMonth.status === 'confirmed' &&
-    t('shifts.assign.notifiesHint', { name: person.displayName });
 
   function applyRange(range: TimeRange) {
     form.setValue('start', range.start);
@@ -107,15 +91,15 @@ export function ShiftSheet({ board, owner, target, onOpenShift, onClose }: Shift
     if (outcome.status !== 'refused') onClose();
   });
 
-  async function remove(removedShift: BoardShift) {
+  async function confirmAndRemove(removedShift: BoardShift) {
     const isConfirmed = await confirm({
       title: t('shifts.assign.removeTitle'),
-      message: joinDetails(owner.displayName, describeShift(removedShift)),
+      message: joinDetails(targetPerson.displayName, describeShift(removedShift)),
       confirmLabel: t('common.remove'),
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    const outcome = await removeShift({ person: owner, shift: removedShift });
+    const outcome = await removeShift({ person: targetPerson, shift: removedShift });
     if (outcome.status !== 'refused') onClose();
   }
 
@@ -133,7 +117,7 @@ export function ShiftSheet({ board, owner, target, onOpenShift, onClose }: Shift
               variant="secondary"
               fill
               isDisabled={isSending}
-              onPress={() => remove(shift)}
+              onPress={() => confirmAndRemove(shift)}
             />
           )}
           <Button
@@ -156,18 +140,12 @@ export function ShiftSheet({ board, owner, target, onOpenShift, onClose }: Shift
         )}
       </Row>
       <TimeRangeFields control={form.control} />
-      {presets.length > 0 && (
-        <ChipGroup>
-          {presets.map((preset, index) => (
-            <Chip
-              key={index}
-              label={preset.name}
-              isSelected={preset.start === start && preset.end === end}
-              onPress={() => applyRange(preset)}
-            />
-          ))}
-        </ChipGroup>
-      )}
+      <RangePresets
+        slots={slots}
+        preference={preference}
+        value={{ start, end }}
+        onChange={applyRange}
+      />
       <PositionField control={form.control} positions={positions} />
       {shift && (
         <FormSelectField
@@ -175,28 +153,19 @@ export function ShiftSheet({ board, owner, target, onOpenShift, onClose }: Shift
           name="userId"
           icon="user"
           label={t('shifts.assign.person')}
-          options={buildPersonOptions(people, date, owner.id)}
+          options={buildPersonOptions(people, date, {
+            range: { start, end },
+            selectedId: targetPerson.id,
+          })}
         />
       )}
-      {(shift || otherShifts.length > 0) && (
-        <ChipGroup>
-          {otherShifts.map((other) => (
-            <Chip
-              key={other.id}
-              label={t('shifts.assign.alsoWorks', { range: formatTimeRange(other) })}
-              icon="edit-2"
-              onPress={() => onOpenShift({ userId: owner.id, date, shiftId: other.id })}
-            />
-          ))}
-          {shift && owner.membership === 'member' && (
-            <Chip
-              label={t('shifts.assign.addAnother')}
-              icon="plus"
-              onPress={() => onOpenShift({ userId: owner.id, date })}
-            />
-          )}
-        </ChipGroup>
-      )}
+      <SameDayShifts
+        person={targetPerson}
+        date={date}
+        shiftId={id}
+        isNew={!shift}
+        onOpenShift={onOpenShift}
+      />
       {preview && preview.warnings.length > 0 && (
         <Banner
           tone="warning"
@@ -206,7 +175,9 @@ export function ShiftSheet({ board, owner, target, onOpenShift, onClose }: Shift
           message={t('shifts.assign.canStillAssign')}
         />
       )}
-      {notice && <Hint icon="bell" message={notice} />}
+      {shiftMonth.status === 'confirmed' && (
+        <Hint icon="bell" message={t('shifts.assign.notifiesHint')} />
+      )}
     </Sheet>
   );
 }

@@ -6,10 +6,9 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { radius } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
-import { addDays, getWeekStart, listDates } from '@/utils/dates';
+import { addDays, getDayOfMonth, getWeekStart, listDates } from '@/utils/dates';
 import { formatDate, joinDetails } from '@/utils/format';
 import { listSlotCounts, type Board } from '@/utils/shiftBoard';
-import { getDayOfMonth } from '@/utils/shifts';
 
 interface WeekStripProps extends Pick<Board, 'slots' | 'days'> {
   selectedDate: string;

@@ -11,10 +11,10 @@ import { useNow, useToday } from '@/hooks/useNow';
 import type { Schemas } from '@/services/api/types';
 import { radius } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
-import { addMonths, getMonth } from '@/utils/dates';
+import { addMonths, getDayOfMonth, getMonth } from '@/utils/dates';
 import { formatDate, formatDuration, formatMonth, joinDetails } from '@/utils/format';
-import { formatTimeRange, getDayOfMonth, getShiftPhase, sumMinutes } from '@/utils/shifts';
-import { CappedList } from '../CappedList';
+import { formatTimeRange, getShiftPhase, sumMinutes } from '@/utils/shifts';
+import { ExpandableList } from '../ExpandableList';
 import { MyShiftCard } from './MyShiftCard';
 
 interface ShiftDayProps {
@@ -103,7 +103,7 @@ export function MyMonth({ initialMonth }: { initialMonth: string }) {
       </Card>
       {pastShifts.length > 0 && (
         <Section title={t('shifts.mine.past', { month: formatMonth(month, 'month') })}>
-          <CappedList
+          <ExpandableList
             key={month}
             items={pastShifts}
             initialCount={3}

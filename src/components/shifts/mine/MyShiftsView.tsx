@@ -1,19 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Card, FigureCard } from '@/components/ui/Card';
+import { Columns } from '@/components/ui/Columns';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Row } from '@/components/ui/Layout';
 import { Section } from '@/components/ui/Section';
 import { useShareCalendar } from '@/hooks/shifts/useMyShifts';
 import { useNow, useToday } from '@/hooks/useNow';
 import type { Schemas } from '@/services/api/types';
+import { TWO_PANE_MIN_WIDTH } from '@/theme/metrics';
 import { getMonth } from '@/utils/dates';
 import { formatMonth, formatNumber } from '@/utils/format';
 import { getShiftPhase, sumMinutes } from '@/utils/shifts';
-import { CappedList } from '../CappedList';
+import { ExpandableList } from '../ExpandableList';
 import { ChangeCard } from '../ChangeCard';
 import { NextShiftCard } from '../NextShiftCard';
-import { TwoColumns } from '../TwoColumns';
 import { MyMonth } from './MyMonth';
 import { MyShiftCard } from './MyShiftCard';
 import { PreferenceMonthCards } from './PreferenceMonthCards';
@@ -48,7 +49,7 @@ export function MyShiftsView({ shifts, changes, preferenceMonths }: Schemas['MyS
       <PreferenceMonthCards months={preferenceMonths} hasShifts={shifts.length > 0} />
       {changes.length > 0 && (
         <Section title={t('shifts.mine.changes')}>
-          <CappedList
+          <ExpandableList
             items={changes}
             initialCount={2}
             renderItem={(change) => <ChangeCard key={change.id} change={change} />}
@@ -57,7 +58,7 @@ export function MyShiftsView({ shifts, changes, preferenceMonths }: Schemas['MyS
       )}
       {laterShifts.length > 0 && (
         <Section title={t('shifts.mine.upcoming')}>
-          <CappedList
+          <ExpandableList
             items={laterShifts}
             initialCount={5}
             renderItem={(shift) => <MyShiftCard key={shift.id} shift={shift} />}
@@ -86,7 +87,8 @@ export function MyShiftsView({ shifts, changes, preferenceMonths }: Schemas['MyS
   );
 
   return (
-    <TwoColumns
+    <Columns
+      minWidth={TWO_PANE_MIN_WIDTH}
       first={schedule}
       second={<MyMonth key={calendarMonth} initialMonth={calendarMonth} />}
     />

@@ -4,6 +4,7 @@ import { ItemCard } from '@/components/ui/Card';
 import { Icon, IconTile } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/Layout';
 import { useCurrentUser } from '@/contexts/SessionContext';
+import { useDraft } from '@/hooks/api/useDraft';
 import { useIsPending } from '@/hooks/api/usePendingWrites';
 import { getPreferenceKey } from '@/hooks/shifts/useShiftPreference';
 import { useToday } from '@/hooks/useNow';
@@ -18,6 +19,7 @@ function PreferenceMonthCard({ id, month, status, prefDeadline, submittedAt }: P
   const navigation = useAppNavigation();
   const today = useToday();
   const isPending = useIsPending(getPreferenceKey(id));
+  const hasDraft = useDraft(getPreferenceKey(id)) !== undefined;
   const monthName = formatMonth(month, 'month');
   const cardProps = {
     title: t('shifts.mine.preferences', { month: monthName }),
@@ -34,7 +36,18 @@ function PreferenceMonthCard({ id, month, status, prefDeadline, submittedAt }: P
       />
     );
   }
-  if (submittedAt || isPending) {
+  const isSubmitted = submittedAt !== null || isPending;
+  if (isSubmitted && hasDraft) {
+    return (
+      <ItemCard
+        {...cardProps}
+        edge="warning"
+        description={t('shifts.mine.unsentEdits', { date: formatDate(prefDeadline) })}
+        trailing={<Badge label={t('shifts.preferences.unsentChanges')} tone="warning" />}
+      />
+    );
+  }
+  if (isSubmitted) {
     return (
       <ItemCard
         {...cardProps}

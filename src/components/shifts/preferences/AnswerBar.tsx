@@ -8,7 +8,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { radius } from '@/theme/metrics';
 import { useColors } from '@/theme/useColors';
 import type { DayPreference } from '@/utils/shifts';
-import { preferenceKinds, preferenceStyles } from '../tones';
+import { preferenceKinds, preferenceStyles } from '../preferenceStyles';
 
 interface AnswerBarProps {
   selectedCount: number;

@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { timeRangeSchema } from '@/forms/shiftForms';
 import type { Schemas } from '@/services/api/types';
 import { formatRange } from '@/utils/format';
-import type { TimeRange } from '@/utils/shifts';
+import { DEFAULT_TIME_RANGE, type TimeRange } from '@/utils/shifts';
 import { TimeRangeFields } from '../TimeRangeFields';
 
 interface AvailableHoursSheetProps {
@@ -25,7 +25,7 @@ export function AvailableHoursSheet(props: AvailableHoursSheetProps) {
   const { t } = useTranslation();
   const form = useForm<TimeRange>({
     resolver: zodResolver(timeRangeSchema),
-    defaultValues: initialRange ?? { start: '09:00', end: '17:00' },
+    defaultValues: initialRange ?? DEFAULT_TIME_RANGE,
   });
   return (
     <Sheet

@@ -9,15 +9,10 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useIsWide } from '@/hooks/useIsWide';
 import { radius, TOUCH_TARGET } from '@/theme/metrics';
 import { createThemedStyles, useColors } from '@/theme/useColors';
-import { getWeekday, listDatesOfMonth } from '@/utils/dates';
+import { getDayOfMonth, getWeekday, listDatesOfMonth } from '@/utils/dates';
 import { formatDate } from '@/utils/format';
-import {
-  describePreference,
-  getAvailableRange,
-  getDayOfMonth,
-  type DayPreference,
-} from '@/utils/shifts';
-import { preferenceKinds, preferenceStyles } from '../tones';
+import { describePreference, getAvailableRange, type DayPreference } from '@/utils/shifts';
+import { preferenceKinds, preferenceStyles } from '../preferenceStyles';
 
 interface DayCellProps {
   date: string;
@@ -31,9 +26,9 @@ function DayCell({ date, answer, isSelected, isDisabled, onPress }: DayCellProps
   const styles = useStyles();
   const { tones } = useColors();
   const isWide = useIsWide();
-  const look = answer && preferenceStyles[answer.kind];
+  const appearance = answer && preferenceStyles[answer.kind];
   const range = getAvailableRange(answer);
-  const color = isSelected ? 'onPrimary' : (look?.tone ?? 'primary');
+  const color = isSelected ? 'onPrimary' : (appearance?.tone ?? 'primary');
   return (
     <Touchable
       role="checkbox"
@@ -43,7 +38,7 @@ function DayCell({ date, answer, isSelected, isDisabled, onPress }: DayCellProps
       style={[
         styles.day,
         isWide && styles.tallDay,
-        look && { backgroundColor: tones[look.tone].fill },
+        appearance && { backgroundColor: tones[appearance.tone].fill },
         isSelected && styles.selected,
       ]}
       onPress={onPress}
@@ -57,7 +52,7 @@ function DayCell({ date, answer, isSelected, isDisabled, onPress }: DayCellProps
             {`${range.start}\n${range.end}`}
           </Text>
         ) : (
-          look && <Icon name={look.icon} size={18} color={color} />
+          appearance && <Icon name={appearance.icon} size={18} color={color} />
         )}
       </View>
     </Touchable>

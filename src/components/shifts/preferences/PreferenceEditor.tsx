@@ -3,17 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { Badge, DueBadge, PendingBadge } from '@/components/ui/Badge';
 import { Banner, Hint } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { Columns, COLUMNS_MAX_WIDTH } from '@/components/ui/Columns';
 import { Screen } from '@/components/ui/Screen';
 import { useToast } from '@/contexts/FeedbackContext';
 import { usePreferenceEditor } from '@/hooks/shifts/useShiftPreference';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useToday } from '@/hooks/useNow';
 import type { Schemas } from '@/services/api/types';
+import { TWO_PANE_MIN_WIDTH } from '@/theme/metrics';
 import { getWeekday, listDatesOfMonth } from '@/utils/dates';
 import { formatDate, formatMonth, joinDetails } from '@/utils/format';
 import { playTapHaptic } from '@/utils/haptics';
 import { getAvailableRange, type DayPreference } from '@/utils/shifts';
-import { TWO_COLUMNS_MAX_WIDTH, TwoColumns } from '../TwoColumns';
 import { AnswerBar } from './AnswerBar';
 import { AvailableHoursSheet } from './AvailableHoursSheet';
 import { PreferenceCalendar } from './PreferenceCalendar';
@@ -31,14 +32,14 @@ export function PreferenceEditor({ preference, onRefresh }: PreferenceEditorProp
   const showToast = useToast();
   const today = useToday();
   const isWide = useIsWide();
-  const { days, isEditable, hasDraft, isPending, isSending, setAnswers, submit } =
+  const { days, isEditable, hasDraft, isPending, isSending, setAnswers, submitPreference } =
     usePreferenceEditor(preference);
   const [selectedDates, setSelectedDates] = useState<string[]>([]);
   const [isChoosingHours, setIsChoosingHours] = useState(false);
 
   const dates = listDatesOfMonth(month);
   const blankDates = dates.filter((date) => !days[date]);
-  const getUsualAnswer = (date: string) => weeklyPattern[getWeekday(date)] ?? undefined;
+  const getPatternAnswer = (date: string) => weeklyPattern[getWeekday(date)] ?? undefined;
 
   /** Deselects `toggledDates` if all of them are selected, and selects them otherwise. */
   function toggleDates(toggledDates: string[]) {
@@ -55,11 +56,11 @@ export function PreferenceEditor({ preference, onRefresh }: PreferenceEditorProp
   }
 
   function applyPattern() {
-    setAnswers(blankDates, getUsualAnswer);
+    setAnswers(blankDates, getPatternAnswer);
     showToast(t('shifts.preferences.patternApplied'));
   }
 
-  function renderStatus() {
+  function renderBadge() {
     if (!isEditable) return <Badge label={t('shifts.mine.closed')} icon="lock" />;
     if (hasDraft) return <Badge label={t('shifts.preferences.unsentChanges')} tone="warning" />;
     if (isPending) return <PendingBadge />;
@@ -74,7 +75,7 @@ export function PreferenceEditor({ preference, onRefresh }: PreferenceEditorProp
         <PreferenceGuide
           dayCount={dates.length}
           blankCount={blankDates.length}
-          onApplyPattern={blankDates.some(getUsualAnswer) ? applyPattern : undefined}
+          onApplyPattern={blankDates.some(getPatternAnswer) ? applyPattern : undefined}
           onSelectBlank={() => setSelectedDates(blankDates)}
         />
       ) : (
@@ -126,7 +127,7 @@ export function PreferenceEditor({ preference, onRefresh }: PreferenceEditorProp
         isLoading={isSending}
         onPress={() => {
           playTapHaptic();
-          void submit();
+          void submitPreference();
         }}
       />
     );
@@ -138,12 +139,12 @@ export function PreferenceEditor({ preference, onRefresh }: PreferenceEditorProp
         t('shifts.preferences.title'),
         t('shifts.preferences.due', { date: formatDate(prefDeadline) }),
       )}
-      actions={renderStatus()}
+      actions={renderBadge()}
       footer={isEditable && footer}
-      maxWidth={TWO_COLUMNS_MAX_WIDTH}
+      maxWidth={COLUMNS_MAX_WIDTH}
       onRefresh={onRefresh}
     >
-      <TwoColumns first={guide} second={calendar} ratio={0.55} />
+      <Columns minWidth={TWO_PANE_MIN_WIDTH} first={guide} second={calendar} ratio={0.55} />
       {isChoosingHours && (
         <AvailableHoursSheet
           selectedCount={selectedDates.length}

@@ -3,7 +3,7 @@ import { IconTile } from '@/components/ui/Icon';
 import { ListGroup, ListRow } from '@/components/ui/ListGroup';
 import { Text } from '@/components/ui/Text';
 import type { DayPreference } from '@/utils/shifts';
-import { preferenceKinds, preferenceStyles } from '../tones';
+import { preferenceKinds, preferenceStyles } from '../preferenceStyles';
 
 export function PreferenceTotals({ answers }: { answers: DayPreference[] }) {
   const { t } = useTranslation();

@@ -8,16 +8,19 @@ import { getMonthKey } from '@/hooks/shifts/useShiftMonths';
 import { useAppNavigation } from '@/navigation/types';
 import type { Schemas } from '@/services/api/types';
 import { formatDate, formatMonth, joinDetails } from '@/utils/format';
-import { statusTones } from '../tones';
 
-const statusIcons = { collecting: 'inbox', drafting: 'edit-3', confirmed: 'check-circle' } as const;
+const statusStyles = {
+  collecting: { tone: 'violet', icon: 'inbox' },
+  drafting: { tone: 'info', icon: 'edit-3' },
+  confirmed: { tone: 'success', icon: 'check-circle' },
+} as const;
 
 export function MonthCard({ shiftMonth }: { shiftMonth: Schemas['ShiftMonth'] }) {
   const { id, month, status, prefDeadline, shiftCount, submittedCount, memberCount } = shiftMonth;
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isPending = useIsPending(getMonthKey(id));
-  const tone = statusTones[status];
+  const { tone, icon } = statusStyles[status];
   return (
     <ItemCard
       title={formatMonth(month)}
@@ -27,7 +30,7 @@ export function MonthCard({ shiftMonth }: { shiftMonth: Schemas['ShiftMonth'] })
         status === 'drafting' && t('shifts.team.readyToConfirm'),
       )}
       edge={status === 'confirmed' ? undefined : tone}
-      leading={<IconTile name={statusIcons[status]} tone={tone} />}
+      leading={<IconTile name={icon} tone={tone} />}
       trailing={
         isPending ? <PendingBadge /> : <Badge label={t(`shifts.statuses.${status}`)} tone={tone} />
       }

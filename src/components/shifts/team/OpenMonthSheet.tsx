@@ -1,24 +1,16 @@
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
-import { FormDateTimeField } from '@/components/ui/DateTimeField';
 import { FieldError } from '@/components/ui/Field';
 import { MonthSwitcher } from '@/components/ui/MonthCalendar';
 import { Sheet } from '@/components/ui/Sheet';
 import type { MonthFormValues } from '@/forms/shiftForms';
 import { useOpenMonth } from '@/hooks/shifts/useShiftMonths';
 import { useToday } from '@/hooks/useNow';
-import { addDays, addMonths, getMonth } from '@/utils/dates';
+import { addMonths, getMonth } from '@/utils/dates';
 import { formatMonth } from '@/utils/format';
-
-/** The 20th of the month before, but at least three days away, and never after the month. */
-function suggestDeadline(month: string, today: string): string {
-  const usualDate = `${addMonths(month, -1)}-20`;
-  const earliestDate = addDays(today, 3);
-  const lastDate = addDays(`${addMonths(month, 1)}-01`, -1);
-  if (usualDate >= earliestDate) return usualDate;
-  return earliestDate < lastDate ? earliestDate : lastDate;
-}
+import { suggestDeadline } from '@/utils/shifts';
+import { DeadlineField } from '../DeadlineField';
 
 interface OpenMonthSheetProps {
   store: { id: string; timeZone: string };
@@ -62,13 +54,7 @@ export function OpenMonthSheet({ store, openedMonths, onClose }: OpenMonthSheetP
         onChange={(month) => form.reset({ month, prefDeadline: suggestDeadline(month, today) })}
       />
       <FieldError message={fieldState.error?.message} />
-      <FormDateTimeField
-        control={form.control}
-        name="prefDeadline"
-        mode="date"
-        label={t('shifts.team.deadline')}
-        hint={t('shifts.team.deadlineHint')}
-      />
+      <DeadlineField control={form.control} />
     </Sheet>
   );
 }

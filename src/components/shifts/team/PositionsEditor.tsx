@@ -30,7 +30,13 @@ export function PositionsEditor({ positions, onAdd, onRemove }: PositionsEditorP
       {positions.length > 0 && (
         <ChipGroup>
           {positions.map((name) => (
-            <Chip key={name} label={name} icon="x" onPress={() => onRemove(name)} />
+            <Chip
+              key={name}
+              label={name}
+              icon="x"
+              accessibilityLabel={t('shifts.setup.removePosition', { name })}
+              onPress={() => onRemove(name)}
+            />
           ))}
         </ChipGroup>
       )}

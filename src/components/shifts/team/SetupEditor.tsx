@@ -8,13 +8,12 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryView } from '@/components/ui/QueryView';
 import { Section } from '@/components/ui/Section';
 import { useConfirm } from '@/contexts/FeedbackContext';
-import { MAX_SLOT_COUNT } from '@/forms/shiftForms';
+import { defaultSlot, MAX_SLOT_COUNT } from '@/forms/shiftForms';
 import { useSetupEditor, useShiftSetup } from '@/hooks/shifts/useShiftSetup';
 import type { Schemas } from '@/services/api/types';
 import { PositionsEditor } from './PositionsEditor';
 import { SetupSlotCard } from './SetupSlotCard';
 import { SlotSheet } from './SlotSheet';
-import { weekdays } from './weekdays';
 
 interface SetupSectionsProps {
   storeId: string;
@@ -26,8 +25,8 @@ function SetupSections({ storeId, storedSetup }: SetupSectionsProps) {
   const confirm = useConfirm();
   const { setup, isPending, saveSetup } = useSetupEditor(storeId, storedSetup);
   const { slots, positions } = setup;
-  const [editing, setEditing] = useState<{ slot?: Schemas['ShiftSlot'] }>();
-  const otherSlots = slots.filter(({ name }) => name !== editing?.slot?.name);
+  const [slotSheet, setSlotSheet] = useState<{ slot?: Schemas['ShiftSlot'] }>();
+  const otherSlots = slots.filter(({ name }) => name !== slotSheet?.slot?.name);
 
   const confirmRemoval = (name: string) =>
     confirm({
@@ -38,7 +37,7 @@ function SetupSections({ storeId, storedSetup }: SetupSectionsProps) {
     });
 
   async function saveSlots(nextSlots: Schemas['ShiftSlot'][]) {
-    if (await saveSetup({ slots: nextSlots })) setEditing(undefined);
+    if (await saveSetup({ slots: nextSlots })) setSlotSheet(undefined);
   }
 
   async function removeSlot({ name }: Schemas['ShiftSlot']) {
@@ -50,11 +49,10 @@ function SetupSections({ storeId, storedSetup }: SetupSectionsProps) {
     await saveSetup({ positions: positions.filter((other) => other !== name) });
   }
 
-  function applyTemplate() {
-    const headcounts = weekdays.map(() => 2);
+  function addDefaultSlots() {
     void saveSlots([
-      { name: t('shifts.setup.lunch'), start: '11:00', end: '15:00', headcounts },
-      { name: t('shifts.setup.dinner'), start: '17:00', end: '22:00', headcounts },
+      { ...defaultSlot, name: t('shifts.setup.lunch') },
+      { ...defaultSlot, name: t('shifts.setup.dinner'), start: '17:00', end: '22:00' },
     ]);
   }
 
@@ -70,14 +68,14 @@ function SetupSections({ storeId, storedSetup }: SetupSectionsProps) {
                 label={t('shifts.setup.addSlot')}
                 icon="plus"
                 variant="link"
-                onPress={() => setEditing({})}
+                onPress={() => setSlotSheet({})}
               />
             )}
           </>
         }
       >
         {slots.map((slot) => (
-          <SetupSlotCard key={slot.name} slot={slot} onPress={() => setEditing({ slot })} />
+          <SetupSlotCard key={slot.name} slot={slot} onPress={() => setSlotSheet({ slot })} />
         ))}
         {slots.length > 0 ? (
           <Hint message={t('shifts.setup.slotsHint')} />
@@ -88,9 +86,9 @@ function SetupSections({ storeId, storedSetup }: SetupSectionsProps) {
               title={t('shifts.setup.emptyTitle')}
               message={t('shifts.setup.emptyMessage')}
               action={{
-                label: t('shifts.setup.useTemplate'),
+                label: t('shifts.setup.useDefaults'),
                 variant: 'tinted',
-                onPress: applyTemplate,
+                onPress: addDefaultSlots,
               }}
             />
           </Card>
@@ -103,13 +101,13 @@ function SetupSections({ storeId, storedSetup }: SetupSectionsProps) {
           onRemove={removePosition}
         />
       </Section>
-      {editing && (
+      {slotSheet && (
         <SlotSheet
-          slot={editing.slot}
+          slot={slotSheet.slot}
           takenNames={otherSlots.map(({ name }) => name)}
           onSave={(slot) => saveSlots([...otherSlots, slot])}
           onRemove={removeSlot}
-          onClose={() => setEditing(undefined)}
+          onClose={() => setSlotSheet(undefined)}
         />
       )}
     </>

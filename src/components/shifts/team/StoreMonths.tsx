@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { PendingBadge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card, ItemCard } from '@/components/ui/Card';
+import { Columns, COLUMNS_MAX_WIDTH } from '@/components/ui/Columns';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconTile } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/Layout';
@@ -13,8 +14,8 @@ import { Section } from '@/components/ui/Section';
 import { useShiftMonths } from '@/hooks/shifts/useShiftMonths';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useAppNavigation } from '@/navigation/types';
+import { TWO_PANE_MIN_WIDTH } from '@/theme/metrics';
 import { formatDate, formatMonth } from '@/utils/format';
-import { TWO_COLUMNS_MAX_WIDTH, TwoColumns } from '../TwoColumns';
 import { MonthCard } from './MonthCard';
 import { OpenMonthSheet } from './OpenMonthSheet';
 import { SetupEditor } from './SetupEditor';
@@ -22,10 +23,11 @@ import { SetupEditor } from './SetupEditor';
 interface StoreMonthsProps {
   store: { id: string; name: string; timeZone: string };
   toolbar: ReactNode;
+  actions?: ReactNode;
 }
 
 /** A store's shift months, with its set-up beside them on a tablet. */
-export function StoreMonths({ store, toolbar }: StoreMonthsProps) {
+export function StoreMonths({ store, toolbar, actions }: StoreMonthsProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isWide = useIsWide();
@@ -83,8 +85,9 @@ export function StoreMonths({ store, toolbar }: StoreMonthsProps) {
     <Screen
       title={t('shifts.tab')}
       subtitle={store.name}
+      actions={actions}
       toolbar={toolbar}
-      maxWidth={TWO_COLUMNS_MAX_WIDTH}
+      maxWidth={COLUMNS_MAX_WIDTH}
       onRefresh={query.refetch}
       footer={
         <Button
@@ -95,7 +98,8 @@ export function StoreMonths({ store, toolbar }: StoreMonthsProps) {
         />
       }
     >
-      <TwoColumns
+      <Columns
+        minWidth={TWO_PANE_MIN_WIDTH}
         first={
           <Section title={t('shifts.team.months')}>
             <QueryView query={query}>{renderMonths}</QueryView>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
 
-interface CappedListProps<Item> {
+interface ExpandableListProps<Item> {
   items: Item[];
   initialCount: number;
   /** Must give its element a `key`. */
@@ -11,7 +11,11 @@ interface CappedListProps<Item> {
 }
 
 /** The first `initialCount` items, with a button for the rest. */
-export function CappedList<Item>({ items, initialCount, renderItem }: CappedListProps<Item>) {
+export function ExpandableList<Item>({
+  items,
+  initialCount,
+  renderItem,
+}: ExpandableListProps<Item>) {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleItems = isExpanded ? items : items.slice(0, initialCount);

@@ -1,5 +1,4 @@
 import type { IconName } from '@/components/ui/Icon';
-import type { Schemas } from '@/services/api/types';
 import type { Tone } from '@/theme/colors';
 import type { DayPreference } from '@/utils/shifts';
 
@@ -9,10 +8,4 @@ export const preferenceStyles: Record<DayPreference['kind'], { tone: Tone; icon:
   available: { tone: 'success', icon: 'check' },
   off: { tone: 'warning', icon: 'coffee' },
   unavailable: { tone: 'danger', icon: 'x' },
-};
-
-export const statusTones: Record<Schemas['ShiftMonth']['status'], Tone> = {
-  collecting: 'violet',
-  drafting: 'info',
-  confirmed: 'success',
 };

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Hint } from '@/components/ui/Banner';
-import {  } from '@/components/ui/Columns';
+import {} from '@/components/ui/Columns';
 import { Column } from '@/components/ui/Layout';
 import { QueryScreen } from '@/components/ui/QueryScreen';
 import { Screen } from '@/components/ui/Screen';

@@ -131,6 +131,15 @@ describe('team', () => {
     ]);
   });
 
+  it('opens from My shifts while no month is open', async () => {
+    const server = createServer().on('GET /my-shifts', { body: buildMyShifts() });
+    await renderApp(server, { user: { role: 'manager' }, path: 'tabs/shifts' });
+
+    await pressButton(/^Shift month not opened yet/);
+
+    expect(await screen.findByRole('button', { name: 'Open a month' })).toBeOnTheScreen();
+  });
+
   it("shows a manager's months without reading the organization", async () => {
     const server = createServer();
 

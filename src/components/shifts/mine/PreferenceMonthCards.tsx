@@ -74,6 +74,8 @@ function NotOpenedCard({ hasShifts }: { hasShifts: boolean }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const canOpenMonth = useCurrentUser().role !== 'staff';
+  const openTeamView = () =>
+    navigation.navigate('Tabs', { screen: 'ShiftsTab', params: { view: 'team' } }, { pop: true });
   return (
     <ItemCard
       title={t(hasShifts ? 'shifts.mine.nextNotOpened' : 'shifts.notOpened')}
@@ -82,7 +84,7 @@ function NotOpenedCard({ hasShifts }: { hasShifts: boolean }) {
       )}
       leading={<IconTile name="calendar" tone="neutral" />}
       trailing={canOpenMonth && <Icon name="chevron-right" />}
-      onPress={canOpenMonth ? () => navigation.setParams({ view: 'team' }) : undefined}
+      onPress={canOpenMonth ? openTeamView : undefined}
     />
   );
 }

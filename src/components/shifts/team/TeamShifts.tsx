@@ -10,7 +10,7 @@ import { StoreMonths } from './StoreMonths';
 import { StorePicker } from './StorePicker';
 
 /** A manager's own store, or the store that an admin chooses. */
-export function TeamShifts({ viewSwitcher }: { viewSwitcher: ReactNode }) {
+export function TeamShifts({ viewSwitcher }: { viewSwitcher?: ReactNode }) {
   const { role, storeId, storeName, timeZone } = useCurrentUser();
   if (role === 'admin') return <AdminStoreMonths viewSwitcher={viewSwitcher} />;
   return (
@@ -23,7 +23,7 @@ export function TeamShifts({ viewSwitcher }: { viewSwitcher: ReactNode }) {
   );
 }
 
-function AdminStoreMonths({ viewSwitcher }: { viewSwitcher: ReactNode }) {
+function AdminStoreMonths({ viewSwitcher }: { viewSwitcher?: ReactNode }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const query = useOrganization();

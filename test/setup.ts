@@ -1,8 +1,8 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- jest.mock factories run before imports. */
 import '@testing-library/react-native/dont-cleanup-after-each';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { notifyManager, onlineManager, timeoutManager } from '@tanstack/react-query';
-import { act, cleanupAsync, configure } from '@testing-library/react-native';
+import { onlineManager, timeoutManager } from '@tanstack/react-query';
+import { cleanupAsync, configure } from '@testing-library/react-native';
 import { defaultDeviceSettings, useDeviceSettings } from '@/services/deviceSettings';
 import { setWindowSize } from './device';
 
@@ -40,7 +40,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 
 configure({ asyncUtilTimeout: 10_000 });
-notifyManager.setNotifyFunction((notify) => act(notify));
 
 // When a faked clock is restored, the cache persister waits out the difference, which would keep Jest from exiting.
 timeoutManager.setTimeoutProvider<NodeJS.Timeout>({

@@ -558,6 +558,7 @@ ALTER TABLE "users" ADD CONSTRAINT "users_company_id_grade_id_grades_company_id_
 ALTER TABLE "users" ADD CONSTRAINT "users_company_id_course_id_courses_company_id_id_fk" FOREIGN KEY ("company_id","course_id") REFERENCES "public"."courses"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "access_events_company_id_created_at_id_index" ON "access_events" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "access_events_user_id_index" ON "access_events" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "access_events_actor_id_index" ON "access_events" USING btree ("actor_id");--> statement-breakpoint
 CREATE INDEX "password_resets_user_id_index" ON "password_resets" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "evaluation_events_evaluation_id_index" ON "evaluation_events" USING btree ("evaluation_id");--> statement-breakpoint
@@ -576,6 +577,7 @@ CREATE INDEX "invites_company_id_mail_status_index" ON "invites" USING btree ("c
 CREATE INDEX "knowledge_posts_company_id_created_at_id_index" ON "knowledge_posts" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "knowledge_posts_store_id_created_at_id_index" ON "knowledge_posts" USING btree ("store_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "knowledge_posts_search_text_index" ON "knowledge_posts" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "video_progress_completed_index" ON "video_progress" USING btree ("video_id","user_id") WHERE "video_progress"."completed_at" is not null;--> statement-breakpoint
 CREATE INDEX "media_files_holder_id_index" ON "media_files" USING btree ("holder_id");--> statement-breakpoint
 CREATE INDEX "media_files_unheld_index" ON "media_files" USING btree ("unheld_since") WHERE "media_files"."unheld_since" is not null;--> statement-breakpoint
 CREATE INDEX "monthly_evaluations_company_id_month_id_index" ON "monthly_evaluations" USING btree ("company_id","month","id");--> statement-breakpoint

@@ -16,6 +16,22 @@ export function matchAnyId(column: SQLWrapper, ids: readonly string[]): SQL {
   return sql`${column} = any(${sql.param(ids)}::uuid[])`;
 }
 
+export const MAX_SPARSE_ID_COUNT = 300;
+
+/**
+ * Returns the `id` values of `query` if they are few, and undefined otherwise. A sorted page walks an index and expects
+ * its matches early. Given a sparse filter as a list of ids, the planner looks those rows up instead.
+ */
+export async function findSparseIds(
+  db: Database,
+  query: SQLWrapper,
+): Promise<string[] | undefined> {
+  const { rows } = await db.execute<{ id: string }>(
+    sql`select id from (${query}) as matches limit ${MAX_SPARSE_ID_COUNT + 1}`,
+  );
+  return rows.length > MAX_SPARSE_ID_COUNT ? undefined : rows.map(({ id }) => id);
+}
+
 /**
  * Matches `search` literally, ignoring case, accents and character width.
  * `foldedText` must be the result of the SQL function `fold_for_search`.

@@ -43,7 +43,7 @@ async function arrangeTeam() {
     evaluatorId: admin.id,
     stage: 'final',
   });
-  return { ...testCompany, period, otherStore, cara, zoe, addPerson };
+  return { ...testCompany, criteriaVersion, period, otherStore, cara, zoe, addPerson };
 }
 
 async function listNames(user: TestUser, query: string): Promise<string[]> {
@@ -118,6 +118,32 @@ it('continues from a cursor', async () => {
   const { nextCursor } = (await manager.api.get('/evaluations?own=false&limit=2')).body;
 
   expect(await listNames(manager, `own=false&cursor=${nextCursor}`)).toEqual(['Ben', 'Ana']);
+});
+
+it.each([1, 2, 3, 5])('lists each evaluation once and in order, %i per page', async (limit) => {
+  const { db, company, admin, criteriaVersion, cara, addPerson } = await arrangeTeam();
+  await addPerson('Cara', 'first');
+  const laterPeriod = await insertPeriod(db, company);
+  const { userId, evaluatorId } = cara;
+  await insertEvaluation(db, criteriaVersion, { periodId: laterPeriod.id, userId, evaluatorId });
+  const { items } = (await admin.api.get('/evaluations')).body;
+
+  const pagedItems = [];
+  for (let cursor = ''; cursor !== null;) {
+    const { body } = await admin.api.get(`/evaluations?limit=${limit}&cursor=${cursor}`);
+    pagedItems.push(...body.items);
+    cursor = body.nextCursor;
+  }
+
+  expect(items).toHaveLength(8);
+  expect(pagedItems).toEqual(items);
+});
+
+it('lists a cancelled evaluation after the finished ones', async () => {
+  const { admin, manager, cara } = await arrangeTeam();
+  await admin.api.post(`/evaluations/${cara.id}/cancel`);
+
+  expect(await listNames(manager, 'own=false')).toEqual(['Zoë', 'Ben', 'Ana', 'Cara']);
 });
 
 it('sends as many queries for one evaluation as for six', async () => {

@@ -229,6 +229,26 @@ describe('roster', () => {
 
     expect(body.items).toMatchObject([{ userId: staff.id }]);
   });
+
+  it.each([
+    { timeZone: 'Asia/Tokyo', joinedAt: '2027-02-28T14:59:00Z', toDoCount: 1 },
+    { timeZone: 'Asia/Tokyo', joinedAt: '2027-02-28T15:00:00Z', toDoCount: 0 },
+    { timeZone: 'Pacific/Honolulu', joinedAt: '2027-03-01T09:59:00Z', toDoCount: 1 },
+    { timeZone: 'Pacific/Honolulu', joinedAt: '2027-03-01T10:00:00Z', toDoCount: 0 },
+  ])(
+    "reads joinedAt=$joinedAt in the zone of the person's store, $timeZone",
+    async ({ timeZone, joinedAt, toDoCount }) => {
+      const { db, company, admin, addUser } = await createMonthlyCompany();
+      const store = await insertStore(db, company, { timeZone });
+      await addUser({ storeId: store.id, joinedAt: new Date(joinedAt) });
+
+      const { body } = await admin.api.get(
+        `/monthly-evaluations/roster?month=2027-02&storeId=${store.id}`,
+      );
+
+      expect(body.toDoCount).toBe(toDoCount);
+    },
+  );
 });
 
 it('leaves a month without an evaluation out of the average', () => {

@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
-import { insertStore } from '../../dev/factories/organization.js';
+import { insertStore, insertUser } from '../../dev/factories/organization.js';
+import { MAX_SPARSE_ID_COUNT } from '../../src/db/queries.js';
 import { createTestCompany } from '../support/test-company.js';
 import { startTestServer } from '../support/test-server.js';
 
@@ -62,6 +63,17 @@ it.each(['action=changed', 'search=zoe'])('filters by %s', async (query) => {
   const { manager, listEvents } = await arrangeTwoEvents();
 
   expect((await listEvents(query)).items).toMatchObject([{ user: { id: manager.id } }]);
+});
+
+it('filters by a search that matches too many people to list their ids', async () => {
+  const { db, company, manager, listEvents } = await arrangeTwoEvents();
+  await Promise.all(
+    Array.from({ length: MAX_SPARSE_ID_COUNT + 1 }, () =>
+      insertUser(db, company, { displayName: 'Zoe Adams' }),
+    ),
+  );
+
+  expect((await listEvents('search=zoe')).items).toMatchObject([{ user: { id: manager.id } }]);
 });
 
 it('continues after the cursor among events of one instant', async () => {

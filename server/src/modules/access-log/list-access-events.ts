@@ -1,7 +1,8 @@
-import { and, desc, eq, inArray, or, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, or, sql, type Column } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 import type { ActorContext } from '../../context.js';
+import { findSparseIds, matchAnyId } from '../../db/queries.js';
 import { buildPage, parseCursor } from '../../http/pagination.js';
 import { instantSchema } from '../../http/schemas.js';
 import { requireRole } from '../auth/actor.js';
@@ -15,12 +16,15 @@ const cursorSchema = z.tuple([instantSchema, z.int()]);
 const actors = alias(users, 'actors');
 
 /** Finds the people first, so that an event that does not match costs no join. */
-function matchUserOrActor(context: ActorContext, search: string) {
-  const userIds = context.db
+async function matchUserOrActor(context: ActorContext, search: string) {
+  const matches = context.db
     .select({ id: users.id })
     .from(users)
     .where(matchUserFilter(context, { search }));
-  return or(inArray(accessEvents.userId, userIds), inArray(accessEvents.actorId, userIds));
+  const userIds = await findSparseIds(context.db, matches);
+  const matchPerson = (column: Column) =>
+    userIds ? matchAnyId(column, userIds) : inArray(column, matches);
+  return or(matchPerson(accessEvents.userId), matchPerson(accessEvents.actorId));
 }
 
 /** Newest first. */
@@ -46,7 +50,7 @@ export async function listAccessEvents(context: ActorContext, query: AccessEvent
         eq(accessEvents.companyId, actor.companyId),
         query.userId ? eq(accessEvents.userId, query.userId) : undefined,
         query.action ? eq(action, query.action) : undefined,
-        query.search ? matchUserOrActor(context, query.search) : undefined,
+        query.search ? await matchUserOrActor(context, query.search) : undefined,
         cursor && sql`(${createdAt}, ${id}) < (${cursor[0]}, ${cursor[1]})`,
       ),
     )

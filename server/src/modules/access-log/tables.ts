@@ -46,5 +46,6 @@ export const accessEvents = pgTable(
     referenceInCompany(table, table.userId, users),
     index().on(table.companyId, table.createdAt, table.id),
     index().on(table.userId),
+    index().on(table.actorId),
   ],
 );

@@ -19,10 +19,14 @@ export function matchOverdue({ actor, now }: ActorContext): SQL<boolean> {
   return sql`(${isWritable} and coalesce(${stageDueDate} < ${today}::date, false))`;
 }
 
-/** The SQL form of the `submit` action of `listAllowedActions`, for sorting and counting. */
+/**
+ * The SQL form of the `submit` action of `listAllowedActions`, for sorting and counting.
+ * It avoids `case`, whose share of the rows the planner cannot estimate.
+ */
 export function matchActorTurn(actor: Actor): SQL<boolean> {
-  return sql`(${isWritable} and case
-    when ${evaluations.userId} = ${actor.id} then ${evaluations.stage} in ('goals', 'self')
-    when ${evaluations.stage} = 'first' then ${evaluations.evaluatorId} = ${actor.id}
-    else ${evaluations.stage} = 'final' and ${actor.role === 'admin'} end)`;
+  const { stage, userId, evaluatorId } = evaluations;
+  return sql`(${isWritable} and (
+    (${stage} in ('goals', 'self') and ${userId} = ${actor.id})
+    or (${stage} = 'first' and ${evaluatorId} = ${actor.id})
+    or (${stage} = 'final' and ${userId} <> ${actor.id} and ${actor.role === 'admin'})))`;
 }

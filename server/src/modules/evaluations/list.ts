@@ -1,10 +1,13 @@
-import { and, count, desc, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, isNotNull, not, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { ActorContext } from '../../context.js';
-import { getOnlyRow, matchAnyId, matchSearch } from '../../db/queries.js';
-import { buildPage, parseCursor } from '../../http/pagination.js';
+import { getGroupedPage } from '../../db/grouped-page.js';
+import { findSparseIds, getOnlyRow, matchAnyId } from '../../db/queries.js';
+import { parseCursor } from '../../http/pagination.js';
 import { createTextSchema, idSchema } from '../../http/schemas.js';
+import type { Actor } from '../auth/actor.js';
 import { periods } from '../periods/tables.js';
+import { matchUserSearch } from '../users/search.js';
 import { users } from '../users/tables.js';
 import { matchActorTurn, matchOverdue } from './conditions.js';
 import { buildSummary, selectEvaluationRecords } from './records.js';
@@ -12,7 +15,7 @@ import type { EvaluationPage, EvaluationQuery } from './schemas.js';
 import { evaluations } from './tables.js';
 import { matchReadableEvaluations } from './visibility.js';
 
-const cursorSchema = z.tuple([z.int32(), z.int32(), createTextSchema(200), idSchema]);
+const cursorSchema = z.tuple([z.int32(), createTextSchema(200), z.int32(), idSchema]);
 
 function matchFlag(condition: SQL, value: boolean | undefined): SQL | undefined {
   return value === undefined ? undefined : sql`(${condition}) = ${value}`;
@@ -27,46 +30,60 @@ function matchFilters(context: ActorContext, query: EvaluationQuery): SQL | unde
     query.storeId ? eq(users.storeId, query.storeId) : undefined,
     query.evaluatorId ? eq(evaluations.evaluatorId, query.evaluatorId) : undefined,
     query.stage && eq(evaluations.stage, query.stage),
-    query.search ? matchSearch(users.searchText, query.search) : undefined,
+    query.search ? matchUserSearch(query.search) : undefined,
     matchFlag(matchOverdue(context), query.overdue),
     matchFlag(isNotNull(evaluations.cancelledAt), query.cancelled),
     matchFlag(eq(evaluations.userId, context.actor.id), query.own),
   );
 }
 
-/** Sorts narrow rows, so that only the evaluations of the page are loaded whole. */
-async function getSortKeyPage(context: ActorContext, query: EvaluationQuery) {
-  const cursor = parseCursor(query.cursor, cursorSchema);
-  const priority = sql<number>`case
-    when ${matchActorTurn(context.actor)} then 0
-    when ${evaluations.cancelledAt} is not null then 3
-    when ${evaluations.stage} = 'done' or ${periods.status} = 'closed' then 2
-    else 1 end`;
-  // Ascends as the start descends, because a row comparison needs one direction for all its columns.
-  const periodOrder = sql<number>`(date '2200-01-01' - ${periods.start})`;
-  const rows = await context.db
-    .select({ priority, periodOrder, userName: users.displayName, id: evaluations.id })
-    .from(evaluations)
-    .innerJoin(users, eq(users.id, evaluations.userId))
-    .innerJoin(periods, eq(periods.id, evaluations.periodId))
-    .where(
-      and(
-        matchFilters(context, query),
-        cursor &&
-          sql`(${priority}, ${periodOrder}, ${users.displayName}, ${evaluations.id}) > ${cursor}`,
-      ),
-    )
-    .orderBy(priority, periodOrder, users.displayName, evaluations.id)
-    .limit(query.limit + 1);
-  return buildPage(rows, query.limit, (row) => [
-    row.priority,
-    row.periodOrder,
-    row.userName,
-    row.id,
-  ]);
+const source = sql`${evaluations}
+  join ${users} on ${users.id} = ${evaluations.userId} and ${users.companyId} = ${evaluations.companyId}
+  join ${periods} on ${periods.id} = ${evaluations.periodId}`;
+
+/** The planner cannot estimate how many rows are overdue, or where in the name order a search matches. */
+async function buildCondition(context: ActorContext, query: EvaluationQuery) {
+  const condition = matchFilters(context, query);
+  if (!query.overdue && !query.search) return condition;
+  const matches = sql`select ${evaluations.id} from ${source} where ${condition}`;
+  const ids = await findSparseIds(context.db, matches);
+  return ids ? matchAnyId(evaluations.id, ids) : condition;
 }
 
-async function countEvaluations(context: ActorContext, query: EvaluationQuery) {
+/** The reader's turn, then those in progress, finished and cancelled. */
+function buildGroups(actor: Actor) {
+  const isActorTurn = matchActorTurn(actor);
+  const isFinished = sql`(${evaluations.stage} = 'done' or ${periods.status} = 'closed')`;
+  const isCancelled = isNotNull(evaluations.cancelledAt);
+  return [
+    isActorTurn,
+    and(not(isCancelled), not(isFinished), not(isActorTurn)),
+    and(not(isCancelled), isFinished),
+    isCancelled,
+  ];
+}
+
+/** Orders each group by name, then by newest period. */
+async function loadPage(context: ActorContext, query: EvaluationQuery, condition: SQL | undefined) {
+  // Ascends as the start descends, because a row comparison needs one direction for all its columns.
+  const periodOrder = sql`(date '2200-01-01' - ${periods.start})`;
+  const { ids, nextCursor } = await getGroupedPage(context.db, {
+    id: evaluations.id,
+    source,
+    condition,
+    groups: buildGroups(context.actor),
+    sortColumns: [users.displayName, periodOrder, evaluations.id],
+    cursor: parseCursor(query.cursor, cursorSchema),
+    limit: query.limit,
+  });
+  const records = await selectEvaluationRecords(context).where(matchAnyId(evaluations.id, ids));
+  const items = records
+    .sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id))
+    .map((record) => buildSummary(context.actor, record));
+  return { items, nextCursor };
+}
+
+async function countEvaluations(context: ActorContext, condition: SQL | undefined) {
   const countWhere = (condition: SQL) => sql`count(*) filter (where ${condition})`.mapWith(Number);
   const rows = await context.db
     .select({
@@ -79,7 +96,7 @@ async function countEvaluations(context: ActorContext, query: EvaluationQuery) {
     // A left join, which PostgreSQL drops when no condition reads `users`.
     .leftJoin(users, eq(users.id, evaluations.userId))
     .innerJoin(periods, eq(periods.id, evaluations.periodId))
-    .where(matchFilters(context, query));
+    .where(condition);
   return getOnlyRow(rows);
 }
 
@@ -91,20 +108,15 @@ function listPeriodOptions({ db, actor }: ActorContext) {
     .orderBy(desc(periods.start), periods.name);
 }
 
-/** Orders by the reader's turn, in progress, finished and cancelled; then by newest period and by name. */
 export async function listEvaluations(
   context: ActorContext,
   query: EvaluationQuery,
 ): Promise<EvaluationPage> {
+  const condition = await buildCondition(context, query);
   const [page, counts, periodOptions] = await Promise.all([
-    getSortKeyPage(context, query),
-    countEvaluations(context, query),
+    loadPage(context, query, condition),
+    countEvaluations(context, condition),
     listPeriodOptions(context),
   ]);
-  const ids = page.items.map(({ id }) => id);
-  const records = await selectEvaluationRecords(context).where(matchAnyId(evaluations.id, ids));
-  const items = records
-    .sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id))
-    .map((record) => buildSummary(context.actor, record));
-  return { items, nextCursor: page.nextCursor, counts, periods: periodOptions };
+  return { ...page, counts, periods: periodOptions };
 }

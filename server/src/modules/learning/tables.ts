@@ -43,6 +43,9 @@ export const videoProgress = pgTable(
     referenceInCompany(table, table.videoId, videos).onDelete('cascade'),
     referenceInCompany(table, table.userId, users),
     check('video_progress_position', sql`${table.positionSec} >= 0`),
+    index('video_progress_completed_index')
+      .on(table.videoId, table.userId)
+      .where(sql`${table.completedAt} is not null`),
   ],
 );
 

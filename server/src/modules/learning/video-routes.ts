@@ -17,7 +17,8 @@ import {
   viewerPageSchema,
   viewerQuerySchema,
 } from './schemas.js';
-import { listVideoViewers, saveVideoProgress } from './video-progress.js';
+import { saveVideoProgress } from './video-progress.js';
+import { listVideoViewers } from './video-viewers.js';
 import { createVideo, deleteVideo, getVideo, listVideos, updateVideo } from './videos.js';
 
 export const videoRoutes = createRouter();

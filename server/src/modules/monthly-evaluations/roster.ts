@@ -1,123 +1,62 @@
 /** The people whom a manager or admin evaluates in a month, with those still to do first. */
-import { and, eq, isNotNull, isNull, ne, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, ne, not, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 import type { ActorContext } from '../../context.js';
 import { addMonths, getLastDateOfMonth, getLocalDate, getMonth } from '../../dates.js';
-import { getOnlyRow, matchAnyId, matchSearch } from '../../db/queries.js';
-import { buildPage, parseCursor } from '../../http/pagination.js';
+import { getGroupedPage } from '../../db/grouped-page.js';
+import { matchAnyId } from '../../db/queries.js';
+import { parseCursor } from '../../http/pagination.js';
 import { createTextSchema, idSchema } from '../../http/schemas.js';
-import { requireRole } from '../auth/actor.js';
+import { requireRole, type Actor } from '../auth/actor.js';
 import { criteriaVersions } from '../criteria/tables.js';
 import { courses, grades, stores } from '../organization/tables.js';
+import { matchUserSearch } from '../users/search.js';
 import { users } from '../users/tables.js';
+import { selectUserTimeZone } from '../users/time-zone.js';
 import { matchEvaluablePeople } from './access.js';
 import { loadMonthlyEvaluations } from './queries.js';
 import type { RosterPage, RosterQuery } from './schemas.js';
 import { monthlyEvaluations } from './tables.js';
 
-const groups = { toDo: 0, done: 1, noCriteria: 2 };
 const previous = alias(monthlyEvaluations, 'previous');
 const cursorSchema = z.tuple([z.int32(), createTextSchema(1000), idSchema]);
 
-/** Joins each person to their evaluation of `month` and to their published criteria. */
-function selectRoster({ db, actor }: ActorContext, month: string, condition?: SQL) {
-  const published = db
-    .selectDistinctOn([criteriaVersions.gradeId, criteriaVersions.courseId], {
-      id: criteriaVersions.id,
-      gradeId: criteriaVersions.gradeId,
-      courseId: criteriaVersions.courseId,
-    })
-    .from(criteriaVersions)
-    .where(eq(criteriaVersions.companyId, actor.companyId))
-    .orderBy(criteriaVersions.gradeId, criteriaVersions.courseId, sql`version desc`)
-    .as('published');
-  const hadJoined = or(
-    isNull(users.joinedAt),
-    sql`(${users.joinedAt} at time zone ${actor.timeZone})::date <= ${getLastDateOfMonth(month)}`,
-  );
-  // An admin without criteria is the usual case, not a gap to report every month.
-  const isExpected = and(
-    eq(users.status, 'active'),
-    hadJoined,
-    or(ne(users.role, 'admin'), isNotNull(published.id)),
-  );
+const criteriaVersionsOfUser = sql`${criteriaVersions}
+  where ${criteriaVersions.gradeId} = ${users.gradeId} and ${criteriaVersions.courseId} = ${users.courseId}`;
 
+/** No zone is a day ahead of UTC, so only a later instant needs the lookup of the user's zone. */
+function matchJoinedBy(actor: Actor, date: string): SQL {
+  return sql`(${users.joinedAt} is null or ${users.joinedAt} < ${date}::date
+    or (${users.joinedAt} at time zone ${selectUserTimeZone(actor)})::date <= ${date})`;
+}
+
+function buildGroups(actor: Actor, month: string) {
+  const hasCriteria = sql`exists (select from ${criteriaVersionsOfUser})`;
+  const isEvaluated = sql`exists (select from ${monthlyEvaluations}
+    where ${monthlyEvaluations.companyId} = ${actor.companyId}
+      and ${monthlyEvaluations.userId} = ${users.id} and ${monthlyEvaluations.month} = ${month})`;
+  const isAwaited = and(
+    eq(users.status, 'active'),
+    matchJoinedBy(actor, getLastDateOfMonth(month)),
+    not(isEvaluated),
+  );
+  return {
+    toDo: and(isAwaited, hasCriteria),
+    done: isEvaluated,
+    // An admin without criteria is the usual case, not a gap to report every month.
+    noCriteria: and(isAwaited, not(hasCriteria), ne(users.role, 'admin')),
+  };
+}
+
+function loadPeople({ db, actor }: ActorContext, month: string, userIds: string[]) {
   return db
     .select({
       userId: users.id,
       userName: users.displayName,
-      storeId: users.storeId,
-      gradeId: users.gradeId,
-      courseId: users.courseId,
-      criteriaVersionId: sql<
-        string | null
-      >`coalesce(${monthlyEvaluations.criteriaVersionId}, ${published.id})`.as('set_id'),
-      group: sql<number>`case
-        when ${monthlyEvaluations.id} is not null then ${groups.done}::int
-        when ${published.id} is null then ${groups.noCriteria}::int
-        else ${groups.toDo}::int end`.as('roster_group'),
-    })
-    .from(users)
-    .leftJoin(
-      monthlyEvaluations,
-      and(
-        eq(monthlyEvaluations.companyId, actor.companyId),
-        eq(monthlyEvaluations.userId, users.id),
-        eq(monthlyEvaluations.month, month),
-      ),
-    )
-    .leftJoin(
-      published,
-      and(eq(published.gradeId, users.gradeId), eq(published.courseId, users.courseId)),
-    )
-    .where(
-      and(matchEvaluablePeople(actor), or(isNotNull(monthlyEvaluations.id), isExpected), condition),
-    )
-    .as('roster');
-}
-
-export async function countRoster(context: ActorContext, month: string, condition?: SQL) {
-  const roster = selectRoster(context, month, condition);
-  const countGroup = (group: number) =>
-    sql<number>`count(*) filter (where ${roster.group} = ${group})::int`;
-  return getOnlyRow(
-    await context.db
-      .select({ toDoCount: countGroup(groups.toDo), doneCount: countGroup(groups.done) })
-      .from(roster),
-  );
-}
-
-export async function getRoster(context: ActorContext, query: RosterQuery): Promise<RosterPage> {
-  const { db, actor, now } = context;
-  const { month, storeId, userId, search, limit } = query;
-  requireRole(actor, 'manager', 'admin');
-  const after = parseCursor(query.cursor, cursorSchema);
-  const condition = and(
-    storeId ? eq(users.storeId, storeId) : undefined,
-    userId ? eq(users.id, userId) : undefined,
-    search ? matchSearch(users.searchText, search) : undefined,
-  );
-
-  const everyone = selectRoster(context, month, condition);
-  // Cuts the page first, so that only its people are joined to their units and last month's evaluation.
-  const roster = db
-    .select()
-    .from(everyone)
-    .where(
-      after &&
-        sql`(${everyone.group}, ${everyone.userName}, ${everyone.userId}) > (${after[0]}, ${after[1]}, ${after[2]})`,
-    )
-    .orderBy(sql`${everyone.group}`, everyone.userName, everyone.userId)
-    .limit(limit + 1)
-    .as('roster_page');
-  const rows = await db
-    .select({
-      userId: roster.userId,
-      userName: roster.userName,
-      group: roster.group,
-      criteriaVersionId: roster.criteriaVersionId,
-      timeZone: stores.timeZone,
+      publishedVersionId: sql<string | null>`(select ${criteriaVersions.id}
+        from ${criteriaVersionsOfUser} order by ${criteriaVersions.version} desc limit 1)`,
+      timeZone: sql<string>`coalesce(${stores.timeZone}, ${actor.companyTimeZone})`,
       storeName: stores.name,
       gradeName: grades.name,
       courseName: courses.name,
@@ -127,44 +66,79 @@ export async function getRoster(context: ActorContext, query: RosterQuery): Prom
         note: previous.note,
       },
     })
-    .from(roster)
-    .leftJoin(stores, eq(stores.id, roster.storeId))
-    .leftJoin(grades, eq(grades.id, roster.gradeId))
-    .leftJoin(courses, eq(courses.id, roster.courseId))
+    .from(users)
+    .leftJoin(stores, eq(stores.id, users.storeId))
+    .leftJoin(grades, eq(grades.id, users.gradeId))
+    .leftJoin(courses, eq(courses.id, users.courseId))
     .leftJoin(
       previous,
-      and(eq(previous.userId, roster.userId), eq(previous.month, addMonths(month, -1))),
+      and(eq(previous.userId, users.id), eq(previous.month, addMonths(month, -1))),
     )
-    .orderBy(sql`${roster.group}`, roster.userName, roster.userId);
-  const page = buildPage(rows, limit, (row) => [row.group, row.userName, row.userId]);
+    .where(matchAnyId(users.id, userIds));
+}
 
-  const userIds = page.items.map((row) => row.userId);
-  const evaluations = await loadMonthlyEvaluations(
-    context,
-    and(eq(monthlyEvaluations.month, month), matchAnyId(monthlyEvaluations.userId, userIds)),
-    limit,
-  );
-  const setIds = page.items.flatMap((row) => row.criteriaVersionId ?? []);
-  const criteriaSets = await db
-    .select({
-      id: criteriaVersions.id,
-      version: criteriaVersions.version,
-      criteria: criteriaVersions.criteria,
-    })
-    .from(criteriaVersions)
-    .where(matchAnyId(criteriaVersions.id, setIds));
-
-  return {
-    ...(await countRoster(context, month, condition)),
-    criteriaSets,
-    nextCursor: page.nextCursor,
-    items: page.items.map(({ group, timeZone, ...row }) => {
-      const hasStarted = month <= getMonth(getLocalDate(now, timeZone ?? actor.companyTimeZone));
+/** Returns the entries of `userIds`, in that order, and the criteria that they name. */
+async function loadEntries(context: ActorContext, month: string, userIds: string[]) {
+  const [people, evaluations] = await Promise.all([
+    loadPeople(context, month, userIds),
+    loadMonthlyEvaluations(
+      context,
+      and(eq(monthlyEvaluations.month, month), matchAnyId(monthlyEvaluations.userId, userIds)),
+      userIds.length,
+    ),
+  ]);
+  const items: RosterPage['items'] = people
+    .sort((a, b) => userIds.indexOf(a.userId) - userIds.indexOf(b.userId))
+    .map(({ publishedVersionId, timeZone, ...person }) => {
+      const evaluation = evaluations.find(({ userId }) => userId === person.userId) ?? null;
+      const hasStarted = month <= getMonth(getLocalDate(context.now, timeZone));
       return {
-        ...row,
-        evaluation: evaluations.find((evaluation) => evaluation.userId === row.userId) ?? null,
-        allowedActions: group === groups.toDo && hasStarted ? ['create'] : [],
+        ...person,
+        evaluation,
+        criteriaVersionId: evaluation?.criteriaVersionId ?? publishedVersionId,
+        allowedActions: !evaluation && publishedVersionId && hasStarted ? ['create'] : [],
       };
-    }),
-  };
+    });
+
+  const { id, version, criteria } = criteriaVersions;
+  const versionIds = items.flatMap((entry) => entry.criteriaVersionId ?? []);
+  const criteriaSets = await context.db
+    .select({ id, version, criteria })
+    .from(criteriaVersions)
+    .where(matchAnyId(id, versionIds));
+  return { items, criteriaSets };
+}
+
+export async function getRoster(context: ActorContext, query: RosterQuery): Promise<RosterPage> {
+  const { db, actor } = context;
+  const { month, storeId, userId, search, limit } = query;
+  requireRole(actor, 'manager', 'admin');
+  const cursor = parseCursor(query.cursor, cursorSchema);
+  const condition = and(
+    matchEvaluablePeople(actor),
+    storeId ? eq(users.storeId, storeId) : undefined,
+    userId ? eq(users.id, userId) : undefined,
+    search ? matchUserSearch(search) : undefined,
+  );
+  const { toDo, done, noCriteria } = buildGroups(actor, month);
+
+  async function loadPage() {
+    const { ids, nextCursor } = await getGroupedPage(db, {
+      id: users.id,
+      source: sql`${users}`,
+      condition,
+      groups: [toDo, done, noCriteria],
+      sortColumns: [users.displayName, users.id],
+      cursor,
+      limit,
+    });
+    return { ...(await loadEntries(context, month, ids)), nextCursor };
+  }
+
+  const [page, toDoCount, doneCount] = await Promise.all([
+    loadPage(),
+    db.$count(users, and(condition, toDo)),
+    db.$count(users, and(condition, done)),
+  ]);
+  return { ...page, toDoCount, doneCount };
 }

@@ -8,11 +8,11 @@ import { criteriaVersions } from '../criteria/tables.js';
 import { evaluations } from '../evaluations/tables.js';
 import { sendNotifications } from '../notifications/send-notifications.js';
 import { courses, grades, stores } from '../organization/tables.js';
+import { matchAfterPerson } from '../users/person-cursor.js';
 import { users } from '../users/tables.js';
 import { loadEvaluatorPool, personFields } from './evaluator-pool.js';
 import { findDefaultEvaluator } from './evaluator-rules.js';
 import { buildStartNotification } from './messages.js';
-import { matchAfterPerson } from './person-cursor.js';
 import { getPeriod, lockOpenPeriod } from './period-lookup.js';
 import type { Candidate, CandidateQuery, Enrollment, ExclusionReason } from './schemas.js';
 

@@ -9,6 +9,7 @@ import { canManageStore, requireRole } from '../auth/actor.js';
 import { EXPIRY_WARNING_DAYS, getExpiry } from './expiry.js';
 import type { UserFields, UserFilter, UserQuery, UserSummary } from './schemas.js';
 import { users } from './tables.js';
+import { selectUserTimeZone } from './time-zone.js';
 
 const cursorSchema = z.tuple([createTextSchema(2000), idSchema]);
 
@@ -16,34 +17,32 @@ const cursorSchema = z.tuple([createTextSchema(2000), idSchema]);
  * Planned for one page, a search walks the name order and expects its matches early, although every Zoe is at the
  * end. Planned for this many rows, it walks only when many users match. Rows beyond the page are never read.
  */
-const PLANNED_ROW_COUNT = 500;
+const SEARCH_PLAN_ROW_COUNT = 500;
 
 type UserRow = UserFields & { searchText: string; daysLeft: number | null };
 
-/** Keeps every qualification that may have a warning in some store: no zone is more than a day ahead of UTC. */
-function matchNearExpiry(now: Date): SQL {
-  return sql`qualifications.expires <= ${addDays(now.toISOString().slice(0, 10), EXPIRY_WARNING_DAYS + 1)}`;
+/** The last date with a warning in UTC, moved by `dayOffset`. No store's date differs from UTC's by more than a day. */
+function getWarningBound(now: Date, dayOffset: 1 | -1): string {
+  return addDays(now.toISOString().slice(0, 10), EXPIRY_WARNING_DAYS + dayOffset);
 }
 
-/** Days until the first near expiry of a qualification of `users`, in their store's zone. A leaver has none. */
+/** Days until `qualifications` expires, in the zone of the store of `users`. */
 function selectDaysLeft({ actor, now }: ActorContext): SQL {
-  const timeZone = sql`coalesce((select time_zone from stores where id = users.store_id), ${actor.companyTimeZone})`;
-  return sql`(
-    select expires - (${now}::timestamptz at time zone ${timeZone})::date
-    from qualifications
-    where user_id = users.id and users.status <> 'disabled' and ${matchNearExpiry(now)}
-    order by expires limit 1)`;
+  return sql`expires - (${now}::timestamptz at time zone ${selectUserTimeZone(actor)})::date`;
 }
 
-function matchExpiryWarning(context: ActorContext): SQL {
-  return sql`users.id in (
-    select user_id from qualifications
-    where company_id = ${context.actor.companyId} and ${matchNearExpiry(context.now)}
-  ) and ${selectDaysLeft(context)} <= ${EXPIRY_WARNING_DAYS}`;
+/** The qualifications of `users` that have a warning. A leaver has none. Only dates near the bound need the zone. */
+function selectExpiringQualifications(context: ActorContext): SQL {
+  const { actor, now } = context;
+  return sql`qualifications
+    where company_id = ${actor.companyId} and user_id = users.id and users.status <> 'disabled'
+      and expires <= ${getWarningBound(now, 1)}
+      and case when expires <= ${getWarningBound(now, -1)} then true
+        else ${selectDaysLeft(context)} <= ${EXPIRY_WARNING_DAYS} end`;
 }
 
 /** A search too short for the trigram index gets a redundant condition that the character index can serve. */
-function matchSearchText(search: string): SQL | undefined {
+export function matchUserSearch(search: string): SQL | undefined {
   const hasEachCharacter = sql`string_to_array(users.search_text, null) @> string_to_array(fold_for_search(${search}), null)`;
   const hasTrigram = /[\p{L}\p{N}]{3}/u.test(search);
   return and(matchSearch(users.searchText, search), hasTrigram ? undefined : hasEachCharacter);
@@ -53,13 +52,15 @@ function matchSearchText(search: string): SQL | undefined {
 export function matchUserFilter(context: ActorContext, filter: UserFilter): SQL | undefined {
   return and(
     eq(users.companyId, context.actor.companyId),
-    filter.search ? matchSearchText(filter.search) : undefined,
+    filter.search ? matchUserSearch(filter.search) : undefined,
     filter.storeId ? eq(users.storeId, filter.storeId) : undefined,
     filter.gradeId ? eq(users.gradeId, filter.gradeId) : undefined,
     filter.courseId ? eq(users.courseId, filter.courseId) : undefined,
     filter.role && eq(users.role, filter.role),
     filter.status && eq(users.status, filter.status),
-    filter.expiring ? matchExpiryWarning(context) : undefined,
+    filter.expiring
+      ? sql`exists (select from ${selectExpiringQualifications(context)})`
+      : undefined,
   );
 }
 
@@ -73,10 +74,11 @@ async function selectUserRows(context: ActorContext, query: UserQuery): Promise<
       from users
       where ${and(matchUserFilter(context, query), isAfterCursor)}
       order by search_text, id
-      limit ${PLANNED_ROW_COUNT}
+      limit ${query.search ? SEARCH_PLAN_ROW_COUNT : query.limit + 1}
     )
     select id, email, display_name as "displayName", role, status, store_id as "storeId", grade_id as "gradeId",
-      course_id as "courseId", search_text as "searchText", ${selectDaysLeft(context)} as "daysLeft"
+      course_id as "courseId", search_text as "searchText",
+      (select ${selectDaysLeft(context)} from ${selectExpiringQualifications(context)} order by expires limit 1) as "daysLeft"
     from (select * from matches limit ${query.limit + 1}) as users
     order by search_text, id`);
   return rows;

@@ -2,7 +2,7 @@ import { sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import { parseCursor } from '../../http/pagination.js';
 import { createTextSchema, idSchema } from '../../http/schemas.js';
-import { users } from '../users/tables.js';
+import { users } from './tables.js';
 
 const cursorSchema = z.tuple([createTextSchema(1000), idSchema]);
 

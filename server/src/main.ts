@@ -11,6 +11,11 @@ await runCommand(async () => {
   await probe.end();
 
   const dependencies = createDependencies(config);
+  // graphile-worker does not await the query that records a job's result. By default, losing that connection would
+  // end the process. The job stays locked until `unlockAbandonedJobs` releases it.
+  process.on('unhandledRejection', (error) => {
+    dependencies.logger.error({ error }, 'Unhandled rejection');
+  });
   const server = await startServer(createApp(dependencies).fetch, dependencies);
   dependencies.logger.info({ port: server.port }, 'Server started');
 

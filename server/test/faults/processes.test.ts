@@ -17,6 +17,11 @@ const cleanups: (() => Promise<unknown>)[] = [];
 
 afterEach(async () => {
   for (const cleanUp of cleanups.splice(0).reverse()) await cleanUp();
+  // A job that a killed process left behind would send its mail to the next test's receiver.
+  await makeJobsDue();
+  await server.db.execute(
+    sql`select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs))`,
+  );
 });
 
 async function arrangeScenario() {
@@ -132,6 +137,25 @@ it('recovers without a restart when its database connections are cut mid-stream'
   expect(retryIds).toHaveLength(scenario.writes.length);
   expect((await scenario.listInviteIds()).sort()).toEqual(retryIds.sort());
   await waitForMails(scenario.smtpReceiver, scenario.writes);
+});
+
+it('keeps running jobs after losing the connection that records a finished one', async () => {
+  const scenario = await arrangeScenario();
+  const process = await scenario.startProcess();
+  // A sequence, because the terminated transaction rolls back any other record of the fault.
+  await server.db.execute(sql`
+    create sequence deletion_count;
+    create function terminate_first_deletion() returns trigger language plpgsql as $$ begin
+      if nextval('public.deletion_count') = 1 then perform pg_terminate_backend(pg_backend_pid()); end if;
+      return old;
+    end $$;
+    create trigger terminate_first_deletion before delete on graphile_worker._private_jobs
+      for each row execute function terminate_first_deletion()`);
+
+  await scenario.sendAll(process);
+
+  await waitForMails(scenario.smtpReceiver, scenario.writes);
+  expect(await process.stop()).toBe(0);
 });
 
 it('accepts writes while SMTP is stopped and mails them once it is back', async () => {

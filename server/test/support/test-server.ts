@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { sql } from 'drizzle-orm';
 import { runOnce } from 'graphile-worker';
-import { afterAll, beforeEach, inject } from 'vitest';
+import { afterAll, beforeEach, inject, vi } from 'vitest';
 import { createTemporaryDatabase, dropDatabase } from '../../dev/databases.js';
 import { createDevelopmentConfig } from '../../dev/development-config.js';
 import { FakeMailer } from '../../dev/FakeMailer.js';
@@ -62,6 +62,8 @@ export async function startTestServer(environment: NodeJS.ProcessEnv = {}) {
   const httpServer = await startHttpServer(createApp(dependencies).fetch, config);
   const url = `http://127.0.0.1:${httpServer.port}`;
 
+  const countLockedJobs = () => db.$count(sql`graphile_worker.jobs`, sql`locked_at is not null`);
+
   beforeEach(() => {
     fakes.clock.set(TEST_INSTANT);
     fakes.mailer.isFailing = false;
@@ -89,6 +91,11 @@ export async function startTestServer(environment: NodeJS.ProcessEnv = {}) {
         sql`select graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), now())`,
       );
       await runOnce(buildWorkerOptions(dependencies));
+      // `runOnce` does not await the queries that record the results.
+      await vi.waitUntil(async () => (await countLockedJobs()) === 0, {
+        timeout: 20_000,
+        interval: 5,
+      });
     },
     runScheduledJob: (job: Job) => job.run(createContext(dependencies), {}),
   };

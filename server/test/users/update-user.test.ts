@@ -37,6 +37,22 @@ describe('details', () => {
     });
   });
 
+  it.each([
+    { status: 'invited', displayName: 'mnia', expectedName: 'mina' },
+    { status: 'invited', displayName: 'Mina Sato', expectedName: 'Mina Sato' },
+    { status: 'active', displayName: 'mnia', expectedName: 'mnia' },
+  ] as const)(
+    'names the $status user $displayName $expectedName once their address is corrected',
+    async ({ status, displayName, expectedName }) => {
+      const { admin, addUser } = await createTestCompany(server);
+      const user = await addUser({ status, displayName, email: 'mnia@example.com' });
+
+      const { body } = await updateUser(admin, user, { email: 'mina@example.com' });
+
+      expect(body.displayName).toBe(expectedName);
+    },
+  );
+
   it("rejects another user's address in any case", async () => {
     const { admin, manager, staff } = await createTestCompany(server);
 

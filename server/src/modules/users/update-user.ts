@@ -6,6 +6,7 @@ import { createFieldError, createNotFoundError } from '../../errors.js';
 import { recordAccessEvents } from '../access-log/record-access-events.js';
 import { requireRole } from '../auth/actor.js';
 import { endUserAccess, handleEmailChange } from '../auth/user-access.js';
+import { getFallbackName } from '../invites/rules.js';
 import { stores } from '../organization/tables.js';
 import { lockAssignments } from '../periods/assignments.js';
 import { applyUserChangeToEvaluations } from '../periods/user-change.js';
@@ -56,6 +57,13 @@ async function saveEmail(context: ActorContext, { id, email }: User): Promise<vo
   await handleEmailChange(context, { id });
 }
 
+/** Someone invited without a name is named after their address, so the name follows a corrected address. */
+function resolveDisplayName(before: User, { displayName, email }: UpdateUserInput): string {
+  const hasFallbackName =
+    before.status === 'invited' && before.displayName === getFallbackName(before.email);
+  return displayName ?? (email && hasFallbackName ? getFallbackName(email) : before.displayName);
+}
+
 /** The one path by which a user's details, role or status change, with everything that follows from it. */
 export async function applyUserChange(context: ActorContext, id: string, input: UpdateUserInput) {
   const { db, actor } = context;
@@ -63,7 +71,11 @@ export async function applyUserChange(context: ActorContext, id: string, input: 
   // The lock covers the whole company, so two admins who act on each other are checked one after the other.
   await lockAssignments(context);
   const before = await lockCompanyUser(context, id);
-  const values = { ...input, status: resolveStatus(before, input.status) };
+  const values = {
+    ...input,
+    displayName: resolveDisplayName(before, input),
+    status: resolveStatus(before, input.status),
+  };
   const after = { ...before, ...values };
   await checkUserChange(context, before, after);
 

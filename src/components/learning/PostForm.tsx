@@ -3,6 +3,7 @@ import { Controller, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { PhotoField } from '@/components/media/PhotoField';
 import { Button } from '@/components/ui/Button';
+import { DiscardDraftButton } from '@/components/ui/DraftNotice';
 import { Screen } from '@/components/ui/Screen';
 import { FormSelectField } from '@/components/ui/SelectField';
 import { FormTextField } from '@/components/ui/TextField';
@@ -14,7 +15,6 @@ import { useLeaveAfterWrite } from '@/hooks/learning/useLeaveAfterWrite';
 import { buildUnitOptions, useOrganization } from '@/hooks/organization/useOrganization';
 import { useAppNavigation } from '@/navigation/types';
 import type { WriteOutcome } from '@/services/offline/writeTypes';
-import { DiscardDraftButton } from './DiscardDraftButton';
 
 interface PostFormProps {
   title: string;
@@ -46,7 +46,7 @@ export function PostForm(props: PostFormProps) {
   return (
     <Screen
       title={title}
-      actions={<DiscardDraftButton draftKey={draftKey} />}
+      actions={<DiscardDraftButton draftKey={draftKey} onDiscard={navigation.goBack} />}
       footer={
         <>
           <Button

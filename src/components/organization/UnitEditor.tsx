@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
+import { DraftNotice } from '@/components/ui/DraftNotice';
 import { QueryScreen } from '@/components/ui/QueryScreen';
 import { Screen } from '@/components/ui/Screen';
 import { FormSelectField } from '@/components/ui/SelectField';
@@ -71,6 +72,7 @@ function UnitForm({ kind, storedUnit, onClose }: UnitFormProps) {
       actions={unit.isArchived && <Badge label={t('organization.archived')} />}
       footer={<Button label={t('common.save')} fill isLoading={isSending} onPress={save} />}
     >
+      <DraftNotice draftKey={draftKey} onDiscard={onClose} />
       <FormTextField
         control={form.control}
         name="name"

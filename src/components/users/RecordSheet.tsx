@@ -3,6 +3,7 @@ import type { Control, DefaultValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { Button } from '@/components/ui/Button';
+import { DraftNotice } from '@/components/ui/DraftNotice';
 import { Sheet } from '@/components/ui/Sheet';
 import { useConfirm } from '@/contexts/FeedbackContext';
 import { useDraftForm } from '@/hooks/api/useDraft';
@@ -14,7 +15,6 @@ import {
 } from '@/hooks/users/useUserRecords';
 import type { Schemas } from '@/services/api/types';
 import { playTapHaptic } from '@/utils/haptics';
-import { DraftNotice } from './DraftNotice';
 
 interface RecordSheetProps<Values extends RecordValues> {
   kind: RecordKind;

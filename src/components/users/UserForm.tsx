@@ -4,6 +4,7 @@ import { UnitField } from '@/components/organization/UnitField';
 import { Hint } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { DraftNotice } from '@/components/ui/DraftNotice';
 import { Screen } from '@/components/ui/Screen';
 import { FormTextField } from '@/components/ui/TextField';
 import { useSession } from '@/contexts/SessionContext';
@@ -12,7 +13,6 @@ import { useDraftForm } from '@/hooks/api/useDraft';
 import { getUserDraftKey, useUserChange, type UserChangeReview } from '@/hooks/users/useUserChange';
 import type { Schemas } from '@/services/api/types';
 import { ChangeReviewSheet } from './ChangeReviewSheet';
-import { DraftNotice } from './DraftNotice';
 import { RoleField } from './RoleField';
 
 const MAX_WIDTH = 560;

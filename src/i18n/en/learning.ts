@@ -5,9 +5,6 @@ export const learning = {
   selectTitle: 'Pick something to learn',
   selectMessage: 'Choose a video or a post from the list.',
   title: 'Title',
-  discardDraft: 'Discard draft',
-  discardTitle: 'Discard this draft?',
-  discardMessage: 'What you have entered here will be lost.',
   publish: 'Publish',
   writeLabels: {
     publish: 'Publish “{{title}}”',

@@ -51,8 +51,6 @@ export const users = {
     showFewer: 'Show fewer',
   },
   records: {
-    draftRestored: 'Your unsaved changes from last time are back.',
-    discardTitle: 'Discard your changes?',
     deleteTitle: 'Delete “{{name}}”?',
     deleteMessage: 'This can’t be undone.',
     deleted: 'Deleted',

@@ -1,22 +1,23 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { DiscardDraftButton } from '@/components/learning/DiscardDraftButton';
 import { VideoFields } from '@/components/learning/VideoFields';
 import { VideoQueryScreen } from '@/components/learning/VideoQueryScreen';
 import { VideoUploadField } from '@/components/learning/VideoUploadField';
 import { Button } from '@/components/ui/Button';
+import { DiscardDraftButton } from '@/components/ui/DraftNotice';
 import { Screen } from '@/components/ui/Screen';
 import { videoFormSchema } from '@/forms/videoForm';
 import { useDraftForm } from '@/hooks/api/useDraft';
 import { useLeaveAfterWrite } from '@/hooks/learning/useLeaveAfterWrite';
 import { getVideoDraftKey, useVideoWrites } from '@/hooks/learning/useVideos';
 import { useVideoUpload } from '@/hooks/media/useVideoUpload';
-import { useRouteParams } from '@/navigation/types';
+import { useAppNavigation, useRouteParams } from '@/navigation/types';
 import type { Schemas } from '@/services/api/types';
 
 export function NewVideoScreen() {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const leaveAfterWrite = useLeaveAfterWrite();
   const { createVideo, isSending } = useVideoWrites();
   const draftKey = getVideoDraftKey();
@@ -56,7 +57,9 @@ export function NewVideoScreen() {
   return (
     <Screen
       title={t('learning.videos.add')}
-      actions={!isUploading && <DiscardDraftButton draftKey={draftKey} />}
+      actions={
+        !isUploading && <DiscardDraftButton draftKey={draftKey} onDiscard={navigation.goBack} />
+      }
       footer={
         <Button
           fill
@@ -80,6 +83,7 @@ export function NewVideoScreen() {
 
 function EditVideoForm({ video }: { video: Schemas['Video'] }) {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const leaveAfterWrite = useLeaveAfterWrite();
   const { updateVideo, isSending } = useVideoWrites();
   const { id, storagePath, title, category, description, coverPath } = video;
@@ -94,7 +98,7 @@ function EditVideoForm({ video }: { video: Schemas['Video'] }) {
   return (
     <Screen
       title={t('learning.videos.edit')}
-      actions={<DiscardDraftButton draftKey={draftKey} />}
+      actions={<DiscardDraftButton draftKey={draftKey} onDiscard={navigation.goBack} />}
       footer={<Button fill label={t('common.save')} isLoading={isSending} onPress={save} />}
     >
       <VideoFields control={form.control} />

@@ -2,7 +2,8 @@ import { once } from 'node:events';
 import { createRequire } from 'node:module';
 import { Worker } from 'node:worker_threads';
 import type { Sheet } from 'read-excel-file/node';
-import { createTableError } from './table.js';
+import { checkWorkbookSize } from './check-workbook-size.js';
+import { createDamagedWorkbookError, createTableError } from './table.js';
 
 const MAX_HEAP_MEGABYTES = 256;
 
@@ -20,14 +21,19 @@ const WORKER_SOURCE = `
  * in a far cell of a tiny file would otherwise exhaust the memory of the whole process.
  */
 export async function parseWorkbook(bytes: Buffer): Promise<Sheet[]> {
+  // Decompressed entries are buffers, which the heap limit does not cover.
+  await checkWorkbookSize(bytes);
   const worker = new Worker(WORKER_SOURCE, {
     eval: true,
     execArgv: [],
     workerData: { parserPath, bytes },
     resourceLimits: { maxOldGenerationSizeMb: MAX_HEAP_MEGABYTES },
   });
+  // With bytes after the archive's end, the parser never settles and the thread exits without a message.
+  const exitController = new AbortController();
+  worker.once('exit', () => exitController.abort());
   try {
-    const [sheets] = await once(worker, 'message');
+    const [sheets] = await once(worker, 'message', { signal: exitController.signal });
     return sheets;
   } catch (error) {
     throw (error as NodeJS.ErrnoException).code === 'ERR_WORKER_OUT_OF_MEMORY'
@@ -35,7 +41,7 @@ export async function parseWorkbook(bytes: Buffer): Promise<Sheet[]> {
           'table_too_large',
           `Workbook exceeds maxHeapMegabytes=${MAX_HEAP_MEGABYTES}`,
         )
-      : createTableError('table_damaged', 'File is not a readable XLSX workbook');
+      : createDamagedWorkbookError();
   } finally {
     await worker.terminate();
   }

@@ -2,7 +2,12 @@ import { fileTypeFromBuffer } from 'file-type';
 import { mapRowsToColumns } from './columns.js';
 import { decodeText, readDelimitedRows } from './delimited-text.js';
 import { readWorkbookRows } from './read-workbook.js';
-import { createTableError, type TableColumns, type TableRow } from './table.js';
+import {
+  createDamagedWorkbookError,
+  createTableError,
+  type TableColumns,
+  type TableRow,
+} from './table.js';
 
 /** Some writers order a workbook's entries so that it is detected as a plain ZIP archive. */
 const WORKBOOK_TYPES = ['xlsx', 'xlsm', 'zip'];
@@ -17,7 +22,7 @@ export async function readTable<Key extends string>(
   const fileType = await fileTypeFromBuffer(bytes).then(
     (type) => type?.ext ?? 'text',
     () => {
-      throw createTableError('table_damaged', 'File is truncated or damaged');
+      throw createDamagedWorkbookError();
     },
   );
   if (UNSUPPORTED_TYPES.includes(fileType)) {

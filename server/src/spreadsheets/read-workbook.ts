@@ -29,11 +29,11 @@ export async function readWorkbookRows(
     .filter((sheet) => sheet.rows.length > 0)
     .map((sheet) => ({ ...sheet, header: findHeader(sheet.rows, columns) }))
     .sort((a, b) => b.header.score - a.header.score);
-  const [best, runnerUp] = sheets;
-  if (best?.header.missingColumns.length === 0 && runnerUp?.header.score === best.header.score) {
+  const [best, secondBest] = sheets;
+  if (best?.header.missingColumns.length === 0 && secondBest?.header.score === best.header.score) {
     throw createTableError('table_sheet_ambiguous', 'Several sheets have the expected columns', {
       firstSheet: best.name,
-      secondSheet: runnerUp.name,
+      secondSheet: secondBest.name,
     });
   }
   return best?.rows ?? [];

@@ -43,3 +43,7 @@ export function createTooManyRowsError(): DomainError {
     maxRows: MAX_TABLE_ROWS,
   });
 }
+
+export function createDamagedWorkbookError(): DomainError {
+  return createTableError('table_damaged', 'File is not a readable XLSX workbook');
+}

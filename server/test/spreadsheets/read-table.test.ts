@@ -94,6 +94,14 @@ it('refuses a truncated workbook', async () => {
   });
 });
 
+it('refuses a workbook with bytes after its end', async () => {
+  const workbook = await writeWorkbook([buildWorkbook([['a@example.com', 'A']])]);
+
+  await expect(readCells(Buffer.concat([workbook, Buffer.from('<html>')]))).rejects.toMatchObject({
+    code: 'table_damaged',
+  });
+});
+
 it('refuses a workbook with a stray value in a far cell, without exhausting memory', async () => {
   const emptyRows = Array.from({ length: 20_000 }, () => []);
   const farRow = [...Array.from({ length: 16_000 }, () => null), 'stray'];

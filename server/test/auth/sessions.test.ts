@@ -55,6 +55,17 @@ it('ends the session at sign-out', async () => {
   expect((await phone.get('/me')).status).toBe(401);
 });
 
+it('gives 401 to a disabled user who replays a write', async () => {
+  const { admin, addUser } = await createTestCompany(server);
+  const { id, api } = await addUser({ role: 'admin' });
+  const createCourse = () => api.post('/courses', { name: 'Bar' }, { 'Idempotency-Key': id });
+  expect((await createCourse()).status).toBe(201);
+
+  await admin.api.patch(`/users/${id}`, { status: 'disabled' });
+
+  expect((await createCourse()).status).toBe(401);
+});
+
 it('expires an unused session and extends a used one', async () => {
   const { phone, tablet } = await createUserWithTablet();
   server.clock.advance(SESSION_IDLE_TIMEOUT_MS - DAY_MS);

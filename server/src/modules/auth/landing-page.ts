@@ -14,13 +14,13 @@ export const landingPages = [
 ];
 
 const STYLES = `
-  :root { color-scheme: light dark; --ground: #F9FAFB; --card: #FFFFFF; --inset: #F3F4F6; --line: #E5E7EB; --text: #111827; --muted: #4B5563; }
+  :root { color-scheme: light dark; --background: #F9FAFB; --card: #FFFFFF; --inset: #F3F4F6; --line: #E5E7EB; --text: #111827; --muted: #4B5563; }
   @media (prefers-color-scheme: dark) {
-    :root { --ground: #111827; --card: #1F2937; --inset: #374151; --line: #374151; --text: #F9FAFB; --muted: #D1D5DB; }
+    :root { --background: #111827; --card: #1F2937; --inset: #374151; --line: #374151; --text: #F9FAFB; --muted: #D1D5DB; }
   }
   * { box-sizing: border-box; margin: 0; }
   [hidden] { display: none !important; }
-  body { display: grid; place-items: center; min-height: 100vh; padding: 32px 20px; background: var(--ground); color: var(--text); font: 16px/1.5 -apple-system, Roboto, 'Segoe UI', sans-serif; }
+  body { display: grid; place-items: center; min-height: 100vh; padding: 32px 20px; background: var(--background); color: var(--text); font: 16px/1.5 -apple-system, Roboto, 'Segoe UI', sans-serif; }
   main, section, #actions { display: grid; gap: 16px; width: 100%; max-width: 400px; }
   header { display: grid; gap: 6px; justify-items: center; margin-bottom: 8px; text-align: center; }
   svg { margin-bottom: 12px; border-radius: 18px; background: #2563EB; }

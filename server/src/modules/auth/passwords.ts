@@ -13,7 +13,7 @@ export function verifyPassword(passwordHash: string, password: string): Promise<
   return verify(passwordHash, password.normalize('NFKC'));
 }
 
-/** Hashes a password that a user has just chosen, refusing one that a guesser would try first. */
+/** Hashes a password that a user has just chosen, refusing a common or trivial one. */
 export async function hashNewPassword(password: string, email: string): Promise<string> {
   const foldedPassword = password.normalize('NFKC').toLowerCase();
   const isOneCharacter = new Set(foldedPassword).size === 1;

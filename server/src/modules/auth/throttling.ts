@@ -50,7 +50,7 @@ export async function countAttempt(context: Context, keys: AttemptKeys): Promise
   }
 }
 
-/** Takes back the count of an attempt that succeeded. */
+/** Decrements the counters for an attempt that succeeded. */
 export async function refundAttempt(context: Context, keys: AttemptKeys): Promise<void> {
   for (const { limiter, key } of listCounters(context, keys)) await limiter.reward(key);
 }

@@ -32,8 +32,8 @@ async function reinvitePerson(context: ActorContext, input: CreateInviteInput) {
       .where(and(eq(users.companyId, companyId), eq(users.email, input.email)))
       .for('no key update'),
   );
-  const isUsersInvite = eq(invites.userId, user.id);
-  if (user.status !== 'invited' || (await findOpenInvite(context, isUsersInvite))) {
+  const inviteCondition = eq(invites.userId, user.id);
+  if (user.status !== 'invited' || (await findOpenInvite(context, inviteCondition))) {
     throw createFieldError(
       'email',
       takenEmailCodes[user.status],
@@ -53,11 +53,11 @@ async function reinvitePerson(context: ActorContext, input: CreateInviteInput) {
   await db
     .update(invites)
     .set({ invitedById: actor.id, createdAt: context.now })
-    .where(isUsersInvite);
+    .where(inviteCondition);
   await recordAccessEvents(context, [
     { companyId, actorId: actor.id, userId: user.id, action: 'invited' },
   ]);
-  return getOnlyRow(await renewInvites(context, isUsersInvite));
+  return getOnlyRow(await renewInvites(context, inviteCondition));
 }
 
 export async function createInvite(context: ActorContext, input: CreateInviteInput) {

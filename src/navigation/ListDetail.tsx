@@ -32,7 +32,9 @@ interface ListDetailProps {
   renderList(selection: Selection): ReactNode;
   renderDetail(props: DetailProps): ReactNode;
   /** Fills the detail pane while nothing is selected. Beside an empty list, only its icon shows. */
-  placeholder: EmptyStateProps;
+  placeholder?: EmptyStateProps;
+  /** Is selected in place of a placeholder, where both panes show. */
+  defaultId?: string;
   /** The list pane's share of the window's width. */
   listShare?: number;
 }
@@ -54,6 +56,7 @@ export function ListDetail({
   renderList,
   renderDetail,
   placeholder,
+  defaultId,
   listShare = 0.3,
 }: ListDetailProps) {
   const styles = useStyles();
@@ -63,10 +66,11 @@ export function ListDetail({
   const isFocused = useIsFocused();
   const isWide = useIsWide();
   const listWidth = Math.max(300, useWindowDimensions().width * listShare);
-  const selectedId = (route.params as SelectionParams)?.selectedId;
+  const routeId = (route.params as SelectionParams)?.selectedId;
+  const selectedId = routeId ?? (isWide ? defaultId : undefined);
   // A screen that was pushed for one record returns to its opener, not to a list of its own.
   const [wasPushedForDetail] = useState(
-    selectedId !== undefined && parentPane.onBack !== undefined,
+    routeId !== undefined && parentPane.onBack !== undefined,
   );
   const [isListEmpty, setIsListEmpty] = useState(false);
 
@@ -128,7 +132,7 @@ export function ListDetail({
           </PaneContext>
         </View>
       )}
-      {selectedId === undefined && isWide && (
+      {selectedId === undefined && isWide && placeholder && (
         <Placeholder {...placeholder} isListEmpty={isListEmpty} />
       )}
     </View>

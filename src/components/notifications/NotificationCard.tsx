@@ -9,7 +9,7 @@ import type { Schemas } from '@/services/api/types';
 import type { Tone } from '@/theme/colors';
 import { formatTimeAgo } from '@/utils/format';
 
-const subjectLooks: Record<Schemas['Notification']['subjectType'], { icon: IconName; tone: Tone }> =
+const subjectIcons: Record<Schemas['Notification']['subjectType'], { icon: IconName; tone: Tone }> =
   {
     evaluation: { icon: 'award', tone: 'info' },
     period: { icon: 'flag', tone: 'info' },
@@ -22,16 +22,17 @@ const subjectLooks: Record<Schemas['Notification']['subjectType'], { icon: IconN
 
 interface NotificationCardProps {
   notification: Schemas['Notification'] & { isUnread: boolean };
+  isSelected: boolean;
   onPress(): void;
 }
 
-export function NotificationCard({ notification, onPress }: NotificationCardProps) {
+export function NotificationCard({ notification, ...cardProps }: NotificationCardProps) {
   const { t } = useTranslation();
   const { timeZone } = useCurrentUser();
   const { title, body, subjectType, createdAt, isUnread } = notification;
-  const { icon, tone } = subjectLooks[subjectType];
+  const { icon, tone } = subjectIcons[subjectType];
   return (
-    <Card edge={isUnread ? 'info' : undefined} onPress={onPress}>
+    <Card edge={isUnread ? 'info' : undefined} {...cardProps}>
       <Row gap={12} align="flex-start">
         <IconTile name={icon} tone={isUnread ? tone : 'neutral'} />
         <Column gap={4} fill>

@@ -3,16 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup, ListRow, SwitchRow } from '@/components/ui/ListGroup';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { useUnsentChanges } from '@/hooks/settings/useUnsentChanges';
-import { useAppNavigation } from '@/navigation/types';
+import type { Selection } from '@/navigation/ListDetail';
 import { recordActivity } from '@/services/activity';
 import { useDeviceSettings } from '@/services/deviceSettings';
 import { joinDetails } from '@/utils/format';
+import { getSectionProps } from './getSectionProps';
 
 const appearances = ['system', 'light', 'dark'] as const;
 
-export function DeviceSettingsGroup() {
+export function DeviceSettingsGroup(selection: Selection) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const { appearance, isSharedTablet } = useDeviceSettings();
   const { pending, refused } = useUnsentChanges();
   const [isChoosingAppearance, setIsChoosingAppearance] = useState(false);
@@ -46,7 +46,7 @@ export function DeviceSettingsGroup() {
           tone={unsentSummary ? 'warning' : 'success'}
           title={t('settings.unsent.title')}
           description={unsentSummary || t('settings.unsent.allSent')}
-          onPress={() => navigation.navigate('UnsentChanges')}
+          {...getSectionProps(selection, 'unsent-changes')}
         />
       </ListGroup>
       {isChoosingAppearance && (

@@ -1,9 +1,8 @@
-import { useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useUnsentChanges } from '@/hooks/settings/useUnsentChanges';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useIsServerReachable } from '@/hooks/useIsServerReachable';
-import { useAppNavigation } from '@/navigation/types';
+import { useAppNavigation, useRouteParams } from '@/navigation/types';
 import { radius, TOUCH_TARGET } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
 import { Icon } from './Icon';
@@ -16,7 +15,7 @@ export function ConnectionNotice() {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const isOnUnsentChanges = useRoute().name === 'UnsentChanges';
+  const isOnUnsentChanges = useRouteParams<'Settings'>()?.selectedId === 'unsent-changes';
   const isOnline = useIsOnline();
   const isServerReachable = useIsServerReachable();
   const { pending, refused } = useUnsentChanges();
@@ -41,7 +40,7 @@ export function ConnectionNotice() {
       {refused.length > 0 && !isOnUnsentChanges && (
         <Touchable
           style={[styles.notice, styles.refused]}
-          onPress={() => navigation.navigate('UnsentChanges')}
+          onPress={() => navigation.navigate('Settings', { selectedId: 'unsent-changes' })}
         >
           <Icon name="alert-circle" size={16} color="danger" />
           <Text variant="caption" color="danger" fill>

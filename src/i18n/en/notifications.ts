@@ -5,6 +5,8 @@ export const notifications = {
   unread: 'Unread',
   unreadWithCount: 'Unread ({{count}})',
   markAllRead: 'Mark all read',
+  selectTitle: 'Choose a notification',
+  selectMessage: 'What it is about opens here, ready for your next step.',
   emptyTitle: 'Nothing here yet',
   emptyMessage:
     'You hear here when it is your turn, when shifts are confirmed and when they change.',

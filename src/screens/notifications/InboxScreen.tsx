@@ -1,73 +1,49 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NotificationCard } from '@/components/notifications/NotificationCard';
-import { Button } from '@/components/ui/Button';
-import { QueryList } from '@/components/ui/QueryList';
-import { Screen } from '@/components/ui/Screen';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { useNotifications } from '@/hooks/notifications/useNotifications';
-import { useOpenSubject } from '@/hooks/notifications/useOpenSubject';
+import { EvaluationDetail } from '@/components/evaluations/EvaluationDetail';
+import { CheckDetail } from '@/components/hygiene/CheckDetail';
+import { NotificationList } from '@/components/notifications/NotificationList';
+import { getSubjectKey, parseSubjectKey } from '@/components/notifications/subjectKey';
+import { PeriodDetail } from '@/components/periods/PeriodDetail';
+import { MyShifts } from '@/components/shifts/mine/MyShifts';
+import { PreferenceDetail } from '@/components/shifts/preferences/PreferenceDetail';
+import { UserProfile } from '@/components/users/UserProfile';
+import { ListDetail, type DetailProps } from '@/navigation/ListDetail';
+
+function renderSubject({ id: key, onSelect, onClose }: DetailProps) {
+  const { subjectType, subjectId: id } = parseSubjectKey(key);
+  const detailProps: DetailProps = {
+    id,
+    onSelect: (subjectId) => onSelect(getSubjectKey({ subjectType, subjectId })),
+    onClose,
+  };
+  switch (subjectType) {
+    case 'evaluation':
+      return <EvaluationDetail {...detailProps} />;
+    case 'period':
+      return <PeriodDetail {...detailProps} />;
+    case 'shift_preference':
+      return <PreferenceDetail id={id} />;
+    case 'my_shifts':
+    case 'shift_board':
+      return <MyShifts />;
+    case 'hygiene_check':
+      return <CheckDetail id={id} />;
+    case 'user':
+      return <UserProfile id={id} />;
+  }
+}
 
 export function InboxScreen() {
   const { t } = useTranslation();
-  const openSubject = useOpenSubject();
-  const [showsOnlyUnread, setShowsOnlyUnread] = useState(false);
-  const { query, notifications, unreadCount, markRead, markAllRead } =
-    useNotifications(showsOnlyUnread);
-  const unreadLabel =
-    unreadCount > 0
-      ? t('notifications.unreadWithCount', { count: unreadCount })
-      : t('notifications.unread');
-
   return (
-    <Screen
-      title={t('notifications.title')}
-      scrolls={false}
-      actions={
-        unreadCount > 0 && (
-          <Button variant="link" label={t('notifications.markAllRead')} onPress={markAllRead} />
-        )
-      }
-      toolbar={
-        <SegmentedControl
-          label={t('notifications.filter')}
-          options={[
-            { value: false, label: t('common.all') },
-            { value: true, label: unreadLabel },
-          ]}
-          value={showsOnlyUnread}
-          onChange={setShowsOnlyUnread}
-        />
-      }
-    >
-      <QueryList
-        query={query}
-        items={notifications}
-        getKey={({ id }) => id}
-        empty={
-          showsOnlyUnread
-            ? {
-                icon: 'check',
-                tone: 'success',
-                title: t('notifications.noUnreadTitle'),
-                message: t('notifications.noUnreadMessage'),
-              }
-            : {
-                icon: 'bell',
-                title: t('notifications.emptyTitle'),
-                message: t('notifications.emptyMessage'),
-              }
-        }
-        renderItem={(notification) => (
-          <NotificationCard
-            notification={notification}
-            onPress={() => {
-              if (notification.isUnread) void markRead(notification);
-              openSubject(notification);
-            }}
-          />
-        )}
-      />
-    </Screen>
+    <ListDetail
+      renderList={(selection) => <NotificationList {...selection} />}
+      renderDetail={renderSubject}
+      placeholder={{
+        icon: 'bell',
+        title: t('notifications.selectTitle'),
+        message: t('notifications.selectMessage'),
+      }}
+    />
   );
 }

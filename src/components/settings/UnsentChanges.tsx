@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { UnsentChangeCard } from '@/components/settings/UnsentChangeCard';
 import { Hint } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -7,8 +6,9 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { useSession } from '@/contexts/SessionContext';
 import { useUnsentChanges } from '@/hooks/settings/useUnsentChanges';
+import { UnsentChangeCard } from './UnsentChangeCard';
 
-export function UnsentChangesScreen() {
+export function UnsentChanges() {
   const { t } = useTranslation();
   const { queue } = useSession();
   const { pending, refused } = useUnsentChanges();

@@ -1,0 +1,89 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { QueryList } from '@/components/ui/QueryList';
+import { Screen } from '@/components/ui/Screen';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { useCurrentUser } from '@/contexts/SessionContext';
+import { useNotifications } from '@/hooks/notifications/useNotifications';
+import type { Selection } from '@/navigation/ListDetail';
+import { useAppNavigation } from '@/navigation/types';
+import type { Schemas } from '@/services/api/types';
+import { NotificationCard } from './NotificationCard';
+import { getSubjectKey } from './subjectKey';
+
+export function NotificationList({ selectedId, onSelect }: Selection) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { role } = useCurrentUser();
+  // Several notifications can have the selected subject, and only the opened one is highlighted.
+  const [openedId, setOpenedId] = useState<string>();
+  const [showsOnlyUnread, setShowsOnlyUnread] = useState(false);
+  const { query, notifications, unreadCount, markRead, markAllRead } =
+    useNotifications(showsOnlyUnread);
+  const unreadLabel =
+    unreadCount > 0
+      ? t('notifications.unreadWithCount', { count: unreadCount })
+      : t('notifications.unread');
+
+  function openSubject(notification: Schemas['Notification']) {
+    // The board needs the whole window. A demoted manager has no route to it, and gets their own shifts.
+    if (notification.subjectType === 'shift_board' && role !== 'staff')
+      return navigation.navigate('ShiftBoard', { shiftMonthId: notification.subjectId });
+    setOpenedId(notification.id);
+    onSelect(getSubjectKey(notification));
+  }
+
+  return (
+    <Screen
+      title={t('notifications.title')}
+      scrolls={false}
+      actions={
+        unreadCount > 0 && (
+          <Button variant="link" label={t('notifications.markAllRead')} onPress={markAllRead} />
+        )
+      }
+      toolbar={
+        <SegmentedControl
+          label={t('notifications.filter')}
+          options={[
+            { value: false, label: t('common.all') },
+            { value: true, label: unreadLabel },
+          ]}
+          value={showsOnlyUnread}
+          onChange={setShowsOnlyUnread}
+        />
+      }
+    >
+      <QueryList
+        query={query}
+        items={notifications}
+        getKey={({ id }) => id}
+        empty={
+          showsOnlyUnread
+            ? {
+                icon: 'check',
+                tone: 'success',
+                title: t('notifications.noUnreadTitle'),
+                message: t('notifications.noUnreadMessage'),
+              }
+            : {
+                icon: 'bell',
+                title: t('notifications.emptyTitle'),
+                message: t('notifications.emptyMessage'),
+              }
+        }
+        renderItem={(notification) => (
+          <NotificationCard
+            notification={notification}
+            isSelected={notification.id === openedId && getSubjectKey(notification) === selectedId}
+            onPress={() => {
+              if (notification.isUnread) void markRead(notification);
+              openSubject(notification);
+            }}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

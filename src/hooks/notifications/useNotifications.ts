@@ -25,14 +25,20 @@ export function useNotifications(showsOnlyUnread: boolean) {
       !readIds.includes(item.id) &&
       !(readUntil && item.createdAt <= readUntil),
   }));
-  const queuedReadCount =
-    notifications?.filter((item) => item.readAt === null && !item.isUnread).length ?? 0;
   const newest = items?.[0];
+
+  function countUnread(): number {
+    const unreadOnServer = notifications?.filter(({ readAt }) => readAt === null) ?? [];
+    const loadedCount = unreadOnServer.filter(({ isUnread }) => isUnread).length;
+    // "Mark all read" also covers the pages that are not loaded.
+    const unloadedCount = readUntil ? 0 : (firstPage?.unreadCount ?? 0) - unreadOnServer.length;
+    return loadedCount + unloadedCount;
+  }
 
   return {
     query,
     notifications,
-    unreadCount: (firstPage?.unreadCount ?? 0) - queuedReadCount,
+    unreadCount: countUnread(),
     markRead: ({ id, title }: Schemas['Notification']) =>
       send(
         'POST /notifications/{id}/read',

@@ -69,9 +69,7 @@ export function ListDetail({
   const routeId = (route.params as SelectionParams)?.selectedId;
   const selectedId = routeId ?? (isWide ? defaultId : undefined);
   // A screen that was pushed for one record returns to its opener, not to a list of its own.
-  const [wasPushedForDetail] = useState(
-    routeId !== undefined && parentPane.onBack !== undefined,
-  );
+  const [wasPushedForDetail] = useState(routeId !== undefined && parentPane.onBack !== undefined);
   const [isListEmpty, setIsListEmpty] = useState(false);
 
   const replaceSelection = useCallback(
@@ -85,6 +83,8 @@ export function ListDetail({
   const selectFromList = useCallback(
     (id: string) => {
       if (isWide) return replaceSelection(id);
+      // The second tap of a double tap arrives before the pushed screen covers the list.
+      if (!navigation.isFocused()) return;
       navigation.dispatch(
         StackActions.push(route.name.replace(/Tab$/, ''), { ...route.params, selectedId: id }),
       );

@@ -48,9 +48,27 @@ test('inbox', async ({ page, sharedDemo }) => {
   await captureScreen(page, 'home/inbox');
 });
 
+test("a notification's subject", async ({ page, demo }) => {
+  await demo.openAppAs(page, 'sam', 'inbox');
+  await getButton(page, /Jun Park has submitted/).click();
+  await captureScreen(page, 'home/inbox-evaluation');
+
+  await getButton(page, 'Back').click();
+  await getButton(page, /is open for preferences/).click();
+  await captureScreen(page, 'home/inbox-preferences');
+});
+
+test('settings sections', async ({ page, sharedDemo }) => {
+  for (const section of ['criteria', 'password', 'devices']) {
+    await sharedDemo.openAppAs(page, 'mina', `settings/${section}`);
+    await captureScreen(page, `settings/${section}`);
+  }
+});
+
 test('settings and the shared tablet', async ({ page, demo }) => {
+  const prefetch = page.waitForResponse(/\/my-shifts/);
   await demo.openAppAs(page, 'mina');
-  await page.waitForResponse(/\/my-shifts/);
+  await prefetch;
   await getButton(page, 'Settings').click();
   await captureScreen(page, 'settings/settings');
 

@@ -12,7 +12,7 @@ const localPartsByPath = {
   'tabs/people': 'sam',
   inbox: 'mina',
   profile: 'mina',
-  devices: 'mina',
+  'settings/devices': 'mina',
   'my-criteria': 'mina',
   'monthly-evaluations': 'sam',
   criteria: 'alex',
@@ -25,7 +25,7 @@ const localPartsByPath = {
 
 for (const [path, localPart] of Object.entries(localPartsByPath)) {
   test(`${path} with nothing cached`, async ({ page, sharedDemo }) => {
-    const name = `states/${path.replace('tabs/', '')}`;
+    const name = `states/${path.split('/').at(-1)}`;
     await page.route(`${apiUrl}/**`, () => undefined);
     await sharedDemo.openAppAs(page, localPart, path);
     await expect(page.getByRole('progressbar', { name: 'Loading' }).first()).toBeVisible();

@@ -16,11 +16,13 @@ export function NotificationList({ selectedId, onSelect }: Selection) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { role } = useCurrentUser();
-  // Several notifications can have the selected subject, and only the opened one is highlighted.
   const [openedId, setOpenedId] = useState<string>();
   const [showsOnlyUnread, setShowsOnlyUnread] = useState(false);
   const { query, notifications, unreadCount, markRead, markAllRead } =
     useNotifications(showsOnlyUnread);
+  // Several notifications can have the selected subject, and only one is highlighted.
+  const candidates = notifications?.filter((item) => getSubjectKey(item) === selectedId) ?? [];
+  const selected = candidates.find(({ id }) => id === openedId) ?? candidates[0];
   const unreadLabel =
     unreadCount > 0
       ? t('notifications.unreadWithCount', { count: unreadCount })
@@ -76,7 +78,7 @@ export function NotificationList({ selectedId, onSelect }: Selection) {
         renderItem={(notification) => (
           <NotificationCard
             notification={notification}
-            isSelected={notification.id === openedId && getSubjectKey(notification) === selectedId}
+            isSelected={notification === selected}
             onPress={() => {
               if (notification.isUnread) void markRead(notification);
               openSubject(notification);

@@ -6,7 +6,7 @@ export const notifications = {
   unreadWithCount: 'Unread ({{count}})',
   markAllRead: 'Mark all read',
   selectTitle: 'Choose a notification',
-  selectMessage: 'What it is about opens here, ready for your next step.',
+  selectMessage: 'It opens here, so you can act on it right away.',
   emptyTitle: 'Nothing here yet',
   emptyMessage:
     'You hear here when it is your turn, when shifts are confirmed and when they change.',

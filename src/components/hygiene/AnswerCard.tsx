@@ -27,9 +27,10 @@ interface AnswerCardProps {
   control: Control<CheckFormValues>;
   index: number;
   isInline: boolean;
+  onPhotoSavingChange(isSaving: boolean): void;
 }
 
-export function AnswerCard({ control, index, isInline }: AnswerCardProps) {
+export function AnswerCard({ control, index, isInline, onPhotoSavingChange }: AnswerCardProps) {
   const { t } = useTranslation();
   const answer = useWatch({ control, name: `answers.${index}` });
   // A failed submit focuses the first field in registration order, so each is registered even while hidden.
@@ -108,6 +109,7 @@ export function AnswerCard({ control, index, isInline }: AnswerCardProps) {
               value={answer.photoPaths}
               maxCount={1}
               onChange={photos.field.onChange}
+              onSavingChange={onPhotoSavingChange}
             />
           </Column>
         </Layout>

@@ -1,4 +1,4 @@
-import type { PropsWithChildren } from 'react';
+import { useState, type PropsWithChildren } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Hint } from '@/components/ui/Banner';
@@ -48,6 +48,7 @@ function AnswersForm({ frame, today, date, isAnonymous, onRefresh, children }: C
   const showToast = useToast();
   const { width, onLayout } = useMeasuredWidth();
   const { submitCheck, isSending } = useCheckWrites(today, isAnonymous);
+  const [savingPhotoCount, setSavingPhotoCount] = useState(0);
   const form = useDraftForm({
     draftKey: getCheckKey(today.template.storeId, date),
     schema: checkFormSchema,
@@ -78,7 +79,7 @@ function AnswersForm({ frame, today, date, isAnonymous, onRefresh, children }: C
         </>
       }
       footer={
-        <Button label={t('hygiene.checklist.submit')} fill isLoading={isSending} onPress={submit} />
+        <Button label={t('hygiene.checklist.submit')} fill isDisabled={savingPhotoCount > 0} isLoading={isSending} onPress={submit} />
       }
       onRefresh={onRefresh}
     >
@@ -91,6 +92,7 @@ function AnswersForm({ frame, today, date, isAnonymous, onRefresh, children }: C
             control={form.control}
             index={index}
             isInline={width >= INLINE_MIN_WIDTH}
+            onPhotoSavingChange={(isSaving) => setSavingPhotoCount((count) => count + (isSaving ? 1 : -1))}
           />
         ))}
       </Column>

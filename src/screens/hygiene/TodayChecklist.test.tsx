@@ -86,6 +86,16 @@ describe('filling in', () => {
     expect(server.getRequests('POST /media')).toHaveLength(1);
   });
 
+  it('cannot be submitted while a photo is being resized', async () => {
+    const { services } = await openChecklist();
+    jest.spyOn(services.photos.files, 'save').mockReturnValue(new Promise(() => {}));
+    markNg('No soap');
+
+    await pressButton('Library: choose a photo');
+
+    await waitFor(() => expect(screen.getByRole('button', { name: 'Submit checklist' })).toBeDisabled());
+  });
+
   it('sends a reading typed with a decimal comma and the sign button', async () => {
     const { server } = await openChecklist(freezerToday);
     fireEvent.changeText(screen.getByLabelText('Freezer'), '18,5');

@@ -79,7 +79,13 @@ function AnswersForm({ frame, today, date, isAnonymous, onRefresh, children }: C
         </>
       }
       footer={
-        <Button label={t('hygiene.checklist.submit')} fill isDisabled={savingPhotoCount > 0} isLoading={isSending} onPress={submit} />
+        <Button
+          label={t('hygiene.checklist.submit')}
+          fill
+          isDisabled={savingPhotoCount > 0}
+          isLoading={isSending}
+          onPress={submit}
+        />
       }
       onRefresh={onRefresh}
     >
@@ -92,7 +98,9 @@ function AnswersForm({ frame, today, date, isAnonymous, onRefresh, children }: C
             control={form.control}
             index={index}
             isInline={width >= INLINE_MIN_WIDTH}
-            onPhotoSavingChange={(isSaving) => setSavingPhotoCount((count) => count + (isSaving ? 1 : -1))}
+            onPhotoSavingChange={(isSaving) =>
+              setSavingPhotoCount((count) => count + (isSaving ? 1 : -1))
+            }
           />
         ))}
       </Column>

@@ -54,6 +54,7 @@ export function FlagList({ frame, storeId, selectedId, onSelect }: FlagListProps
         renderItem={(flag) => (
           <FlagRow
             flag={flag}
+            showsStore={storeId === undefined}
             isSelected={flag.checkId === selectedId}
             onPress={() => onSelect(flag.checkId)}
           />
@@ -65,11 +66,12 @@ export function FlagList({ frame, storeId, selectedId, onSelect }: FlagListProps
 
 interface FlagRowProps {
   flag: Schemas['HygieneFlag'];
+  showsStore: boolean;
   isSelected: boolean;
   onPress(): void;
 }
 
-function FlagRow({ flag, ...cardProps }: FlagRowProps) {
+function FlagRow({ flag, showsStore, ...cardProps }: FlagRowProps) {
   const { t } = useTranslation();
   const isPending = usePendingFollowUps(flag.id).length > 0;
   const { label, temperature } = flag.item;
@@ -93,7 +95,7 @@ function FlagRow({ flag, ...cardProps }: FlagRowProps) {
       {...cardProps}
       edge={flag.resolvedAt ? 'success' : 'danger'}
       title={label}
-      description={joinDetails(formatDate(flag.date, 'withWeekday'), flag.storeName)}
+      description={joinDetails(formatDate(flag.date, 'withWeekday'), showsStore && flag.storeName)}
       trailing={renderBadge()}
     >
       <Text numberOfLines={2}>{report?.note}</Text>

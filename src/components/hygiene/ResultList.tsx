@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
-import { Column, Row } from '@/components/ui/Layout';
+import { CaptionedText } from '@/components/ui/CaptionedText';
+import { Row } from '@/components/ui/Layout';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
@@ -32,14 +33,11 @@ export function ResultList({ items, results }: ResultListProps) {
           if (ok === undefined) return null;
           return (
             <Row key={id} gap={12} style={styles.row}>
-              <Column gap={2} fill>
-                <Text>{label}</Text>
-                {temperature && (
-                  <Text variant="caption" color="secondary">
-                    {formatLimit(temperature)}
-                  </Text>
-                )}
-              </Column>
+              <CaptionedText
+                variant="body"
+                text={label}
+                caption={temperature && formatLimit(temperature)}
+              />
               {temperature && (
                 <Text variant="label" color={ok ? 'primary' : 'error'}>
                   {reading === undefined

@@ -9,7 +9,6 @@ import { Screen } from '@/components/ui/Screen';
 import { useNoStoresState } from '@/hooks/hygiene/useNoStoresState';
 import { countUnresolvedFlags, useStoreStatuses } from '@/hooks/hygiene/useStoreStatuses';
 import type { Schemas } from '@/services/api/types';
-import { joinDetails } from '@/utils/format';
 import { dayStyles } from './dayStyles';
 import type { ScreenFrame } from './screenFrame';
 
@@ -66,10 +65,7 @@ export function StoreOverview(props: StoreOverviewProps) {
     return (
       <ItemCard
         title={status.storeName}
-        description={joinDetails(
-          t(`hygiene.stores.${state}`),
-          status.itemCount > 0 && t('hygiene.itemCount', { count: status.itemCount }),
-        )}
+        description={t(`hygiene.stores.${state}`)}
         leading={<IconTile name={icon} tone={tone} />}
         trailing={
           <Row>

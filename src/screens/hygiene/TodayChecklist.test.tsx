@@ -93,7 +93,9 @@ describe('filling in', () => {
 
     await pressButton('Library: choose a photo');
 
-    await waitFor(() => expect(screen.getByRole('button', { name: 'Submit checklist' })).toBeDisabled());
+    await waitFor(() =>
+      expect(screen.getByRole('button', { name: 'Submit checklist' })).toBeDisabled(),
+    );
   });
 
   it('sends a reading typed with a decimal comma and the sign button', async () => {

@@ -47,7 +47,6 @@ export function SubmissionsSheet({ board, onOpenDeadline, onClose }: Submissions
             {canRemind && (
               <Button
                 label={t('shifts.submissions.remind')}
-                icon="bell"
                 fill
                 isLoading={isSending}
                 onPress={remind}

@@ -48,7 +48,7 @@ function AnswersForm({ frame, today, date, isAnonymous, onRefresh, children }: C
   const showToast = useToast();
   const { width, onLayout } = useMeasuredWidth();
   const { submitCheck, isSending } = useCheckWrites(today, isAnonymous);
-  const [savingPhotoCount, setSavingPhotoCount] = useState(0);
+  const [isPhotoSavingByItemId, setIsPhotoSavingByItemId] = useState<Record<string, boolean>>({});
   const form = useDraftForm({
     draftKey: getCheckKey(today.template.storeId, date),
     schema: checkFormSchema,
@@ -82,7 +82,7 @@ function AnswersForm({ frame, today, date, isAnonymous, onRefresh, children }: C
         <Button
           label={t('hygiene.checklist.submit')}
           fill
-          isDisabled={savingPhotoCount > 0}
+          isDisabled={Object.values(isPhotoSavingByItemId).includes(true)}
           isLoading={isSending}
           onPress={submit}
         />
@@ -99,7 +99,7 @@ function AnswersForm({ frame, today, date, isAnonymous, onRefresh, children }: C
             index={index}
             isInline={width >= INLINE_MIN_WIDTH}
             onPhotoSavingChange={(isSaving) =>
-              setSavingPhotoCount((count) => count + (isSaving ? 1 : -1))
+              setIsPhotoSavingByItemId((others) => ({ ...others, [item.id]: isSaving }))
             }
           />
         ))}

@@ -28,6 +28,14 @@ test("a manager's month", async ({ page, demo }) => {
   await captureScreen(page, 'monthly-evaluations/form-editing');
 });
 
+test('the monthly view of the evaluation list', async ({ page, sharedDemo }) => {
+  await sharedDemo.openAppAs(page, 'sam', 'tabs/evaluations');
+  await page.getByRole('radio', { name: 'Monthly' }).click();
+  await getButton(page, 'Ana Lima').click();
+  await expect(page.getByRole('heading', { name: 'Ana Lima' })).toBeVisible();
+  await captureScreen(page, 'monthly-evaluations/in-evaluation-list');
+});
+
 test("an admin's past month", async ({ page, sharedDemo }) => {
   await sharedDemo.openAppAs(page, 'alex', 'monthly-evaluations');
   await getButton(page, 'Previous month').click();

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Hint } from '@/components/ui/Banner';
+import { CaptionedText } from '@/components/ui/CaptionedText';
 import { IconTile } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
-import { Text } from '@/components/ui/Text';
 import { i18n } from '@/i18n';
 import {
   getDisplayTitle,
@@ -49,14 +49,7 @@ function ChangeRow({
   return (
     <Row gap={12}>
       <IconTile {...changeIcons[kind]} size={28} isRound />
-      <Column gap={0} fill>
-        <Text variant="label">{title}</Text>
-        {detail ? (
-          <Text variant="caption" color="secondary">
-            {detail}
-          </Text>
-        ) : null}
-      </Column>
+      <CaptionedText text={title} caption={detail} />
     </Row>
   );
 }

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Hint } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
@@ -19,6 +18,7 @@ import {
 } from '@/hooks/criteria/useCriteriaSets';
 import { useCriteriaWrites } from '@/hooks/criteria/useCriteriaWrites';
 import type { Schemas } from '@/services/api/types';
+import { createThemedStyles } from '@/theme/useColors';
 import { toggleItem } from '@/utils/arrays';
 import { copyCriteria, getSetId, getSetName, type Criterion } from '@/utils/criteria';
 
@@ -37,6 +37,7 @@ function getTargetIcon(cell: CoverageCell): IconName {
 
 function CopyForm({ set, criteria, rows, onClose }: CopySheetProps & { rows: CoverageRow[] }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const confirm = useConfirm();
   const showToast = useToast();
   const { saveLocalDraft, syncDraft, publishSet } = useCriteriaWrites();
@@ -90,13 +91,13 @@ function CopyForm({ set, criteria, rows, onClose }: CopySheetProps & { rows: Cov
           />
         </Row>
       )}
-      <Column gap={4}>
+      <Column gap={0} style={styles.grades}>
         {rows.map(({ grade, cells }) => (
-          <Row key={grade.id} role="group" aria-label={grade.name}>
+          <Row key={grade.id} role="group" aria-label={grade.name} style={styles.grade}>
             <Text variant="label" style={styles.gradeName}>
               {grade.name}
             </Text>
-            <Row gap={6} wrap fill>
+            <Row gap={6} wrap fill style={styles.courses}>
               {cells.filter(isCandidate).map((cell) => (
                 <Chip
                   key={cell.id}
@@ -148,4 +149,10 @@ export function CopySheet(props: CopySheetProps) {
   );
 }
 
-const styles = StyleSheet.create({ gradeName: { width: 68 } });
+const useStyles = createThemedStyles((colors) => ({
+  grades: { borderTopWidth: 1, borderColor: colors.divider },
+  grade: { paddingVertical: 4, borderBottomWidth: 1, borderColor: colors.divider },
+  gradeName: { width: 68 },
+  // The chips' 44 pt targets already separate wrapped lines.
+  courses: { rowGap: 0 },
+}));

@@ -2,9 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge, PendingBadge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
+import { StateMessage } from '@/components/ui/EmptyState';
 import { IconTile } from '@/components/ui/Icon';
-import { Column } from '@/components/ui/Layout';
-import { Text } from '@/components/ui/Text';
 import { useCurrentUser } from '@/contexts/SessionContext';
 import type { Transitions } from '@/hooks/evaluations/useTransitions';
 import type { Evaluation } from '@/utils/evaluationSteps';
@@ -23,14 +22,7 @@ export function StatusCard({
   return (
     <Card style={styles.card}>
       <IconTile {...icon} size={56} isRound />
-      <Column gap={4} aria-live="polite" style={styles.text}>
-        <Text role="heading" variant="section" align="center">
-          {title}
-        </Text>
-        <Text color="secondary" align="center">
-          {message}
-        </Text>
-      </Column>
+      <StateMessage title={title} message={message} />
       {transitions.pendingWrite ? (
         <PendingBadge />
       ) : (
@@ -42,5 +34,4 @@ export function StatusCard({
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center', paddingVertical: 24 },
-  text: { maxWidth: 420 },
 });

@@ -6,6 +6,7 @@ import { ScoreRow } from '@/components/evaluations/ScoreRow';
 import { Badge, PendingBadge } from '@/components/ui/Badge';
 import { Banner, Hint } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { DraftNotice } from '@/components/ui/DraftNotice';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Screen } from '@/components/ui/Screen';
 import { FormTextField } from '@/components/ui/TextField';
@@ -56,9 +57,10 @@ export function MonthlyForm({ entry, criteria, minutesLeft, onClose, onNext }: M
   const { t } = useTranslation();
   const showToast = useToast();
   const { save, isSending } = useSaveMonthlyEvaluation(entry);
+  const draftKey = getRecordKey(entry);
   const saved = entry.pending ?? entry.evaluation;
   const form = useDraftForm({
-    draftKey: getRecordKey(entry),
+    draftKey,
     schema: createMonthlyEvaluationSchema(criteria),
     defaultValues: { scores: saved?.scores ?? {}, note: saved?.note ?? '' },
   });
@@ -126,6 +128,7 @@ export function MonthlyForm({ entry, criteria, minutesLeft, onClose, onNext }: M
       }
     >
       <LockNotice entry={entry} minutesLeft={minutesLeft} />
+      <DraftNotice draftKey={draftKey} onDiscard={onClose} />
       <ListGroup>
         {criteria.map((criterion) => (
           <ScoreRow

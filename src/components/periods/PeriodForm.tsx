@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Hint } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { FormDateTimeField } from '@/components/ui/DateTimeField';
+import { DraftNotice } from '@/components/ui/DraftNotice';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/Section';
 import { FormTextField } from '@/components/ui/TextField';
@@ -13,11 +14,7 @@ import {
   type PeriodFormValues,
 } from '@/forms/periodForm';
 import { useDraftForm } from '@/hooks/api/useDraft';
-import {
-  getPeriodDraftKey,
-  usePeriodWrites,
-  useQueuedPeriodEdit,
-} from '@/hooks/periods/usePeriods';
+import { getPeriodDraftKey, usePeriodWrites } from '@/hooks/periods/usePeriods';
 import { useToday } from '@/hooks/useNow';
 import { useAppNavigation } from '@/navigation/types';
 
@@ -34,11 +31,11 @@ export function PeriodForm({ periodId, initialValues }: PeriodFormProps) {
   const navigation = useAppNavigation();
   const today = useToday(useCurrentUser().companyTimeZone);
   const { savePeriod, isSending } = usePeriodWrites();
-  const queuedEdit = useQueuedPeriodEdit(periodId);
+  const draftKey = getPeriodDraftKey(periodId);
   const form = useDraftForm({
-    draftKey: getPeriodDraftKey(periodId),
+    draftKey,
     schema: periodFormSchema,
-    defaultValues: { ...initialValues, ...queuedEdit },
+    defaultValues: initialValues,
   });
 
   const submitPeriod = form.handleSubmit(async (values) => {
@@ -78,6 +75,7 @@ export function PeriodForm({ periodId, initialValues }: PeriodFormProps) {
         />
       }
     >
+      <DraftNotice draftKey={draftKey} onDiscard={() => navigation.goBack()} />
       <FormTextField control={form.control} name="name" label={t('periods.form.name')} />
       {renderDateField('start')}
       {renderDateField('end')}

@@ -37,13 +37,6 @@ export function useQueuedPeriods(stored: Schemas['Period'][]): Schemas['Period']
     }));
 }
 
-/** The values of the period's latest edit that the server has not seen yet. */
-export function useQueuedPeriodEdit(id: string | undefined) {
-  return usePendingWrites('PATCH /periods/{id}')
-    .filter(({ input }) => input.path.id === id)
-    .at(-1)?.input.body;
-}
-
 export function usePeriod(id: string) {
   return useApiQuery('GET /periods/{id}', { path: { id } });
 }

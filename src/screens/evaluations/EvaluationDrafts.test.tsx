@@ -1,7 +1,5 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { RequestBody } from '@/services/api/types';
-import { getStorageKeys } from '@/services/offline/storageKeys';
 import { FakeHttpServer, type RecordedRequest } from '../../../dev/FakeHttpServer';
 import { setOnline } from '../../../test/device';
 import {
@@ -11,6 +9,7 @@ import {
 } from '../../../test/factories/evaluations';
 import { pressButton, pressControl } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
+import { waitForPersistedText } from '../../../test/waitForPersistedText';
 
 const DETAIL = 'GET /evaluations/{id}';
 const DRAFT = 'PUT /evaluations/{id}/draft';
@@ -41,13 +40,6 @@ async function openSelfStep(evaluation = scored) {
   const app = await renderApp(server, { path: 'evaluations/evaluation-1' });
   await screen.findByRole('button', { name: /^(Start|Save draft)$/ });
   return { server, ...app };
-}
-
-/** The cache is written with a delay, and a restart offline has nothing else to read. */
-function waitForPersistedCache() {
-  return waitFor(async () =>
-    expect(await AsyncStorage.getItem(getStorageKeys('user-1').cache)).toContain('evaluation-1'),
-  );
 }
 
 function typeComment(text: string) {
@@ -84,7 +76,7 @@ describe('drafts', () => {
 
   it('resumes at the same card with the same note after a restart offline', async () => {
     const { restart } = await openSelfStep(buildEvaluation());
-    await waitForPersistedCache();
+    await waitForPersistedText('Run the grill alone');
     await setOnline(false);
     await pressButton('Start');
     await pressButton('Next');

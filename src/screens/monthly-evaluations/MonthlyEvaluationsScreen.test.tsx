@@ -8,7 +8,7 @@ import {
   buildRoster,
   buildRosterEntry,
 } from '../../../test/factories/monthlyEvaluations';
-import { pressButton, pressControl } from '../../../test/pressButton';
+import { pressButton, pressControl, pressDialogButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
 
 const manager = { id: 'manager-1', role: 'manager' } as const;
@@ -140,6 +140,21 @@ it('opens beside the evaluation list on a tablet', async () => {
 
   expect(await screen.findByRole('radio', { name: 'Speed: 5' })).toBeOnTheScreen();
   expect(screen.getByRole('radio', { name: 'Monthly' })).toBeChecked();
+});
+
+it('discards an abandoned edit of a saved evaluation', async () => {
+  const server = createServer([buildEditableEntry(HOUR_MS)]);
+  await renderApp(server, { user: manager, path: 'monthly-evaluations' });
+  await pressButton(/Kei Tanaka/);
+  await pressControl('radio', 'Speed: 1');
+  await pressButton('Back');
+  await pressButton(/Kei Tanaka/);
+
+  await pressButton('Discard');
+  await pressDialogButton('Discard draft');
+
+  await pressButton(/Kei Tanaka/);
+  expect(await screen.findByRole('radio', { name: 'Speed: 5' })).toBeChecked();
 });
 
 it('shows the time left to edit', async () => {

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Badge, DueBadge, PendingBadge } from '@/components/ui/Badge';
 import { Banner } from '@/components/ui/Banner';
+import { CaptionedText } from '@/components/ui/CaptionedText';
 import { Card, ItemCard } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
@@ -43,12 +44,11 @@ function InProgressCard({ evaluation, ...cardProps }: OwnCardProps) {
   return (
     <Card {...cardProps} edge={isOwnTurn ? 'info' : undefined}>
       <Row align="flex-start">
-        <Column gap={2} fill>
-          <Text variant="cardTitle">{evaluation.periodName}</Text>
-          <Text variant="caption" color="secondary">
-            {joinDetails(evaluation.gradeName, evaluation.courseName)}
-          </Text>
-        </Column>
+        <CaptionedText
+          variant="cardTitle"
+          text={evaluation.periodName}
+          caption={joinDetails(evaluation.gradeName, evaluation.courseName)}
+        />
         <Column gap={4} align="flex-end">
           {isPending && <PendingBadge />}
           {isOwnTurn && dueDate && <DueBadge dueDate={dueDate} today={today} />}

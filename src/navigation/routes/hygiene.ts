@@ -1,4 +1,3 @@
-import { HygieneCheckScreen } from '@/screens/hygiene/HygieneCheckScreen';
 import { HygieneScreen } from '@/screens/hygiene/HygieneScreen';
 import { HygieneTemplatesScreen } from '@/screens/hygiene/HygieneTemplatesScreen';
 import type { ScreenTable, SelectionParams } from '../screenTable';
@@ -8,7 +7,6 @@ export type HygieneView = 'today' | 'history' | 'flagged';
 export type HygieneRoutes = {
   /** `storeId` is an admin's chosen store, and `selectedId` a check's id. */
   Hygiene: { view?: HygieneView; storeId?: string; selectedId?: string } | undefined;
-  HygieneCheck: { checkId: string };
   /** `selectedId` is a store's id. */
   HygieneTemplates: SelectionParams;
 };
@@ -19,7 +17,6 @@ export const hygieneScreens: ScreenTable<HygieneRoutes> = {
     path: 'hygiene',
     tab: { icon: 'check-square', labelKey: 'hygiene.title' },
   },
-  HygieneCheck: { component: HygieneCheckScreen, path: 'hygiene-checks/:checkId' },
   HygieneTemplates: {
     component: HygieneTemplatesScreen,
     path: 'hygiene-templates/:selectedId?',

@@ -113,7 +113,7 @@ describe('the Hygiene tab', () => {
 });
 
 describe('a flagged item', () => {
-  const options = { user: manager, path: 'hygiene-checks/check-1' };
+  const options = { user: manager, path: 'tabs/hygiene?view=flagged&selectedId=check-1' };
 
   it('is resolved with a note', async () => {
     const server = createServer();

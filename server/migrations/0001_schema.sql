@@ -199,7 +199,8 @@ CREATE TABLE "idempotency_records" (
 CREATE TABLE "invite_tokens" (
 	"token_hash" text PRIMARY KEY NOT NULL,
 	"company_id" uuid NOT NULL,
-	"invite_id" uuid NOT NULL
+	"invite_id" uuid NOT NULL,
+	"shown_to_id" uuid
 );
 --> statement-breakpoint
 CREATE TABLE "invites" (
@@ -515,6 +516,7 @@ ALTER TABLE "hygiene_follow_ups" ADD CONSTRAINT "hygiene_follow_ups_company_id_u
 ALTER TABLE "hygiene_templates" ADD CONSTRAINT "hygiene_templates_company_id_store_id_stores_company_id_id_fk" FOREIGN KEY ("company_id","store_id") REFERENCES "public"."stores"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_records" ADD CONSTRAINT "idempotency_records_company_id_user_id_users_company_id_id_fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invite_tokens" ADD CONSTRAINT "invite_tokens_company_id_invite_id_invites_company_id_id_fk" FOREIGN KEY ("company_id","invite_id") REFERENCES "public"."invites"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invite_tokens" ADD CONSTRAINT "invite_tokens_company_id_shown_to_id_users_company_id_id_fk" FOREIGN KEY ("company_id","shown_to_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_company_id_user_id_users_company_id_id_fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_company_id_invited_by_id_users_company_id_id_fk" FOREIGN KEY ("company_id","invited_by_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "knowledge_posts" ADD CONSTRAINT "knowledge_posts_company_id_author_id_users_company_id_id_fk" FOREIGN KEY ("company_id","author_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -572,6 +574,7 @@ CREATE INDEX "hygiene_flags_unresolved_index" ON "hygiene_flags" USING btree ("c
 CREATE INDEX "hygiene_follow_ups_flag_id_index" ON "hygiene_follow_ups" USING btree ("flag_id");--> statement-breakpoint
 CREATE INDEX "idempotency_records_created_at_index" ON "idempotency_records" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "invite_tokens_invite_id_index" ON "invite_tokens" USING btree ("invite_id");--> statement-breakpoint
+CREATE INDEX "invite_tokens_shown_to_id_index" ON "invite_tokens" USING btree ("shown_to_id");--> statement-breakpoint
 CREATE INDEX "invites_company_id_created_at_index" ON "invites" USING btree ("company_id","created_at");--> statement-breakpoint
 CREATE INDEX "invites_company_id_mail_status_index" ON "invites" USING btree ("company_id","mail_status");--> statement-breakpoint
 CREATE INDEX "knowledge_posts_company_id_created_at_id_index" ON "knowledge_posts" USING btree ("company_id","created_at","id");--> statement-breakpoint

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { DAY_MS, MINUTE_MS } from '../../src/dates.js';
 import { companies } from '../../src/modules/organization/tables.js';
 import { users } from '../../src/modules/users/tables.js';
@@ -110,6 +110,30 @@ it('gives 410 after the user is disabled and enabled again', async () => {
 
   expect((await acceptInvite(token)).status).toBe(410);
 });
+
+describe.each([{ status: 'disabled' }, { role: 'manager' }])(
+  'after its admin gets %o',
+  (change) => {
+    async function arrangeFormerAdmin() {
+      const formerAdmin = await testCompany.addUser({ role: 'admin' });
+      const { id, email, token } = await inviteStaff({ ...testCompany, admin: formerAdmin });
+      const { inviteUrl } = (await formerAdmin.api.post(`/invites/${id}/link`)).body;
+      const [mail] = await receiveMails(server, email);
+      await admin.api.patch(`/users/${formerAdmin.id}`, change);
+      return { created: token, shown: extractToken(inviteUrl), mailed: extractToken(mail?.text) };
+    }
+
+    it.each([
+      ['created', 410],
+      ['shown', 410],
+      ['mailed', 200],
+    ] as const)('the %s link gives %i', async (kind, expectedStatus) => {
+      const tokens = await arrangeFormerAdmin();
+
+      expect((await acceptInvite(tokens[kind])).status).toBe(expectedStatus);
+    });
+  },
+);
 
 it('keeps an earlier link working when another is shown', async () => {
   const { id, token } = await inviteStaff(testCompany);

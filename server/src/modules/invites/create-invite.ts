@@ -80,6 +80,6 @@ export async function createInvite(context: ActorContext, input: CreateInviteInp
   const { id } = newInvite ?? (await reinvitePerson(context, input));
   return {
     ...(await getInvite(context, id)),
-    inviteUrl: await createInviteUrl(context, { id, companyId }),
+    inviteUrl: await createInviteUrl(context, { id, companyId }, actor.id),
   };
 }

@@ -88,5 +88,6 @@ export async function revokeInvite(context: ActorContext, id: string) {
 /** Adds a link to copy or show as a QR code. The mailed link keeps working. */
 export async function createInviteLink(context: ActorContext, id: string) {
   await lockInviteForAction(context, id, 'showLink');
-  return { inviteUrl: await createInviteUrl(context, { id, companyId: context.actor.companyId }) };
+  const { id: actorId, companyId } = context.actor;
+  return { inviteUrl: await createInviteUrl(context, { id, companyId }, actorId) };
 }

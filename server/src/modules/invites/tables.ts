@@ -51,8 +51,15 @@ export const inviteTokens = pgTable(
     tokenHash: text().primaryKey(),
     companyId: uuid().notNull(),
     inviteId: uuid().notNull(),
+    /** The admin who was given the link. Null for a mailed link and for the operator's command. */
+    shownToId: uuid(),
   },
-  (table) => [referenceInCompany(table, table.inviteId, invites), index().on(table.inviteId)],
+  (table) => [
+    referenceInCompany(table, table.inviteId, invites),
+    referenceInCompany(table, table.shownToId, users),
+    index().on(table.inviteId),
+    index().on(table.shownToId),
+  ],
 );
 
 export type Invite = typeof invites.$inferSelect;

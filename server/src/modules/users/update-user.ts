@@ -6,6 +6,7 @@ import { createFieldError, createNotFoundError } from '../../errors.js';
 import { recordAccessEvents } from '../access-log/record-access-events.js';
 import { requireRole } from '../auth/actor.js';
 import { endUserAccess, handleEmailChange } from '../auth/user-access.js';
+import { deleteTokensShownTo } from '../invites/links.js';
 import { getFallbackName } from '../invites/rules.js';
 import { stores } from '../organization/tables.js';
 import { lockAssignments } from '../periods/assignments.js';
@@ -85,6 +86,7 @@ export async function applyUserChange(context: ActorContext, id: string, input: 
   const newPlacement = await getPlacement(context, id);
 
   if (after.status === 'disabled') await endUserAccess(context, id);
+  if (after.status === 'disabled' || after.role !== 'admin') await deleteTokensShownTo(context, id);
   const clearedStoreNames = await clearChosenEvaluator(context, after);
   await applyUserChangeToEvaluations(context, before, after);
   if (after.email !== before.email) await saveEmail(context, after);

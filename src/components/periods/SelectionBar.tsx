@@ -6,12 +6,20 @@ import { Text } from '@/components/ui/Text';
 interface SelectionBarProps {
   selectedCount: number;
   totalCount: number;
+  /** True when the list has pages beyond the `totalCount` rows that can be selected. */
+  isPartial?: boolean;
   onSelectAll(isSelected: boolean): void;
 }
 
-export function SelectionBar({ selectedCount, totalCount, onSelectAll }: SelectionBarProps) {
+export function SelectionBar({
+  selectedCount,
+  totalCount,
+  isPartial,
+  onSelectAll,
+}: SelectionBarProps) {
   const { t } = useTranslation();
   const isAllSelected = selectedCount > 0 && selectedCount === totalCount;
+  const selectLabel = isPartial ? t('periods.selectFirst', { totalCount }) : t('periods.selectAll');
   return (
     <Row>
       <Text variant="label" fill>
@@ -19,7 +27,7 @@ export function SelectionBar({ selectedCount, totalCount, onSelectAll }: Selecti
       </Text>
       <Button
         variant="link"
-        label={t(isAllSelected ? 'common.clear' : 'periods.selectAll')}
+        label={isAllSelected ? t('common.clear') : selectLabel}
         onPress={() => onSelectAll(!isAllSelected)}
       />
     </Row>

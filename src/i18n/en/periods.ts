@@ -13,6 +13,7 @@ export const periods = {
   evaluatorName: 'Evaluator: {{name}}',
   noStore: 'No store',
   selectAll: 'Select all',
+  selectFirst: 'Select the first {{totalCount}}',
   selectedCount: '{{count}} selected',
   openEvaluationOf: 'Open the evaluation of {{name}}',
   writeLabels: {

@@ -91,6 +91,7 @@ export function PeriodPeopleScreen() {
           <SelectionBar
             selectedCount={selected.length}
             totalCount={items.length}
+            isPartial={query.hasNextPage}
             onSelectAll={(isSelected) =>
               setSelectedIds(isSelected ? items.map(({ id }) => id) : [])
             }

@@ -190,6 +190,18 @@ describe('people', () => {
     expect(await screen.findByText('Pending')).toBeOnTheScreen();
   });
 
+  it('does not offer to select all while a page is missing', async () => {
+    const items = [buildParticipant(), buildParticipant({ id: 'evaluation-2' })];
+    const server = createServer().on('GET /periods/{id}/participants', ({ query }) =>
+      query.cursor ? 'timeout' : { body: { items, nextCursor: 'next' } },
+    );
+    await renderApp(server, { user: admin, path: 'periods/period-1/people' });
+
+    await pressButton('Select');
+
+    expect(await screen.findByRole('button', { name: 'Select the first 2' })).toBeOnTheScreen();
+  });
+
   it('reassigns everyone who is selected in one request', async () => {
     const evaluator = {
       id: 'admin-2',

@@ -11,7 +11,7 @@ export interface RecordedRequest {
   body: unknown;
 }
 
-type FakeResponse<E extends Endpoint> =
+export type FakeResponse<E extends Endpoint> =
   | { body: ResponseBody<E> }
   | { status: 204 }
   | { status: number; error: Omit<ApiErrorBody, 'message'> }

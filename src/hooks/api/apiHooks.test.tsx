@@ -1,15 +1,19 @@
 import '@/i18n';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { act, renderHook, waitFor } from '@testing-library/react-native';
+import { act, render, renderHook, screen, waitFor } from '@testing-library/react-native';
 import type { PropsWithChildren } from 'react';
+import { useForm } from 'react-hook-form';
+import { Button } from '@/components/ui/Button';
 import { SessionProvider } from '@/contexts/SessionContext';
 import { NavigationRoot } from '@/navigation/NavigationRoot';
+import type { Endpoint } from '@/services/api/types';
 import { openUserSession, type UserSession } from '@/services/session/openUserSession';
-import { FakeHttpServer } from '../../../dev/FakeHttpServer';
+import { FakeHttpServer, type FakeResponse } from '../../../dev/FakeHttpServer';
 import { setOnline } from '../../../test/device';
 import { buildHome } from '../../../test/factories/home';
 import { buildCurrentUser } from '../../../test/factories/session';
 import { createFakeServices } from '../../../test/fakeServices';
+import { pressButton } from '../../../test/pressButton';
 import { useApiQuery, usePrefetchApiData, useSetApiData } from './useApiQuery';
 import { useWrite } from './useWrite';
 
@@ -28,14 +32,24 @@ function SignedInScreen({ children }: PropsWithChildren) {
   );
 }
 
+async function openSession(server: FakeHttpServer): Promise<void> {
+  const user = buildCurrentUser();
+  const services = createFakeServices(server.on('GET /me', { body: user }), null);
+  session = await openUserSession(services, { token: 'session-token', user }, jest.fn());
+}
+
 async function renderSignedInHook<Result, Props>(
   server: FakeHttpServer,
   useHook: (props: Props) => Result,
 ) {
-  const user = buildCurrentUser();
-  const services = createFakeServices(server.on('GET /me', { body: user }), null);
-  session = await openUserSession(services, { token: 'session-token', user }, jest.fn());
+  await openSession(server);
   return renderHook(useHook, { wrapper: SignedInScreen });
+}
+
+function createDeferredResponse<E extends Endpoint>() {
+  let respond: (response: FakeResponse<E>) => void = () => {};
+  const response = new Promise<FakeResponse<E>>((resolve) => (respond = resolve));
+  return { response, respond };
 }
 
 afterEach(() => session.close());
@@ -74,18 +88,15 @@ describe('useApiQuery with keepsPreviousData', () => {
 
 describe('useSetApiData', () => {
   it('is not overwritten by a read that started earlier', async () => {
-    let respond = () => {};
-    const server = new FakeHttpServer().on(
-      'GET /home',
-      () => new Promise((resolve) => (respond = () => resolve({ body: buildHome() }))),
-    );
+    const { response, respond } = createDeferredResponse<'GET /home'>();
+    const server = new FakeHttpServer().on('GET /home', () => response);
     const { result } = await renderSignedInHook(server, () => ({
       data: useApiQuery('GET /home', {}).data,
       setApiData: useSetApiData(),
     }));
 
     result.current.setApiData('GET /home', {}, buildHome({ unreadCount: 3 }));
-    await act(async () => respond());
+    await act(async () => respond({ body: buildHome() }));
 
     await waitFor(() => expect(result.current.data?.unreadCount).toBe(3));
     expect(session.queryClient.getQueryData(['GET /home', {}])).toMatchObject({ unreadCount: 3 });
@@ -106,6 +117,18 @@ describe('usePrefetchApiData', () => {
 });
 
 describe('useWrite', () => {
+  function CourseForm() {
+    const form = useForm({ defaultValues: { name: 'Bar' } });
+    const { send } = useWrite();
+    const save = () =>
+      send(
+        'POST /courses',
+        { body: form.getValues() },
+        { recordKey: 'courses', label: 'Add Bar', form },
+      );
+    return <Button label="Save" onPress={save} />;
+  }
+
   async function sendDraft({ editInFlight }: { editInFlight?: string }) {
     const server = new FakeHttpServer().on('POST /courses', async () => {
       if (editInFlight) await session.drafts.save('course', editInFlight);
@@ -132,5 +155,20 @@ describe('useWrite', () => {
     await sendDraft({ editInFlight: 'Bar and cellar' });
 
     expect(session.drafts.get('course')).toBe('Bar and cellar');
+  });
+
+  it('shows a field error as a toast if its form has closed', async () => {
+    const { response, respond } = createDeferredResponse<'POST /courses'>();
+    await openSession(new FakeHttpServer().on('POST /courses', () => response));
+    render(<CourseForm />, { wrapper: SignedInScreen });
+    await pressButton('Save');
+    screen.rerender(<></>);
+
+    const fieldErrors = { name: 'Invalid name' };
+    await act(async () =>
+      respond({ status: 422, error: { code: 'validation_failed', fieldErrors } }),
+    );
+
+    expect(await screen.findByText('Check this entry and try again.')).toBeOnTheScreen();
   });
 });

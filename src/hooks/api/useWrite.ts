@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '@/contexts/FeedbackContext';
@@ -29,6 +29,14 @@ export function useWrite() {
   const { queue, drafts } = useSession();
   const showToast = useToast();
   const [isSending, setIsSending] = useState(false);
+  const isMountedRef = useRef(false);
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
 
   const send = useCallback(
     async <E extends WriteEndpoint, Values extends FieldValues>(
@@ -50,8 +58,10 @@ export function useWrite() {
 
       if (outcome.status === 'refused') {
         const { error } = outcome;
+        // The user may have left the form while the request was in flight.
+        const visibleForm = isMountedRef.current ? form : undefined;
         if (onRefused) onRefused(error);
-        else if (!write.isAutosave && !(form && showFormError(form, error)))
+        else if (!write.isAutosave && !(visibleForm && showFormError(visibleForm, error)))
           showToast(getErrorMessage(error), 'danger');
       } else {
         if (draft && drafts.get(draft.key) === draft.value) void drafts.remove(draft.key);

@@ -88,13 +88,13 @@ test('password reset', async ({ page, emptyCompany }) => {
 });
 
 test('change password', async ({ page, sharedDemo }) => {
-  await sharedDemo.openAppAs(page, 'mina', 'change-password');
+  await sharedDemo.openAppAs(page, 'mina', 'settings/password');
   await expect(getField(page, 'Current password')).toBeVisible();
   await captureScreen(page, 'auth/change-password');
 });
 
 test('devices', async ({ page, demo }) => {
-  await demo.openAppAs(page, 'mina', 'devices');
+  await demo.openAppAs(page, 'mina', 'settings/devices');
   await expect(getVisibleText(page, 'iPad Air')).toBeVisible();
   await captureScreen(page, 'auth/devices');
 
@@ -106,7 +106,7 @@ test('devices', async ({ page, demo }) => {
 });
 
 test('a session ended elsewhere', async ({ page, emptyCompany }) => {
-  const { api } = await emptyCompany.openAppAs(page, 'alex', 'devices');
+  const { api } = await emptyCompany.openAppAs(page, 'alex', 'settings/devices');
   await expect(getVisibleText(page, 'No other devices')).toBeVisible();
   await captureScreen(page, 'auth/devices-empty');
 

@@ -1,6 +1,6 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
-import type { AccountRoutes, SignedOutRoutes } from './routes/auth';
+import type { SignedOutRoutes } from './routes/auth';
 import type { CriteriaRoutes } from './routes/criteria';
 import type { EvaluationRoutes } from './routes/evaluations';
 import type { HomeRoutes } from './routes/home';
@@ -13,8 +13,7 @@ import type { PeriodRoutes } from './routes/periods';
 import type { ShiftRoutes } from './routes/shifts';
 import type { UserRoutes } from './routes/users';
 
-export type Routes = { Tabs: { screen: string; params?: object } | undefined } & AccountRoutes &
-  CriteriaRoutes &
+export type Routes = { Tabs: { screen: string; params?: object } | undefined } & CriteriaRoutes &
   EvaluationRoutes &
   HomeRoutes &
   HygieneRoutes &

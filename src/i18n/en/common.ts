@@ -13,7 +13,6 @@ export const common = {
   discard: 'Discard',
   dismiss: 'Dismiss',
   done: 'Done',
-  edit: 'Edit',
   increaseNamed: 'Increase {{name}}',
   loading: 'Loading',
   more: 'More actions',

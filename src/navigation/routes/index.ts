@@ -1,6 +1,5 @@
 import type { Schemas } from '@/services/api/types';
 import type { ScreenDefinition } from '../screenTable';
-import { accountScreens } from './auth';
 import { criteriaScreens } from './criteria';
 import { evaluationScreens } from './evaluations';
 import { homeScreens } from './home';
@@ -21,7 +20,6 @@ const screenTable: Record<string, ScreenDefinition> = {
   ...learningScreens,
   ...hygieneScreens,
   ...userScreens,
-  ...accountScreens,
   ...criteriaScreens,
   ...inviteScreens,
   ...monthlyEvaluationScreens,

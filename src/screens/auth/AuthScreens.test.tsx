@@ -103,7 +103,7 @@ describe('sign-in', () => {
       error: { code: 'session_ended' },
     });
 
-    await renderApp(server, { path: 'devices' });
+    await renderApp(server, { path: 'settings/devices' });
 
     expect(await screen.findByText('You were signed out')).toBeOnTheScreen();
   });
@@ -252,7 +252,7 @@ describe('passwords', () => {
   });
 
   it('confirms a changed password', async () => {
-    await renderApp(createAuthServer(), { path: 'change-password' });
+    await renderApp(createAuthServer(), { path: 'settings/password' });
 
     await changePassword();
 
@@ -262,7 +262,7 @@ describe('passwords', () => {
   it('shows a wrong current password beside its field', async () => {
     const error = { code: 'wrong_current_password', fieldErrors: { currentPassword: 'wrong' } };
     await renderApp(createAuthServer().on('POST /auth/change-password', { status: 422, error }), {
-      path: 'change-password',
+      path: 'settings/password',
     });
 
     await changePassword();
@@ -277,7 +277,7 @@ describe('devices', () => {
     ['Sign out all other devices', '/auth/logout-others', 'Other devices signed out'],
   ])('"%s" requests %s after a confirmation', async (buttonName, expectedPath, expectedToast) => {
     const server = createAuthServer();
-    await renderApp(server, { path: 'devices' });
+    await renderApp(server, { path: 'settings/devices' });
 
     await pressButton(buttonName);
     await pressDialogButton('Sign out');

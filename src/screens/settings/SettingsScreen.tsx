@@ -1,9 +1,9 @@
+import { ChangePasswordForm } from '@/components/auth/ChangePasswordForm';
+import { DeviceList } from '@/components/auth/DeviceList';
 import { SettingsList } from '@/components/settings/SettingsList';
 import { UnsentChanges } from '@/components/settings/UnsentChanges';
 import { ListDetail, type DetailProps } from '@/navigation/ListDetail';
 import type { SettingsSection } from '@/navigation/routes/home';
-import { ChangePasswordScreen } from '@/screens/auth/ChangePasswordScreen';
-import { DevicesScreen } from '@/screens/auth/DevicesScreen';
 import { MyCriteriaScreen } from '@/screens/criteria/MyCriteriaScreen';
 import { MyProfileScreen } from '@/screens/users/MyProfileScreen';
 
@@ -12,9 +12,9 @@ function renderSection({ id, onClose }: DetailProps) {
     case 'criteria':
       return <MyCriteriaScreen />;
     case 'password':
-      return <ChangePasswordScreen onClose={onClose} />;
+      return <ChangePasswordForm onClose={onClose} />;
     case 'devices':
-      return <DevicesScreen />;
+      return <DeviceList />;
     case 'unsent-changes':
       return <UnsentChanges />;
     default:

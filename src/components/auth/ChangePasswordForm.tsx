@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { NewPasswordField, PasswordField } from '@/components/auth/CredentialFields';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -13,8 +12,9 @@ import { getNextFieldProps } from '@/forms/nextFieldProps';
 import { useOnlineAction } from '@/hooks/api/useOnlineAction';
 import { useAuthAction } from '@/hooks/auth/useAuthAction';
 import { useAppNavigation } from '@/navigation/types';
+import { NewPasswordField, PasswordField } from './CredentialFields';
 
-export function ChangePasswordScreen({ onClose }: { onClose?(): void }) {
+export function ChangePasswordForm({ onClose }: { onClose(): void }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const showToast = useToast();
@@ -32,7 +32,7 @@ export function ChangePasswordScreen({ onClose }: { onClose?(): void }) {
       await api.request('POST /auth/change-password', { body });
       showToast(t('auth.changePassword.done'));
       // The user may have left while the request was running.
-      if (navigation.isFocused()) (onClose ?? navigation.goBack)();
+      if (navigation.isFocused()) onClose();
     }),
   );
 

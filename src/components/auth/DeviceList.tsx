@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { DeviceCard, getDeviceName } from '@/components/auth/DeviceCard';
 import { PendingBadge } from '@/components/ui/Badge';
 import { Hint } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -10,8 +9,9 @@ import { Section } from '@/components/ui/Section';
 import { useDevices, useDeviceWrites } from '@/hooks/auth/useDevices';
 import { useSignOut } from '@/hooks/settings/useSignOut';
 import type { Schemas } from '@/services/api/types';
+import { DeviceCard, getDeviceName } from './DeviceCard';
 
-export function DevicesScreen() {
+export function DeviceList() {
   const { t } = useTranslation();
   const { query, currentDevice, otherDevices } = useDevices();
   const { signOutDevice, signOutOtherDevices } = useDeviceWrites();

@@ -45,7 +45,6 @@ export function ChangePasswordForm({ onClose }: { onClose(): void }) {
     <Screen
       title={t('auth.changePassword.title')}
       subtitle={email}
-      maxWidth={560}
       footer={
         <Button
           label={t('auth.changePassword.submit')}

@@ -33,7 +33,6 @@ export function DeviceList() {
     <Screen
       title={t('auth.devices.title')}
       subtitle={t('auth.devices.subtitle')}
-      maxWidth={560}
       onRefresh={query.refetch}
       footer={
         otherDevices.some(({ isPending }) => !isPending) && (

@@ -1,5 +1,12 @@
 import { expect, getButton, getField, getVisibleText, test } from '../support/fixtures';
-import { answerAllOk, markNg, NG_ITEM, submitAsColleague } from '../support/hygiene';
+import {
+  answerAllOk,
+  getRiversideToday,
+  getTodayCell,
+  markNg,
+  NG_ITEM,
+  submitAsColleague,
+} from '../support/hygiene';
 
 test('an NG needs a note, and then shows in the manager’s history', async ({ page, demo }) => {
   await demo.openAppAs(page, 'mina', 'tabs/hygiene');
@@ -57,4 +64,37 @@ test('a new store starts from the usual checks', async ({ page, emptyCompany }) 
   await getButton(page, 'Back').click();
 
   await expect(getVisibleText(page, '0 of 8')).toBeVisible();
+});
+
+test('a day marked as closed makes no Home task until that is undone', async ({ page, demo }) => {
+  const task = page.getByRole('button', { name: /^Hygiene checklist/ });
+  await demo.openAppAs(page, 'sam', 'tabs/hygiene?view=history');
+  await getButton(page, / · Still open$/).click();
+  await getButton(page, 'Mark as closed').click();
+  await expect(getVisibleText(page, /is marked as closed$/)).toBeVisible();
+
+  await demo.openAppAs(page, 'mina');
+  await expect(getButton(page, /preferences/)).toBeVisible();
+  await expect(task).toHaveCount(0);
+
+  await demo.openAppAs(page, 'sam', 'tabs/hygiene?view=history');
+  await (await getTodayCell(page, demo)).click();
+  await getButton(page, 'Mark as open').click();
+  await expect(getButton(page, / · Still open$/)).toBeVisible();
+
+  await demo.openAppAs(page, 'mina');
+  await expect(task).toBeVisible();
+});
+
+test('a closed weekday closes today’s checklist', async ({ page, demo }) => {
+  const { storeId, date } = await getRiversideToday(demo);
+  const weekday = new Date(date).toLocaleDateString('en-US', { weekday: 'long', timeZone: 'UTC' });
+  await demo.openAppAs(page, 'alex', `hygiene-templates/${storeId}`);
+  await page.getByRole('checkbox', { name: weekday }).click();
+  await getButton(page, 'Save').click();
+  await expect(getVisibleText(page, 'Checklist saved')).toBeVisible();
+
+  await demo.openAppAs(page, 'mina', 'tabs/hygiene');
+
+  await expect(getVisibleText(page, 'Closed today')).toBeVisible();
 });

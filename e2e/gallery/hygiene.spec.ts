@@ -4,6 +4,7 @@ import { captureScreen } from '../support/gallery';
 import {
   answerAllOk,
   getResultChoice,
+  getTodayCell,
   markNg,
   NG_ITEM,
   submitAsColleague,
@@ -92,6 +93,41 @@ test('manager', async ({ page, sharedDemo }) => {
   await getButton(page, 'Mark as resolved').click();
   await getVisibleText(page, 'Not sent yet').scrollIntoViewIfNeeded();
   await captureScreen(page, 'hygiene/check-pending');
+});
+
+test('closing days', async ({ page, demo }) => {
+  await demo.openAppAs(page, 'sam', 'tabs/hygiene?view=history');
+  await getButton(page, / · Still open$/).click();
+  await captureScreen(page, 'hygiene/day-open');
+
+  await getButton(page, 'Mark as closed').click();
+  await expect(getVisibleText(page, /is marked as closed$/)).toBeVisible();
+  await expect(page.getByRole('alert')).toHaveCount(0, { timeout: 10_000 });
+  await (await getTodayCell(page, demo)).click();
+  await captureScreen(page, 'hygiene/day-closed');
+
+  await getButton(page, 'Fill in today’s checklist').click();
+  await expect(getVisibleText(page, 'Closed today')).toBeVisible();
+  await captureScreen(page, 'hygiene/checklist-closed');
+
+  await demo.openAppAs(page, 'alex', 'tabs/hygiene');
+  await expect(getVisibleText(page, 'Closed today')).toBeVisible();
+  await captureScreen(page, 'hygiene/stores-closed');
+
+  await getButton(page, 'Market Hall').click();
+  await selectView(page, 'History');
+  await getButton(page, 'Next month').click();
+  await expect(getButton(page, 'Export')).toHaveCount(0);
+  await expect(getButton(page, / · Closed$/)).toBeVisible();
+  await captureScreen(page, 'hygiene/history-next-month');
+
+  await getButton(page, /^Monday, .* · Closed$/).click();
+  await captureScreen(page, 'hygiene/day-closed-weekday');
+
+  await demo.openAppAs(page, 'alex', 'hygiene-templates');
+  await getButton(page, 'Market Hall').click();
+  await getVisibleText(page, /^No check is due on these days/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'hygiene/template-closed-weekdays');
 });
 
 test('admin', async ({ page, sharedDemo }) => {

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { Company } from './company';
-import { getField } from './fixtures';
+import { getButton, getField } from './fixtures';
 
 export const NG_ITEM = 'Handwashing sinks have soap and towels';
 
@@ -32,4 +32,17 @@ export async function submitAsColleague(company: Company): Promise<void> {
     template.items.map(({ id, temperature }) => [id, { ok: true, reading: temperature?.limit }]),
   );
   await api.request('POST /hygiene-checks', { body: { storeId, date, results } });
+}
+
+export async function getRiversideToday(company: Company) {
+  const { api, user } = await company.connectAs('sam');
+  const storeId = user.storeId ?? '';
+  const { date } = await api.request('GET /stores/{id}/hygiene-today', { path: { id: storeId } });
+  return { storeId, date };
+}
+
+/** The calendar's cell for Riverside's current hygiene day. */
+export async function getTodayCell(page: Page, company: Company) {
+  const { date } = await getRiversideToday(company);
+  return getButton(page, new RegExp(`^\\w+, \\w+ ${Number(date.slice(8))} · `));
 }

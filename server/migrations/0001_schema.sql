@@ -145,6 +145,13 @@ CREATE TABLE "hygiene_checks" (
 	CONSTRAINT "hygiene_checks_store_date_unique" UNIQUE("store_id","date")
 );
 --> statement-breakpoint
+CREATE TABLE "hygiene_closed_days" (
+	"company_id" uuid NOT NULL,
+	"store_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	CONSTRAINT "hygiene_closed_days_store_id_date_pk" PRIMARY KEY("store_id","date")
+);
+--> statement-breakpoint
 CREATE TABLE "hygiene_flags" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"company_id" uuid NOT NULL,
@@ -179,6 +186,7 @@ CREATE TABLE "hygiene_templates" (
 	"version" integer NOT NULL,
 	"items" jsonb NOT NULL,
 	"cutoff_time" text NOT NULL,
+	"closed_weekdays" integer[] DEFAULT '{}' NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "hygiene_templates_companyId_id_unique" UNIQUE("company_id","id"),
 	CONSTRAINT "hygiene_templates_version_unique" UNIQUE("store_id","version"),
@@ -509,6 +517,7 @@ ALTER TABLE "evaluations" ADD CONSTRAINT "evaluations_company_id_criteria_versio
 ALTER TABLE "hygiene_checks" ADD CONSTRAINT "hygiene_checks_company_id_store_id_stores_company_id_id_fk" FOREIGN KEY ("company_id","store_id") REFERENCES "public"."stores"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "hygiene_checks" ADD CONSTRAINT "hygiene_checks_company_id_template_id_hygiene_templates_company_id_id_fk" FOREIGN KEY ("company_id","template_id") REFERENCES "public"."hygiene_templates"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "hygiene_checks" ADD CONSTRAINT "hygiene_checks_company_id_user_id_users_company_id_id_fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "hygiene_closed_days" ADD CONSTRAINT "hygiene_closed_days_company_id_store_id_stores_company_id_id_fk" FOREIGN KEY ("company_id","store_id") REFERENCES "public"."stores"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "hygiene_flags" ADD CONSTRAINT "hygiene_flags_company_id_store_id_stores_company_id_id_fk" FOREIGN KEY ("company_id","store_id") REFERENCES "public"."stores"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "hygiene_flags" ADD CONSTRAINT "hygiene_flags_company_id_check_id_hygiene_checks_company_id_id_fk" FOREIGN KEY ("company_id","check_id") REFERENCES "public"."hygiene_checks"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "hygiene_follow_ups" ADD CONSTRAINT "hygiene_follow_ups_company_id_flag_id_hygiene_flags_company_id_id_fk" FOREIGN KEY ("company_id","flag_id") REFERENCES "public"."hygiene_flags"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint

@@ -14,6 +14,7 @@ export const templateFormSchema = z.object({
   /** The version that editing started from. */
   baseVersion: z.number(),
   cutoffTime: z.string(),
+  closedWeekdays: z.array(z.number()),
   items: z
     .array(z.custom<Item>())
     .min(1, { error: () => i18n.t('hygiene.templates.itemsRequired') })

@@ -20,6 +20,7 @@ export function buildTemplate(
     storeName: 'Riverside',
     version: 1,
     cutoffTime: '05:00',
+    closedWeekdays: [],
     items: [toiletsItem],
     ...overrides,
   };
@@ -79,6 +80,7 @@ export function buildToday(
     date: HYGIENE_DATE,
     timeZone: 'America/New_York',
     template: buildTemplate(),
+    isClosed: false,
     check: null,
     recentChecks: overrides.check ? [overrides.check] : [],
     ...overrides,
@@ -94,6 +96,7 @@ export function buildStoreStatus(
     date: HYGIENE_DATE,
     itemCount: 1,
     isSubmitted: false,
+    isClosed: false,
     unresolvedFlagCount: 0,
     ...overrides,
   };

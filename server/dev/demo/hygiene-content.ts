@@ -48,6 +48,9 @@ export interface DemoIncident {
 }
 
 export interface DemoStoreHistory {
+  closedWeekdays: number[];
+  /** A negative number is a day in the future. */
+  closedDaysAgo: number[];
   missedDaysAgo: number[];
   lateDaysAgo: number[];
   isSubmittedToday: boolean;
@@ -68,6 +71,8 @@ const tornSealSvg = `<svg xmlns="http://www.w3.org/2000/svg" width="640" height=
 
 export const demoHistories: Record<string, DemoStoreHistory> = {
   Riverside: {
+    closedWeekdays: [],
+    closedDaysAgo: [9, -12, -13],
     missedDaysAgo: [6, 24],
     lateDaysAgo: [4, 17],
     isSubmittedToday: false,
@@ -113,6 +118,8 @@ export const demoHistories: Record<string, DemoStoreHistory> = {
     ],
   },
   'Old Town': {
+    closedWeekdays: [],
+    closedDaysAgo: [16],
     missedDaysAgo: [19],
     lateDaysAgo: [9],
     isSubmittedToday: true,
@@ -133,6 +140,8 @@ export const demoHistories: Record<string, DemoStoreHistory> = {
     ],
   },
   'Market Hall': {
+    closedWeekdays: [1],
+    closedDaysAgo: [9],
     missedDaysAgo: [2, 11, 12, 33],
     lateDaysAgo: [26],
     isSubmittedToday: true,

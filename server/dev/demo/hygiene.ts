@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { TZDate } from '@date-fns/tz';
 import type { Context } from '../../src/context.js';
-import { addDays, DAY_MS, HOUR_MS } from '../../src/dates.js';
+import { addDays, DAY_MS, getWeekday, HOUR_MS } from '../../src/dates.js';
 import { DEFAULT_CUTOFF_TIME, getHygieneDate } from '../../src/modules/hygiene/hygiene-date.js';
 import {
   hygieneChecks,
+  hygieneClosedDays,
   hygieneFlags,
   hygieneFollowUps,
   hygieneTemplates,
@@ -93,6 +94,15 @@ function buildFlagRows(
   };
 }
 
+/** Today and the days of incidents have a check on any weekday, so the demo shows them whenever it is seeded. */
+function hasCheck(history: DemoStoreHistory, daysAgo: number, date: string): boolean {
+  if (daysAgo === 0) return history.isSubmittedToday;
+  if (history.incidents.some((incident) => incident.daysAgo === daysAgo)) return true;
+  const isClosed =
+    history.closedWeekdays.includes(getWeekday(date)) || history.closedDaysAgo.includes(daysAgo);
+  return !isClosed && !history.missedDaysAgo.includes(daysAgo);
+}
+
 async function seedStore(
   context: Context,
   demo: DemoCompany,
@@ -113,9 +123,9 @@ async function seedStore(
 
   const checks: NewCheck[] = [];
   const flagRows: ReturnType<typeof buildFlagRows>[] = [];
-  for (let daysAgo = history.isSubmittedToday ? 0 : 1; daysAgo <= HISTORY_DAY_COUNT; daysAgo++) {
-    if (history.missedDaysAgo.includes(daysAgo)) continue;
+  for (let daysAgo = 0; daysAgo <= HISTORY_DAY_COUNT; daysAgo++) {
     const date = addDays(today, -daysAgo);
+    if (!hasCheck(history, daysAgo, date)) continue;
     const isLate = history.lateDaysAgo.includes(daysAgo);
     const author = members[(daysAgo * 5 + 1) % members.length] ?? manager;
     const check: NewCheck = {
@@ -146,8 +156,12 @@ async function seedStore(
     version: 1,
     items: items.map(({ item }) => item),
     cutoffTime: DEFAULT_CUTOFF_TIME,
+    closedWeekdays: history.closedWeekdays,
     createdAt: new Date(getMorningMs(addDays(today, -HISTORY_DAY_COUNT), store.timeZone)),
   });
+  await db
+    .insert(hygieneClosedDays)
+    .values(history.closedDaysAgo.map((daysAgo) => ({ ...owner, date: addDays(today, -daysAgo) })));
   await db.insert(hygieneChecks).values(checks);
   await db.insert(hygieneFlags).values(flagRows.map(({ flag }) => flag));
   await db.insert(hygieneFollowUps).values(flagRows.flatMap(({ followUps }) => followUps));

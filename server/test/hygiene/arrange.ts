@@ -10,7 +10,7 @@ export const ITEM_ID = '00000000-0000-4000-8000-000000000001';
 export function saveTemplate(
   { admin, store }: TestCompany,
   item: Partial<HygieneItem> = {},
-  options: { cutoffTime?: string; expectedVersion?: number } = {},
+  options: { cutoffTime?: string; closedWeekdays?: number[]; expectedVersion?: number } = {},
 ) {
   return admin.api.put(`/stores/${store.id}/hygiene-template`, {
     items: [{ id: ITEM_ID, label: 'Toilets', ...item }],

@@ -41,8 +41,17 @@ export const cases: OperationCases = {
       body: {
         items: [{ label: 'Fridge', temperature: { bound: 'max', limit: 5, unit: 'C' } }],
         cutoffTime: '04:00',
+        closedWeekdays: [1],
         expectedVersion: 0,
       },
+    }),
+  },
+  markHygieneDay: {
+    allowedRoles: reviewers,
+    otherCompany: 404,
+    arrange: ({ store }) => ({
+      path: `/stores/${store.id}/hygiene-days/${TODAY}`,
+      body: { isMarkedClosed: true },
     }),
   },
   copyHygieneTemplate: {

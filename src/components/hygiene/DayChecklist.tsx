@@ -9,6 +9,7 @@ import type { Schemas } from '@/services/api/types';
 import { formatDate, joinDetails } from '@/utils/format';
 import { ChecklistForm } from './ChecklistForm';
 import { CheckReport, PendingCheckReport } from './CheckReport';
+import { dayStyles } from './dayStyles';
 import type { ScreenFrame } from './screenFrame';
 import { UnsentAnswers } from './UnsentAnswers';
 
@@ -81,6 +82,13 @@ export function DayChecklist(props: DayChecklistProps) {
   if (isOpen && template.items.length > 0) {
     return (
       <ChecklistForm {...formProps} date={date} frame={buildFrame(date)}>
+        {today.isClosed && today.date === date && (
+          <Banner
+            icon={dayStyles.closed.icon}
+            title={t('hygiene.checklist.closedTitle')}
+            message={t('hygiene.checklist.closedMessage')}
+          />
+        )}
         {unsentAnswers}
       </ChecklistForm>
     );

@@ -7,7 +7,8 @@ import { MonthCalendar } from '@/components/ui/MonthCalendar';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useReportEmptyList } from '@/contexts/PaneContext';
-import type { Selection } from '@/navigation/ListDetail';
+import { useIsPending } from '@/hooks/api/usePendingWrites';
+import { getDayMarkKey } from '@/hooks/hygiene/useDayMark';
 import type { Schemas } from '@/services/api/types';
 import type { Tone } from '@/theme/colors';
 import { radius } from '@/theme/metrics';
@@ -16,18 +17,20 @@ import { getDayOfMonth } from '@/utils/dates';
 import { formatDate, joinDetails } from '@/utils/format';
 import { dayStyles } from './dayStyles';
 
-const legendStatuses = ['done', 'flagged', 'resolved', 'missed'] as const;
+const legendStatuses = ['done', 'flagged', 'resolved', 'missed', 'closed'] as const;
 
 interface DayCellProps {
+  storeId: string;
   day: Schemas['HygieneDay'];
   isSelected: boolean;
-  onPress?(): void;
+  onPress(): void;
 }
 
-function DayCell({ day: { date, status, check }, isSelected, onPress }: DayCellProps) {
+function DayCell({ storeId, day: { date, status, check }, isSelected, onPress }: DayCellProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { tones } = useColors();
+  const isPending = useIsPending(getDayMarkKey(storeId, date));
   const appearance = status === 'none' ? undefined : dayStyles[status];
   return (
     <Touchable
@@ -35,8 +38,8 @@ function DayCell({ day: { date, status, check }, isSelected, onPress }: DayCellP
         formatDate(date, 'long'),
         t(`hygiene.history.statuses.${status}`),
         check?.isLate && t('hygiene.late'),
+        isPending && t('common.pending'),
       )}
-      disabled={!onPress}
       style={[
         styles.cell,
         appearance && { backgroundColor: tones[appearance.tone].fill },
@@ -54,6 +57,7 @@ function DayCell({ day: { date, status, check }, isSelected, onPress }: DayCellP
       <View style={styles.marker}>
         {appearance && <Icon name={appearance.icon} size={14} color={appearance.tone} />}
         {check?.isLate && <Icon name="clock" size={12} color={appearance?.tone} />}
+        {isPending && <Icon name="upload-cloud" size={12} color="warning" />}
       </View>
     </Touchable>
   );
@@ -70,13 +74,14 @@ function LegendItem({ icon, tone, label }: { icon: IconName; tone: Tone; label: 
   );
 }
 
-interface HistoryCalendarProps extends Selection {
+interface HistoryCalendarProps {
+  storeId: string;
   history: Schemas['HygieneHistory'];
-  onOpenToday(): void;
+  selectedId: string | undefined;
+  onOpenDay(day: Schemas['HygieneDay']): void;
 }
 
-export function HistoryCalendar(props: HistoryCalendarProps) {
-  const { history, selectedId, onSelect, onOpenToday } = props;
+export function HistoryCalendar({ storeId, history, selectedId, onOpenDay }: HistoryCalendarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   useReportEmptyList(!history.days.some((day) => day.check));
@@ -84,13 +89,12 @@ export function HistoryCalendar(props: HistoryCalendarProps) {
   function renderDay(date: string) {
     const day = history.days.find((other) => other.date === date);
     if (!day) return null;
-    const { check, status } = day;
-    const openToday = status === 'open' ? onOpenToday : undefined;
     return (
       <DayCell
+        storeId={storeId}
         day={day}
-        isSelected={check !== null && check.id === selectedId}
-        onPress={check ? () => onSelect(check.id) : openToday}
+        isSelected={day.check !== null && day.check.id === selectedId}
+        onPress={() => onOpenDay(day)}
       />
     );
   }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/Badge';
+import { Hint } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { FigureCard, ItemCard } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/Icon';
@@ -12,14 +13,18 @@ import { Section } from '@/components/ui/Section';
 import { useHistory, useMonthExport } from '@/hooks/hygiene/useHistory';
 import type { Selection } from '@/navigation/ListDetail';
 import type { Schemas } from '@/services/api/types';
-import { getMonth } from '@/utils/dates';
+import { addMonths, getMonth } from '@/utils/dates';
 import { formatDate, formatMonth, joinDetails } from '@/utils/format';
 import { formatAuthor } from '@/utils/hygiene';
+import { DaySheet } from './DaySheet';
 import { dayStyles } from './dayStyles';
 import { HistoryCalendar } from './HistoryCalendar';
 import type { ScreenFrame } from './screenFrame';
 
 type Day = Schemas['HygieneDay'];
+
+/** How far ahead a day can be reached, to mark it as closed. */
+const FUTURE_MONTH_COUNT = 12;
 
 interface MonthHistoryProps extends Selection {
   frame: ScreenFrame;
@@ -27,21 +32,26 @@ interface MonthHistoryProps extends Selection {
   onOpenToday(): void;
 }
 
-export function MonthHistory({ frame, storeId, onOpenToday, ...selection }: MonthHistoryProps) {
+export function MonthHistory(props: MonthHistoryProps) {
+  const { frame, storeId, selectedId, onSelect, onOpenToday } = props;
   const { t } = useTranslation();
   const [chosenMonth, setChosenMonth] = useState<string>();
+  const [sheetDate, setSheetDate] = useState<string>();
   const query = useHistory(storeId, chosenMonth);
   const { exportMonth, isExporting } = useMonthExport(storeId);
   // The current month's response gives the switcher its range, also while another month loads or is not cached.
   const current = useHistory(storeId, undefined).data;
   const history = getVisibleData(query);
+  const sheetDay = history?.days.find(({ date }) => date === sheetDate);
+  const openDay = ({ date, check }: Day) => (check ? onSelect(check.id) : setSheetDate(date));
 
   return (
     <Screen
       {...frame}
       onRefresh={query.refetch}
       footer={
-        history && (
+        history &&
+        history.month <= getMonth(history.today) && (
           <Button
             variant="tinted"
             icon="share"
@@ -58,19 +68,33 @@ export function MonthHistory({ frame, storeId, onOpenToday, ...selection }: Mont
         <MonthSwitcher
           month={chosenMonth ?? current.month}
           minMonth={current.firstMonth}
-          maxMonth={getMonth(current.today)}
+          maxMonth={addMonths(getMonth(current.today), FUTURE_MONTH_COUNT)}
           onChange={(month) => setChosenMonth(month === current.month ? undefined : month)}
         />
       )}
       <QueryView query={query}>
         {(data) => (
           <>
-            <HistoryCalendar history={data} onOpenToday={onOpenToday} {...selection} />
-            <MonthFigures days={data.days} />
-            <ExceptionDays days={data.days} {...selection} />
+            <HistoryCalendar
+              storeId={storeId}
+              history={data}
+              selectedId={selectedId}
+              onOpenDay={openDay}
+            />
+            <Hint message={t('hygiene.history.closingHint')} />
+            {data.month <= getMonth(data.today) && <MonthFigures days={data.days} />}
+            <ExceptionDays days={data.days} selectedId={selectedId} onOpenDay={openDay} />
           </>
         )}
       </QueryView>
+      {sheetDay && (
+        <DaySheet
+          storeId={storeId}
+          day={sheetDay}
+          onOpenToday={sheetDay.date === history?.today ? onOpenToday : undefined}
+          onClose={() => setSheetDate(undefined)}
+        />
+      )}
     </Screen>
   );
 }
@@ -97,14 +121,21 @@ function MonthFigures({ days }: { days: Day[] }) {
   );
 }
 
-function ExceptionDays({ days, selectedId, onSelect }: Selection & { days: Day[] }) {
+interface ExceptionDaysProps {
+  days: Day[];
+  selectedId: string | undefined;
+  onOpenDay(day: Day): void;
+}
+
+function ExceptionDays({ days, selectedId, onOpenDay }: ExceptionDaysProps) {
   const { t } = useTranslation();
   const exceptions = days
     .filter(({ status, check }) => status === 'missed' || check?.flagCount || check?.isLate)
     .reverse();
   if (exceptions.length === 0) return null;
 
-  function renderDay({ date, status, check }: Day) {
+  function renderDay(day: Day) {
+    const { date, status, check } = day;
     if (status === 'none') return null;
     const { icon, tone } = dayStyles[status];
     const description = check
@@ -128,7 +159,7 @@ function ExceptionDays({ days, selectedId, onSelect }: Selection & { days: Day[]
           </Column>
         }
         isSelected={check !== null && check.id === selectedId}
-        onPress={check ? () => onSelect(check.id) : undefined}
+        onPress={() => onOpenDay(day)}
       />
     );
   }

@@ -15,11 +15,13 @@ import type { ScreenFrame } from './screenFrame';
 const stateStyles = {
   submitted: dayStyles.done,
   open: dayStyles.open,
+  closed: dayStyles.closed,
   notSetUp: { tone: 'neutral', icon: 'slash' },
 } as const;
 
-function getState({ itemCount, isSubmitted }: Schemas['HygieneStoreStatus']) {
+function getState({ itemCount, isSubmitted, isClosed }: Schemas['HygieneStoreStatus']) {
   if (itemCount === 0) return 'notSetUp';
+  if (isClosed) return 'closed';
   return isSubmitted ? 'submitted' : 'open';
 }
 
@@ -46,7 +48,7 @@ export function StoreOverview(props: StoreOverviewProps) {
         label={t('hygiene.stores.submittedToday')}
         value={t('hygiene.stores.fraction', {
           part: statuses.filter((status) => status.isSubmitted).length,
-          total: statuses.length,
+          total: statuses.filter((status) => !status.isClosed).length,
         })}
       />
       <FigureCard

@@ -14,6 +14,7 @@ import { useIsPending } from '@/hooks/api/usePendingWrites';
 import { useStoreStatuses } from '@/hooks/hygiene/useStoreStatuses';
 import { getTemplateKey, useTemplate, useTemplateWrites } from '@/hooks/hygiene/useTemplates';
 import type { Schemas } from '@/services/api/types';
+import { ClosedWeekdaysField } from './ClosedWeekdaysField';
 import { CopyTemplateSheet } from './CopyTemplateSheet';
 import { TemplateItems } from './TemplateItems';
 
@@ -43,13 +44,13 @@ function TemplateForm({ template, draft }: TemplateFormProps) {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const { drafts } = useSession();
-  const { storeId, version, cutoffTime, items } = template;
+  const { storeId, version, cutoffTime, closedWeekdays, items } = template;
   const draftKey = getTemplateKey(storeId);
   const isPending = useIsPending(draftKey);
   const { saveTemplate, isSending } = useTemplateWrites(template);
   const hasOtherStores = useStoreStatuses().statuses.some((status) => status.storeId !== storeId);
   const [isCopying, setIsCopying] = useState(false);
-  const savedValues = { baseVersion: version, cutoffTime, items };
+  const savedValues = { baseVersion: version, cutoffTime, closedWeekdays, items };
   const form = useDraftForm({ draftKey, schema: templateFormSchema, defaultValues: savedValues });
 
   async function confirmAndDiscard() {
@@ -114,6 +115,7 @@ function TemplateForm({ template, draft }: TemplateFormProps) {
         label={t('hygiene.templates.cutoff')}
         hint={t('hygiene.templates.cutoffHint')}
       />
+      <ClosedWeekdaysField control={form.control} />
       {isCopying && <CopyTemplateSheet template={template} onClose={() => setIsCopying(false)} />}
     </Screen>
   );

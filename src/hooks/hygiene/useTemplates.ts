@@ -22,6 +22,7 @@ export function useTemplate(storeId: string) {
     ...query.data,
     version: (pendingBody.expectedVersion ?? query.data.version) + 1,
     cutoffTime: pendingBody.cutoffTime ?? query.data.cutoffTime,
+    closedWeekdays: pendingBody.closedWeekdays ?? query.data.closedWeekdays,
     items: pendingBody.items.flatMap(({ id, ...item }) => (id ? { id, ...item } : [])),
   };
   return { ...query, data };
@@ -35,10 +36,10 @@ export function useTemplateWrites({ storeId, storeName, version }: Template) {
 
   return {
     isSending,
-    saveTemplate: ({ items, cutoffTime }: TemplateFormValues) =>
+    saveTemplate: ({ items, cutoffTime, closedWeekdays }: TemplateFormValues) =>
       send(
         'PUT /stores/{id}/hygiene-template',
-        { path, body: { items, cutoffTime, expectedVersion: version } },
+        { path, body: { items, cutoffTime, closedWeekdays, expectedVersion: version } },
         {
           recordKey,
           draftKey: recordKey,

@@ -10,6 +10,7 @@ import {
   buildTemplate,
   buildToday,
   freezerItem,
+  HYGIENE_DATE,
   toiletsItem,
 } from '../../../test/factories/hygiene';
 import { pressButton, pressControl, pressDialogButton } from '../../../test/pressButton';
@@ -17,6 +18,7 @@ import { renderApp } from '../../../test/renderApp';
 
 const manager = { role: 'manager' } as const;
 const admin = { role: 'admin', storeId: null } as const;
+const MARK_ENDPOINT = 'PUT /stores/{id}/hygiene-days/{date}';
 const SAVE_ENDPOINT = 'PUT /stores/{id}/hygiene-template';
 
 function createServer(template = buildTemplate({ items: [toiletsItem, freezerItem] })) {
@@ -26,8 +28,10 @@ function createServer(template = buildTemplate({ items: [toiletsItem, freezerIte
     buildStoreStatus({ storeId: 'store-2', storeName: 'Old Town', isSubmitted: true }),
   ];
   const history = buildHistory([
-    { date: '2027-03-09', status: 'missed', check: null },
-    { date: check.date, status: 'flagged', check: { ...check, flagCount: 1 } },
+    { date: '2027-03-07', status: 'closed', closure: 'marked', check: null },
+    { date: '2027-03-08', status: 'closed', closure: 'weekday', check: null },
+    { date: '2027-03-09', status: 'missed', closure: null, check: null },
+    { date: check.date, status: 'flagged', closure: null, check: { ...check, flagCount: 1 } },
   ]);
   return new FakeHttpServer()
     .on('GET /hygiene-statuses', { body: { items: statuses, nextCursor: null } })
@@ -39,6 +43,7 @@ function createServer(template = buildTemplate({ items: [toiletsItem, freezerIte
     .on('GET /hygiene-checks/{id}', { body: check })
     .on('POST /hygiene-flags/{id}/follow-ups', { body: buildFlag() })
     .on('POST /stores/{id}/hygiene-template/copy', { status: 204 })
+    .on(MARK_ENDPOINT, { status: 204 })
     .on(SAVE_ENDPOINT, { body: template });
 }
 
@@ -109,6 +114,75 @@ describe('the Hygiene tab', () => {
     expect(server.getRequests('GET /stores/{id}/hygiene-today')).toMatchObject([
       { path: '/stores/store-2/hygiene-today' },
     ]);
+  });
+});
+
+describe('closing days', () => {
+  const options = { user: manager, path: 'tabs/hygiene?view=history' };
+
+  it.each([
+    ['Tuesday, March 9 · Missed', 'Mark as closed', '2027-03-09', true],
+    ['Sunday, March 7 · Closed', 'Mark as open', '2027-03-07', false],
+  ])('offers for "%s" to "%s"', async (dayLabel, actionLabel, date, isMarkedClosed) => {
+    const server = createServer();
+    await renderApp(server, options);
+    await pressButton(dayLabel);
+
+    await pressButton(new RegExp(`^${actionLabel}`));
+
+    await expectBodies(server, MARK_ENDPOINT, [{ isMarkedClosed }]);
+    expect(server.getRequests(MARK_ENDPOINT)[0]?.path).toBe(`/stores/store-1/hygiene-days/${date}`);
+  });
+
+  it('offers no mark for a closed weekday', async () => {
+    await renderApp(createServer(), options);
+
+    await pressButton('Monday, March 8 · Closed');
+
+    expect(await screen.findByText('Regular closing day')).toBeOnTheScreen();
+    expect(screen.queryByText(/^Mark as/)).not.toBeOnTheScreen();
+  });
+
+  it('offers to undo a mark that is still queued', async () => {
+    await renderApp(createServer(), options);
+    await pressButton('Tuesday, March 9 · Missed');
+    await setOnline(false);
+    await pressButton(/^Mark as closed/);
+
+    await pressButton('Tuesday, March 9 · Missed · Pending');
+
+    expect(await screen.findByText('Mark as open')).toBeOnTheScreen();
+  });
+
+  it('opens today’s checklist on a closed day', async () => {
+    const history = buildHistory([
+      { date: HYGIENE_DATE, status: 'closed', closure: 'weekday', check: null },
+    ]);
+    const server = createServer()
+      .on('GET /stores/{id}/hygiene-history', { body: history })
+      .on('GET /stores/{id}/hygiene-today', { body: buildToday({ isClosed: true }) });
+    await renderApp(server, options);
+    await pressButton('Wednesday, March 10 · Closed');
+
+    await pressButton('Fill in today’s checklist');
+
+    expect(await screen.findByText('Closed today')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Submit checklist' })).toBeEnabled();
+  });
+
+  it('leaves a closed store out of the admin’s figure', async () => {
+    const items = [
+      buildStoreStatus({ isSubmitted: true }),
+      buildStoreStatus({ storeId: 'store-2', isClosed: true }),
+    ];
+    const server = createServer().on('GET /hygiene-statuses', {
+      body: { items, nextCursor: null },
+    });
+
+    await renderApp(server, { user: admin, path: 'tabs/hygiene' });
+
+    expect(await screen.findByText('1 of 1')).toBeOnTheScreen();
+    expect(screen.getByText('Closed today')).toBeOnTheScreen();
   });
 });
 
@@ -184,6 +258,17 @@ describe('the template editor', () => {
     await expectBodies(server, SAVE_ENDPOINT, [
       { items: [freezerItem, toiletsItem], cutoffTime: '03:00', expectedVersion: 1 },
     ]);
+  });
+
+  it('saves the closed weekdays', async () => {
+    const server = createServer(buildTemplate({ closedWeekdays: [1, 2] }));
+    await renderApp(server, options);
+    await pressControl('checkbox', 'Monday');
+    await pressControl('checkbox', 'Sunday');
+
+    await pressButton('Save');
+
+    await expectBodies(server, SAVE_ENDPOINT, [{ closedWeekdays: [2, 0] }]);
   });
 
   it('saves without an item that was removed', async () => {

@@ -6,6 +6,7 @@ import { canManageStore } from '../auth/actor.js';
 import { stores } from '../organization/tables.js';
 import { users } from '../users/tables.js';
 import { selectAuthor } from './authors.js';
+import { loadClosures } from './closed-days.js';
 import { loadFlags } from './flag-queries.js';
 import { DEFAULT_CUTOFF_TIME, getHygieneDate } from './hygiene-date.js';
 import { getAccessibleStore } from './store-access.js';
@@ -98,6 +99,7 @@ export async function getToday(context: ActorContext, storeId: string) {
     .orderBy(desc(hygieneChecks.date));
   const checkId = recentChecks.find((recentCheck) => recentCheck.date === date)?.id;
   const check = checkId ? await attachFlags(context, await loadCheck(context, checkId)) : null;
+  const isClosed = Boolean((await loadClosures(db, store, [date])).get(date));
 
-  return { asOf: now, date, timeZone: store.timeZone, template, check, recentChecks };
+  return { asOf: now, date, timeZone: store.timeZone, template, isClosed, check, recentChecks };
 }

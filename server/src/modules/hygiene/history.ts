@@ -4,6 +4,7 @@ import { getLastDateOfMonth, getMonth, listDatesOfMonth } from '../../dates.js';
 import { requireRole } from '../auth/actor.js';
 import { users } from '../users/tables.js';
 import { selectAuthor } from './authors.js';
+import { loadClosures } from './closed-days.js';
 import { DEFAULT_CUTOFF_TIME, getHygieneDate } from './hygiene-date.js';
 import type { Day } from './schemas.js';
 import { getAccessibleStore } from './store-access.js';
@@ -57,18 +58,24 @@ export async function getHistory(context: ActorContext, storeId: string, request
   const setupDate = getDate(firstTemplate?.createdAt ?? now);
   const endDate = getDate(store.archivedAt ?? now);
   const summaries = await listCheckSummaries(context, storeId, month);
+  const dates = listDatesOfMonth(month);
+  const closures = await loadClosures(db, store, dates);
 
   function getStatusWithoutCheck(date: string): Day['status'] {
+    if (closures.get(date)) return 'closed';
     if (date === today && firstTemplate && !store.archivedAt) return 'open';
     // The first template may have been saved after closing time, so its own day is never missed.
     return date > setupDate && date < endDate ? 'missed' : 'none';
   }
 
-  const days = listDatesOfMonth(month).map((date): Day => {
+  const days = dates.map((date): Day => {
     const summary = summaries.find((other) => other.date === date);
-    if (!summary) return { date, status: getStatusWithoutCheck(date), check: null };
+    if (!summary) {
+      const closure = closures.get(date) ?? null;
+      return { date, status: getStatusWithoutCheck(date), closure, check: null };
+    }
     const { resolvedCount, ...check } = summary;
-    return { date, status: getCheckStatus(check.flagCount, resolvedCount), check };
+    return { date, status: getCheckStatus(check.flagCount, resolvedCount), closure: null, check };
   });
   return {
     storeName: store.name,

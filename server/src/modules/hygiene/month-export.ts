@@ -18,6 +18,7 @@ const statusLabels = {
   resolved: 'NG, resolved',
   missed: 'Missed',
   open: 'Not submitted yet',
+  closed: 'Closed',
   none: '',
 };
 const actionLabels = {

@@ -1,17 +1,25 @@
 import { createRoute } from '@hono/zod-openapi';
 import { describeWorkbookResponse, sendWorkbook } from '../../http/download.js';
 import { buildSinglePage, createPageSchema } from '../../http/pagination.js';
-import { createRouter, describeJsonBody, describeJsonResponse } from '../../http/router.js';
+import {
+  createRouter,
+  describeEmptyResponse,
+  describeJsonBody,
+  describeJsonResponse,
+} from '../../http/router.js';
 import { idParamsSchema } from '../../http/schemas.js';
+import { markDay } from './closed-days.js';
 import { addFollowUp } from './flag-changes.js';
 import { listFlags } from './flag-queries.js';
 import { getHistory } from './history.js';
 import { exportMonth } from './month-export.js';
 import {
   createFollowUpSchema,
+  dayParamsSchema,
   flagQuerySchema,
   flagSchema,
   historySchema,
+  markDaySchema,
   monthQuerySchema,
   storeStatusSchema,
 } from './schemas.js';
@@ -42,6 +50,21 @@ reviewRoutes.openapi(
       await getHistory(c.var.context, c.req.valid('param').id, c.req.valid('query').month),
       200,
     ),
+);
+
+reviewRoutes.openapi(
+  createRoute({
+    method: 'put',
+    path: '/stores/{id}/hygiene-days/{date}',
+    operationId: 'markHygieneDay',
+    request: { params: dayParamsSchema, body: describeJsonBody(markDaySchema) },
+    responses: describeEmptyResponse(),
+  }),
+  async (c) => {
+    const { id, date } = c.req.valid('param');
+    await markDay(c.var.context, id, date, c.req.valid('json').isMarkedClosed);
+    return c.body(null, 204);
+  },
 );
 
 reviewRoutes.openapi(

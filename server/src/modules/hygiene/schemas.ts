@@ -37,6 +37,13 @@ const itemSchema = z
   })
   .openapi('HygieneItem');
 
+const closedWeekdaysSchema = z
+  .array(z.int().min(0).max(6))
+  .max(7)
+  .openapi({ description: 'The regular closing days: 0 for Sunday through 6 for Saturday.' });
+
+const closureSchema = z.enum(['weekday', 'marked']);
+
 export const templateSchema = z
   .object({
     /** Null, with `version` 0 and no items, until the store's first template is saved. */
@@ -45,6 +52,7 @@ export const templateSchema = z
     storeName: z.string(),
     version: z.int(),
     cutoffTime: timeSchema,
+    closedWeekdays: closedWeekdaysSchema,
     items: z.array(itemSchema),
   })
   .openapi('HygieneTemplate');
@@ -55,6 +63,7 @@ export const saveTemplateSchema = z.object({
     .min(1)
     .max(MAX_ITEM_COUNT),
   cutoffTime: timeSchema.optional(),
+  closedWeekdays: closedWeekdaysSchema.optional(),
   expectedVersion: versionSchema.optional(),
 });
 
@@ -154,6 +163,8 @@ export const todaySchema = z
     date: dateSchema,
     timeZone: z.string(),
     template: templateSchema,
+    /** No check is due on `date`, though one is accepted. */
+    isClosed: z.boolean(),
     check: z.union([checkSchema, z.null()]),
     /** Of the last 31 days, newest first. They tell the app which of its drafts are duplicates. */
     recentChecks: z.array(z.object(checkSummaryFields)),
@@ -168,6 +179,8 @@ export const storeStatusSchema = z
     /** 0 for a store without a template. */
     itemCount: z.int(),
     isSubmitted: z.boolean(),
+    /** The store is closed on `date` and has no check for it. */
+    isClosed: z.boolean(),
     unresolvedFlagCount: z.int(),
   })
   .openapi('HygieneStoreStatus');
@@ -176,7 +189,9 @@ const daySchema = z
   .object({
     date: dateSchema,
     /** `open` is today without a check. `none` is a day on which no check was or is yet due. */
-    status: z.enum(['done', 'flagged', 'resolved', 'missed', 'open', 'none']),
+    status: z.enum(['done', 'flagged', 'resolved', 'missed', 'open', 'closed', 'none']),
+    /** Why the status is `closed`, and otherwise null. */
+    closure: closureSchema.nullable(),
     check: z.object({ ...checkSummaryFields, isLate: z.boolean(), flagCount: z.int() }).nullable(),
   })
   .openapi('HygieneDay');
@@ -192,6 +207,9 @@ export const historySchema = z
   })
   .openapi('HygieneHistory');
 
+export const dayParamsSchema = z.object({ id: idSchema, date: dateSchema });
+export const markDaySchema = z.object({ isMarkedClosed: z.boolean() });
+
 export const monthQuerySchema = z.object({ month: monthSchema.optional() });
 
 export type TemplateView = z.infer<typeof templateSchema>;
@@ -201,4 +219,5 @@ export type CreateCheckInput = z.infer<typeof createCheckSchema>;
 export type CreateFollowUpInput = z.infer<typeof createFollowUpSchema>;
 export type FlagQuery = z.infer<typeof flagQuerySchema>;
 export type Author = z.infer<typeof authorSchema>;
+export type Closure = z.infer<typeof closureSchema>;
 export type Day = z.infer<typeof daySchema>;

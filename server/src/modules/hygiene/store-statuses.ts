@@ -2,7 +2,8 @@ import { and, desc, eq, isNull, sql } from 'drizzle-orm';
 import type { ActorContext } from '../../context.js';
 import { requireRole } from '../auth/actor.js';
 import { stores } from '../organization/tables.js';
-import { DEFAULT_CUTOFF_TIME, getHygieneDate } from './hygiene-date.js';
+import { selectClosure, selectHygieneDate } from './closure-sql.js';
+import { DEFAULT_CUTOFF_TIME } from './hygiene-date.js';
 import { hygieneChecks, hygieneFlags, hygieneTemplates } from './tables.js';
 
 /** Today's state of the stores that the actor manages, without the archived ones. */
@@ -25,14 +26,19 @@ export async function listStoreStatuses({ db, actor, now }: ActorContext) {
     .orderBy(desc(hygieneChecks.date))
     .limit(1)
     .as('last_check');
+  const today = selectHygieneDate(
+    sql`${now.toISOString()}::timestamptz`,
+    stores.timeZone,
+    sql`coalesce(${template.cutoffTime}, ${DEFAULT_CUTOFF_TIME})`,
+  );
 
   const rows = await db
     .select({
       storeId: stores.id,
       storeName: stores.name,
-      timeZone: stores.timeZone,
+      date: sql<string>`${today}::text`,
       itemCount: template.itemCount,
-      cutoffTime: template.cutoffTime,
+      closure: selectClosure(stores, today),
       lastCheckDate: lastCheck.date,
       unresolvedFlagCount: db.$count(
         hygieneFlags,
@@ -55,9 +61,9 @@ export async function listStoreStatuses({ db, actor, now }: ActorContext) {
     )
     .orderBy(stores.order, stores.name);
 
-  return rows.map(({ timeZone, cutoffTime, lastCheckDate, itemCount, ...store }) => {
-    const date = getHygieneDate(now, timeZone, cutoffTime ?? DEFAULT_CUTOFF_TIME);
-    const isSubmitted = lastCheckDate !== null && lastCheckDate >= date;
-    return { ...store, date, itemCount: itemCount ?? 0, isSubmitted };
+  return rows.map(({ closure, lastCheckDate, itemCount, ...store }) => {
+    const isSubmitted = lastCheckDate !== null && lastCheckDate >= store.date;
+    const isClosed = closure !== null && !isSubmitted;
+    return { ...store, itemCount: itemCount ?? 0, isSubmitted, isClosed };
   });
 }

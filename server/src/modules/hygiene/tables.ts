@@ -10,6 +10,7 @@ import {
   numeric,
   pgEnum,
   pgTable,
+  primaryKey,
   text,
   unique,
   uuid,
@@ -63,6 +64,8 @@ export const hygieneTemplates = pgTable(
     items: jsonb().$type<HygieneItem[]>().notNull(),
     /** The store-local `HH:mm` at which the hygiene day changes. */
     cutoffTime: text().notNull(),
+    /** 0 for Sunday through 6 for Saturday. */
+    closedWeekdays: integer().array().notNull().default([]),
     createdAt: instantColumn().notNull(),
   },
   (table) => [
@@ -72,6 +75,20 @@ export const hygieneTemplates = pgTable(
       'hygiene_templates_cutoff_time_format',
       sql`${table.cutoffTime} ~ '^([01][0-9]|2[0-3]):[0-5][0-9]$'`,
     ),
+    referenceInCompany(table, table.storeId, stores).onDelete('cascade'),
+  ],
+);
+
+/** Single days that were marked as closed, besides the template's `closedWeekdays`. */
+export const hygieneClosedDays = pgTable(
+  'hygiene_closed_days',
+  {
+    companyId: uuid().notNull(),
+    storeId: uuid().notNull(),
+    date: date().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.storeId, table.date] }),
     referenceInCompany(table, table.storeId, stores).onDelete('cascade'),
   ],
 );

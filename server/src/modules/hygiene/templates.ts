@@ -38,6 +38,7 @@ export function buildTemplateView(store: Store, template?: HygieneTemplate): Tem
     storeName: store.name,
     version: template?.version ?? 0,
     cutoffTime: template?.cutoffTime ?? DEFAULT_CUTOFF_TIME,
+    closedWeekdays: template?.closedWeekdays ?? [],
     items: template?.items ?? [],
   };
 }
@@ -86,6 +87,7 @@ export async function saveTemplate(
     version: current.version + 1,
     items,
     cutoffTime: input.cutoffTime ?? current.cutoffTime,
+    closedWeekdays: input.closedWeekdays ?? current.closedWeekdays,
   };
   const { id } = getOnlyRow(
     await db
@@ -96,7 +98,7 @@ export async function saveTemplate(
   return { ...current, ...values, id };
 }
 
-/** Replaces the items of each target store. A target keeps its own cutoff, which follows its opening hours. */
+/** Replaces the items of each target store. A target keeps its own cutoff and closed weekdays. */
 export async function copyTemplate(
   context: ActorContext,
   sourceStoreId: string,
@@ -113,6 +115,7 @@ export async function copyTemplate(
       storeId: stores.id,
       version: hygieneTemplates.version,
       cutoffTime: hygieneTemplates.cutoffTime,
+      closedWeekdays: hygieneTemplates.closedWeekdays,
     })
     .from(stores)
     .leftJoin(hygieneTemplates, eq(hygieneTemplates.storeId, stores.id))
@@ -122,12 +125,13 @@ export async function copyTemplate(
   if (unknownId) throw createUnknownReferenceError('storeIds', unknownId);
 
   await db.insert(hygieneTemplates).values(
-    targets.map(({ storeId, version, cutoffTime }) => ({
+    targets.map(({ storeId, version, cutoffTime, closedWeekdays }) => ({
       companyId: actor.companyId,
       storeId,
       version: (version ?? 0) + 1,
       items: source.items,
       cutoffTime: cutoffTime ?? source.cutoffTime,
+      closedWeekdays: closedWeekdays ?? [],
       createdAt: now,
     })),
   );

@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { MAX_HEADCOUNT } from '@/forms/shiftForms';
 import type { Schemas } from '@/services/api/types';
 import { formatDate } from '@/utils/format';
-import { weekdays } from './weekdays';
+import { weekdays } from '@/utils/weekdays';
 
 interface HeadcountRowProps {
   title: string;

@@ -8,7 +8,7 @@ import { radius } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useColors';
 import { formatDate, formatRange, joinDetails } from '@/utils/format';
 import { isOvernight } from '@/utils/shifts';
-import { weekdays } from './weekdays';
+import { weekdays } from '@/utils/weekdays';
 
 export function SetupSlotCard({ slot, onPress }: { slot: Schemas['ShiftSlot']; onPress(): void }) {
   const { t } = useTranslation();

@@ -1,5 +1,10 @@
 import { expect, getButton, getField, getVisibleText, test } from '../support/fixtures';
-import { findShiftMonths, openCollectingBoard } from '../support/shifts';
+import {
+  addPosition,
+  findShiftMonths,
+  openCollectingBoard,
+  openSetupWithSecondEditor,
+} from '../support/shifts';
 
 test('submitted preferences become read-only after the deadline', async ({ page, demo }) => {
   const { closePreferences } = await findShiftMonths(demo);
@@ -63,4 +68,34 @@ test('a copied and confirmed month reaches the inbox and My shifts', async ({ pa
     timeZone: 'UTC',
   });
   await expect(getVisibleText(page, new RegExp(`^${monthName} \\d+ · `))).toBeVisible();
+});
+
+test('two offline set-up saves do not conflict with each other', async ({ page, demo }) => {
+  await openSetupWithSecondEditor(page, demo);
+  await page.context().setOffline(true);
+  await addPosition(page, 'Sushi');
+  await addPosition(page, 'Terrace');
+
+  await page.context().setOffline(false);
+
+  await expect(getVisibleText(page, 'Pending')).toHaveCount(0);
+  await expect(getButton(page, 'Remove Sushi')).toBeVisible();
+  await expect(getButton(page, 'Remove Terrace')).toBeVisible();
+});
+
+test('offline set-up saves after someone else’s are refused and kept', async ({ page, demo }) => {
+  const saveAsAdmin = await openSetupWithSecondEditor(page, demo);
+  await page.context().setOffline(true);
+  await addPosition(page, 'Sushi');
+  await addPosition(page, 'Terrace');
+  await saveAsAdmin('21:15');
+
+  await page.context().setOffline(false);
+  await expect(getVisibleText(page, /Sushi · Terrace$/)).toBeVisible();
+  await expect(getButton(page, /^Dinner.*21:15/)).toBeVisible();
+  await getButton(page, 'Use mine').click();
+  await getButton(page, 'Replace').click();
+
+  await expect(getButton(page, 'Use mine')).toHaveCount(0);
+  await expect(getButton(page, 'Remove Terrace')).toBeVisible();
 });

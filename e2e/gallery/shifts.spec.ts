@@ -1,7 +1,12 @@
 import type { Page } from '@playwright/test';
 import { expect, getButton, getField, getVisibleText, test } from '../support/fixtures';
 import { captureScreen } from '../support/gallery';
-import { findShiftMonths, openCollectingBoard } from '../support/shifts';
+import {
+  addPosition,
+  findShiftMonths,
+  openCollectingBoard,
+  openSetupWithSecondEditor,
+} from '../support/shifts';
 
 const closeSheet = (page: Page) => getButton(page, /^Close$/).click();
 
@@ -63,6 +68,26 @@ test('months and set-up', async ({ page, sharedDemo }) => {
   await sharedDemo.openAppAs(page, 'alex', 'tabs/shifts');
   await expect(getVisibleText(page, 'Collecting')).toBeVisible();
   await captureScreen(page, 'shifts/team-admin');
+});
+
+test('set-up conflicts', async ({ page, demo }) => {
+  const saveAsAdmin = await openSetupWithSecondEditor(page, demo);
+  await getButton(page, 'Dinner').click();
+  await getField(page, 'Name').fill('Evening');
+  await saveAsAdmin('21:15');
+  await getButton(page, 'Save').click();
+  await expect(getVisibleText(page, 'Someone else changed this slot')).toBeVisible();
+  await getButton(page, 'Save').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'shifts/setup-slot-conflict');
+
+  await closeSheet(page);
+  await page.context().setOffline(true);
+  await addPosition(page, 'Terrace');
+  await saveAsAdmin('21:45');
+  await page.context().setOffline(false);
+  await getButton(page, 'Use mine').scrollIntoViewIfNeeded();
+  await expect(page.getByRole('alert')).toHaveCount(0, { timeout: 10_000 });
+  await captureScreen(page, 'shifts/setup-conflict');
 });
 
 test('board', async ({ page, demo }) => {

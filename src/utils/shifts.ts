@@ -17,6 +17,15 @@ export function isOvernight({ start, end }: TimeRange): boolean {
   return end < start;
 }
 
+export function isSameSlot(a: Schemas['ShiftSlot'], b: Schemas['ShiftSlot']): boolean {
+  return (
+    a.name === b.name &&
+    a.start === b.start &&
+    a.end === b.end &&
+    a.headcounts.every((headcount, index) => headcount === b.headcounts[index])
+  );
+}
+
 export function getAvailableRange(preference: DayPreference | undefined): TimeRange | undefined {
   const { start, end } = preference ?? {};
   return start && end ? { start, end } : undefined;

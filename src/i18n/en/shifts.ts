@@ -121,9 +121,24 @@ export const shifts = {
     addPosition: 'Add position',
     nameTaken: 'This name is already in use.',
     writeLabel: 'Shift set-up',
+    slotChangedTitle: 'Someone else changed this slot',
+    slotChangedMessage: 'Save to replace their version with yours, or close this to see theirs.',
+    conflict: {
+      title: 'Someone else saved this set-up first',
+      message: 'Theirs is shown below. Yours is kept on this device: {{summary}}',
+      empty: 'No slots or positions',
+      useMine: 'Use mine',
+      keepTheirs: 'Keep theirs',
+      replaceTitle: 'Replace their set-up?',
+      replaceMessage: 'Your slots, headcounts and positions take the place of theirs.',
+      replace: 'Replace',
+      discardTitle: 'Discard your changes?',
+      discardMessage: 'The saved set-up stays as it is.',
+    },
   },
   board: {
     title: 'Shift board',
+    refresh: 'Refresh',
     showGrid: 'Show the month grid',
     showDay: 'Show one day',
     previousWeek: 'Previous week',
@@ -256,6 +271,8 @@ export const shiftsErrors = {
   shift_month_confirmed: 'This month is already confirmed.',
   shift_month_in_use: 'This month already has preferences or shifts.',
   shift_deadline_after_month: 'Choose a deadline before the month ends.',
+  shift_setup_changed:
+    'Someone else changed the store set-up first. Check it, then save yours again.',
   shift_copy_too_large: 'That is too many shifts at once. Choose fewer days.',
   shift_time_zone_conflict: 'In this time zone, some future shifts would overlap or be too long.',
 };

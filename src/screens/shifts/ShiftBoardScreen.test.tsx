@@ -227,6 +227,16 @@ describe('grid', () => {
 
   beforeEach(() => setWindowSize('tablet'));
 
+  it('refreshes on request', async () => {
+    const server = await renderBoard();
+    const people = [buildBoardPerson({ displayName: 'Noor Aziz' })];
+    server.on('GET /shift-months/{id}/board', { body: buildBoard({ people }) });
+
+    await pressButton('Refresh');
+
+    expect(await screen.findByText('Noor Aziz')).toBeOnTheScreen();
+  });
+
   it('marks a person who has not submitted', async () => {
     await renderBoard(buildBoard({ people: [buildBoardPerson({ isSubmitted: false })] }));
 

@@ -17,14 +17,14 @@ import { waitForPersistedText } from '../../../test/waitForPersistedText';
 beforeEach(() => setClock('2021-04-01T03:00:00Z'));
 afterEach(restoreClock);
 
-describe('My shifts', () => {
-  async function renderMyShifts(myShifts: Partial<Schemas['MyShifts']>) {
-    const server = new FakeHttpServer()
-      .on('GET /my-shifts', { body: buildMyShifts(myShifts) })
-      .on('GET /my-shifts/calendar', { status: 204 });
-    return { server, ...(await renderApp(server, { path: 'tabs/shifts' })) };
-  }
+async function renderMyShifts(myShifts: Partial<Schemas['MyShifts']>) {
+  const server = new FakeHttpServer()
+    .on('GET /my-shifts', { body: buildMyShifts(myShifts) })
+    .on('GET /my-shifts/calendar', { status: 204 });
+  return { server, ...(await renderApp(server, { path: 'tabs/shifts' })) };
+}
 
+describe('My shifts', () => {
   it('shows a running overnight shift as now', async () => {
     await renderMyShifts({ shifts: [buildMyShift()] });
 
@@ -79,19 +79,6 @@ describe('My shifts', () => {
     await waitFor(() =>
       expect(server.getRequests('GET /my-shifts').at(-1)?.query.fromMonth).toBe('2021-01'),
     );
-  });
-
-  it('stays readable after a restart offline', async () => {
-    // The cache's throttled save waits for the clock to advance.
-    restoreClock();
-    const shift = buildMyShift({ date: '2099-03-31', startsAt: '2099-04-01T02:00:00.000Z' });
-    const { restart } = await renderMyShifts({ shifts: [shift] });
-    await waitForPersistedText(shift.startsAt);
-    await setOnline(false);
-
-    await restart();
-
-    expect(await screen.findByText('22:00 – 06:00')).toBeOnTheScreen();
   });
 
   it('shares an .ics file', async () => {
@@ -198,5 +185,126 @@ describe('team', () => {
     await pressButton('Add position');
 
     expect(await screen.findByText('This name is already in use.')).toBeOnTheScreen();
+  });
+
+  describe('a set-up that two people edit', () => {
+    const SAVE_ENDPOINT = 'PUT /stores/{id}/shift-setup';
+    const otherSetup = { slots: [{ ...lunchSlot, end: '14:00' }], positions: ['Bar', 'Hall'] };
+
+    async function renderSetup() {
+      const server = createServer();
+      await renderApp(server, { user: { role: 'manager' }, path: 'shift-setup/store-1' });
+      await screen.findByLabelText('New position');
+      return server;
+    }
+
+    function stubConflict(server: FakeHttpServer) {
+      server
+        .on('GET /stores/{id}/shift-setup', { body: otherSetup })
+        .on(SAVE_ENDPOINT, { status: 409, error: { code: 'shift_setup_changed' } });
+    }
+
+    async function addPosition(name: string) {
+      fireEvent.changeText(screen.getByLabelText('New position'), name);
+      await pressButton('Add position');
+    }
+
+    async function queuePosition(name: string) {
+      await setOnline(false);
+      await addPosition(name);
+      await waitFor(() => expect(screen.getByLabelText('New position')).toHaveDisplayValue(''));
+    }
+
+    async function renderQueuedConflict() {
+      const server = await renderSetup();
+      await queuePosition('Grill');
+      stubConflict(server);
+      await setOnline(true);
+      await screen.findByText('Someone else saved this set-up first');
+      return server.on(SAVE_ENDPOINT, { body: otherSetup });
+    }
+
+    it('builds a second offline save on the first', async () => {
+      const server = await renderSetup();
+      await queuePosition('Grill');
+      await queuePosition('Hall');
+
+      await setOnline(true);
+
+      await waitFor(() =>
+        expect(server.getRequests(SAVE_ENDPOINT)).toMatchObject([
+          { body: { expectedSetup: { positions: ['Bar'] } } },
+          { body: { expectedSetup: { positions: ['Bar', 'Grill'] } } },
+        ]),
+      );
+    });
+
+    it('keeps a refused position, and adds it to the other set-up on the next try', async () => {
+      const server = await renderSetup();
+      stubConflict(server);
+      await addPosition('Grill');
+      await screen.findByRole('button', { name: 'Remove Hall' });
+      server.on(SAVE_ENDPOINT, { body: otherSetup });
+
+      await pressButton('Add position');
+
+      await screen.findByText('Saved');
+      expect(server.getRequests(SAVE_ENDPOINT).at(-1)?.body).toEqual({
+        ...otherSetup,
+        positions: ['Bar', 'Hall', 'Grill'],
+        expectedSetup: otherSetup,
+      });
+    });
+
+    it('keeps the input of a slot that the other person changed', async () => {
+      stubConflict(await renderSetup());
+      await pressButton(/^Lunch/);
+      fireEvent.changeText(screen.getByLabelText('Name'), 'Brunch');
+
+      await pressButton('Save');
+
+      expect(await screen.findByText('Someone else changed this slot')).toBeOnTheScreen();
+      expect(screen.getByLabelText('Name')).toHaveDisplayValue('Brunch');
+    });
+
+    it('saves a refused offline set-up over the other one on request', async () => {
+      const server = await renderQueuedConflict();
+
+      await pressButton('Use mine');
+      await pressDialogButton('Replace');
+
+      await waitFor(() => expect(screen.queryByText('Use mine')).not.toBeOnTheScreen());
+      expect(server.getRequests(SAVE_ENDPOINT).at(-1)?.body).toEqual({
+        slots: [lunchSlot],
+        positions: ['Bar', 'Grill'],
+        expectedSetup: otherSetup,
+      });
+    });
+
+    it('discards a refused offline set-up on request', async () => {
+      const server = await renderQueuedConflict();
+
+      await pressButton('Keep theirs');
+      await pressDialogButton('Discard');
+
+      await waitFor(() => expect(screen.queryByText('Use mine')).not.toBeOnTheScreen());
+      expect(server.getRequests(SAVE_ENDPOINT)).toHaveLength(1);
+    });
+  });
+});
+
+// Last, because a cache save that it leaves scheduled would overflow its timer once the clock is set back.
+describe('My shifts on the real clock', () => {
+  it('stays readable after a restart offline', async () => {
+    // The cache's throttled save waits for the clock to advance.
+    restoreClock();
+    const shift = buildMyShift({ date: '2099-03-31', startsAt: '2099-04-01T02:00:00.000Z' });
+    const { restart } = await renderMyShifts({ shifts: [shift] });
+    await waitForPersistedText(shift.startsAt);
+    await setOnline(false);
+
+    await restart();
+
+    expect(await screen.findByText('22:00 – 06:00')).toBeOnTheScreen();
   });
 });

@@ -19,6 +19,7 @@ import { confirmedMonthSchema } from './schedule-schemas.js';
 import {
   moveDeadlineSchema,
   openShiftMonthSchema,
+  saveShiftSetupSchema,
   shiftMonthQuerySchema,
   shiftMonthSchema,
   shiftSetupSchema,
@@ -43,7 +44,7 @@ monthRoutes.openapi(
     method: 'put',
     path: '/stores/{id}/shift-setup',
     operationId: 'saveShiftSetup',
-    request: { params: idParamsSchema, body: describeJsonBody(shiftSetupSchema) },
+    request: { params: idParamsSchema, body: describeJsonBody(saveShiftSetupSchema) },
     responses: describeJsonResponse(200, shiftSetupSchema),
   }),
   async (c) =>

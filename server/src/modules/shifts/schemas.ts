@@ -45,6 +45,12 @@ export const shiftSetupSchema = z
   })
   .openapi('ShiftSetup');
 
+export const saveShiftSetupSchema = z.object({
+  ...shiftSetupSchema.shape,
+  /** The set-up that was edited. The save is refused if the stored one differs from it. */
+  expectedSetup: shiftSetupSchema.optional(),
+});
+
 export const shiftMonthSchema = z
   .object({
     id: idSchema,
@@ -195,6 +201,7 @@ export const shiftChangeSchema = z
   })
   .openapi('ShiftChange');
 
+export type SaveShiftSetupInput = z.infer<typeof saveShiftSetupSchema>;
 export type ShiftSetup = z.infer<typeof shiftSetupSchema>;
 export type ShiftMonth = z.infer<typeof shiftMonthSchema>;
 export type ShiftMonthQuery = z.infer<typeof shiftMonthQuerySchema>;

@@ -1,9 +1,11 @@
+import { isDeepStrictEqual } from 'node:util';
 import { eq } from 'drizzle-orm';
 import type { ActorContext, Context } from '../../context.js';
-import { createNotFoundError } from '../../errors.js';
+import { acquireTransactionLock } from '../../db/queries.js';
+import { createNotFoundError, DomainError } from '../../errors.js';
 import { canManageStore, requireRole } from '../auth/actor.js';
 import { getStore } from '../organization/stores.js';
-import type { ShiftSetup } from './schemas.js';
+import type { SaveShiftSetupInput, ShiftSetup } from './schemas.js';
 import { shiftSetups } from './tables.js';
 
 async function requireManagedStore(context: ActorContext, storeId: string): Promise<void> {
@@ -26,13 +28,38 @@ export async function getShiftSetup(context: ActorContext, storeId: string): Pro
   return loadShiftSetup(context, storeId);
 }
 
+function normalizeSetup({ slots, positions }: ShiftSetup): ShiftSetup {
+  return { slots: slots.toSorted((a, b) => a.start.localeCompare(b.start)), positions };
+}
+
+/**
+ * Compares content, not a version number: a queued save that follows a refused one would expect the
+ * very number that the other manager's save has taken.
+ */
+async function requireStoredSetup(
+  context: Context,
+  storeId: string,
+  expectedSetup: ShiftSetup,
+): Promise<void> {
+  const storedSetup = await loadShiftSetup(context, storeId);
+  if (isDeepStrictEqual(normalizeSetup(storedSetup), normalizeSetup(expectedSetup))) return;
+  throw new DomainError(
+    'conflict',
+    'shift_setup_changed',
+    `The stored set-up differs from expectedSetup, received storeId=${storeId}`,
+  );
+}
+
 export async function saveShiftSetup(
   context: ActorContext,
   storeId: string,
-  { slots, positions }: ShiftSetup,
+  input: SaveShiftSetupInput,
 ): Promise<ShiftSetup> {
   await requireManagedStore(context, storeId);
-  const setup = { slots: slots.toSorted((a, b) => a.start.localeCompare(b.start)), positions };
+  await acquireTransactionLock(context.db, `shift-setup:${storeId}`);
+  if (input.expectedSetup) await requireStoredSetup(context, storeId, input.expectedSetup);
+
+  const setup = normalizeSetup(input);
   await context.db
     .insert(shiftSetups)
     .values({ ...setup, storeId, companyId: context.actor.companyId })

@@ -18,13 +18,15 @@ interface BoardGridProps {
   onOpenDay(date: string): void;
   /** Must keep its identity, or every row re-renders. */
   onOpenShift(target: ShiftTarget): void;
+  onRefresh(): Promise<unknown>;
 }
 
 /**
  * One horizontal scroll view holds the dates above a virtualized list of rows, so the dates stay at
  * the top without any synchronizing. The names undo its offset.
  */
-export function BoardGrid({ board, today, initialDate, onOpenDay, onOpenShift }: BoardGridProps) {
+export function BoardGrid(props: BoardGridProps) {
+  const { board, today, initialDate, onOpenDay, onOpenShift, onRefresh } = props;
   const { slots, days, people, shiftMonth } = board;
   const styles = useStyles();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
@@ -51,7 +53,13 @@ export function BoardGrid({ board, today, initialDate, onOpenDay, onOpenShift }:
         style={styles.grid}
       >
         <View style={{ width }}>
-          <GridHeader slots={slots} days={days} today={today} onOpenDay={onOpenDay} />
+          <GridHeader
+            slots={slots}
+            days={days}
+            today={today}
+            onOpenDay={onOpenDay}
+            onRefresh={onRefresh}
+          />
           <FlashList
             data={people}
             keyExtractor={({ id }) => id}

@@ -95,6 +95,7 @@ export function BoardView({ storedBoard, onRefresh }: BoardViewProps) {
             today={today}
             initialDate={selectedDate}
             onOpenDay={openDay}
+            onRefresh={onRefresh}
             onOpenShift={setTarget}
           />
         )}

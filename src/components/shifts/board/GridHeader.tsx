@@ -13,6 +13,7 @@ import { listSlotCounts, type Board, type SlotCount } from '@/utils/shiftBoard';
 import { formatTimeRange } from '@/utils/shifts';
 import { DAY_COLUMN_WIDTH, GRID_FONT_SCALE } from './gridLayout';
 import { PinnedCell } from './PinnedCell';
+import { RefreshButton } from './RefreshButton';
 
 function SlotCountCell({ assignedCount, requiredCount, isShort, isUnused }: SlotCount) {
   const styles = useStyles();
@@ -34,9 +35,10 @@ function SlotCountCell({ assignedCount, requiredCount, isShort, isUnused }: Slot
 interface GridHeaderProps extends Pick<Board, 'slots' | 'days'> {
   today: string;
   onOpenDay(date: string): void;
+  onRefresh(): Promise<unknown>;
 }
 
-export function GridHeader({ slots, days, today, onOpenDay }: GridHeaderProps) {
+export function GridHeader({ slots, days, today, onOpenDay, onRefresh }: GridHeaderProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isWide = useIsWide();
@@ -46,7 +48,8 @@ export function GridHeader({ slots, days, today, onOpenDay }: GridHeaderProps) {
   return (
     <View style={styles.header}>
       <PinnedCell>
-        <Column gap={2} justify="flex-end" fill>
+        <Column gap={2} fill>
+          <RefreshButton onRefresh={onRefresh} />
           {slots.map((slot) => (
             <Row key={slot.name} justify="space-between" style={styles.slotLine}>
               <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={GRID_FONT_SCALE}>

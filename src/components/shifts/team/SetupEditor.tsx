@@ -11,7 +11,9 @@ import { useConfirm } from '@/contexts/FeedbackContext';
 import { defaultSlot, MAX_SLOT_COUNT } from '@/forms/shiftForms';
 import { useSetupEditor, useShiftSetup } from '@/hooks/shifts/useShiftSetup';
 import type { Schemas } from '@/services/api/types';
+import { isSameSlot } from '@/utils/shifts';
 import { PositionsEditor } from './PositionsEditor';
+import { SetupConflict } from './SetupConflict';
 import { SetupSlotCard } from './SetupSlotCard';
 import { SlotSheet } from './SlotSheet';
 
@@ -26,7 +28,10 @@ function SetupSections({ storeId, storedSetup }: SetupSectionsProps) {
   const { setup, isPending, saveSetup } = useSetupEditor(storeId, storedSetup);
   const { slots, positions } = setup;
   const [slotSheet, setSlotSheet] = useState<{ slot?: Schemas['ShiftSlot'] }>();
-  const otherSlots = slots.filter(({ name }) => name !== slotSheet?.slot?.name);
+  const editedSlot = slotSheet?.slot;
+  const otherSlots = slots.filter(({ name }) => name !== editedSlot?.name);
+  const isEditedSlotStale =
+    editedSlot !== undefined && !isPending && !slots.some((slot) => isSameSlot(slot, editedSlot));
 
   const confirmRemoval = (name: string) =>
     confirm({
@@ -58,6 +63,7 @@ function SetupSections({ storeId, storedSetup }: SetupSectionsProps) {
 
   return (
     <>
+      <SetupConflict storeId={storeId} onSave={saveSetup} />
       <Section
         title={t('shifts.setup.slots')}
         trailing={
@@ -103,7 +109,8 @@ function SetupSections({ storeId, storedSetup }: SetupSectionsProps) {
       </Section>
       {slotSheet && (
         <SlotSheet
-          slot={slotSheet.slot}
+          slot={editedSlot}
+          isStale={isEditedSlotStale}
           takenNames={otherSlots.map(({ name }) => name)}
           onSave={(slot) => saveSlots([...otherSlots, slot])}
           onRemove={removeSlot}

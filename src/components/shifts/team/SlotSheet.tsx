@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { FormTextField } from '@/components/ui/TextField';
@@ -14,13 +15,22 @@ type Slot = Schemas['ShiftSlot'];
 interface SlotSheetProps {
   /** Absent for a new slot. */
   slot: Slot | undefined;
+  /** Someone else has changed or removed `slot` since the sheet opened. */
+  isStale: boolean;
   takenNames: string[];
   onSave(slot: Slot): Promise<void>;
   onRemove(slot: Slot): void;
   onClose(): void;
 }
 
-export function SlotSheet({ slot, takenNames, onSave, onRemove, onClose }: SlotSheetProps) {
+export function SlotSheet({
+  slot,
+  isStale,
+  takenNames,
+  onSave,
+  onRemove,
+  onClose,
+}: SlotSheetProps) {
   const { t } = useTranslation();
   const form = useForm<Slot>({
     resolver: zodResolver(createSlotFormSchema(takenNames)),
@@ -58,6 +68,13 @@ export function SlotSheet({ slot, takenNames, onSave, onRemove, onClose }: SlotS
       />
       <TimeRangeFields control={form.control} />
       <HeadcountFields control={form.control} />
+      {isStale && (
+        <Banner
+          tone="warning"
+          title={t('shifts.setup.slotChangedTitle')}
+          message={t('shifts.setup.slotChangedMessage')}
+        />
+      )}
     </Sheet>
   );
 }

@@ -14,7 +14,7 @@ export function buildDatabaseUrl(databaseName: string): string {
   return url.href;
 }
 
-export function getDatabaseName(url: string): string {
+function getDatabaseName(url: string): string {
   return new URL(url).pathname.slice(1);
 }
 

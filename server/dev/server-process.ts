@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 
-export const serverDirectory = fileURLToPath(new URL('..', import.meta.url));
+const serverDirectory = fileURLToPath(new URL('..', import.meta.url));
 
 /** Starts the production entry as a child process on a free loopback port, from source or from the build. */
 export async function startServerProcess(

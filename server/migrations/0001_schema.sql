@@ -5,7 +5,7 @@ CREATE TYPE "public"."evaluation_stage" AS ENUM('goals', 'self', 'first', 'final
 CREATE TYPE "public"."hygiene_follow_up_action" AS ENUM('reported', 'noted', 'resolved', 'reopened');--> statement-breakpoint
 CREATE TYPE "public"."invite_mail_status" AS ENUM('sending', 'sent', 'retrying', 'rejected');--> statement-breakpoint
 CREATE TYPE "public"."media_kind" AS ENUM('photo', 'video');--> statement-breakpoint
-CREATE TYPE "public"."notification_subject_type" AS ENUM('evaluation', 'period', 'shift_preference', 'my_shifts', 'shift_board', 'hygiene_check', 'user');--> statement-breakpoint
+CREATE TYPE "public"."notification_subject_type" AS ENUM('evaluation', 'period', 'shift_preference', 'my_shifts', 'hygiene_check', 'user');--> statement-breakpoint
 CREATE TYPE "public"."reminder_timing" AS ENUM('before', 'after');--> statement-breakpoint
 CREATE TYPE "public"."period_status" AS ENUM('open', 'closed');--> statement-breakpoint
 CREATE TYPE "public"."career_entry_kind" AS ENUM('joined', 'transfer', 'promotion', 'grade_change', 'course_change', 'manual');--> statement-breakpoint

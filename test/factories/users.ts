@@ -19,9 +19,7 @@ export function buildUserSummary(
   return { ...user, expiry: null, ...overrides };
 }
 
-export function buildUserProfile(
-  overrides: Partial<Schemas['UserProfile']> = {},
-): Schemas['UserProfile'] {
+function buildUserProfile(overrides: Partial<Schemas['UserProfile']> = {}): Schemas['UserProfile'] {
   return {
     ...user,
     storeName: 'Riverside',

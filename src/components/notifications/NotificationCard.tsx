@@ -15,7 +15,6 @@ const subjectIcons: Record<Schemas['Notification']['subjectType'], { icon: IconN
     period: { icon: 'flag', tone: 'info' },
     shift_preference: { icon: 'calendar', tone: 'violet' },
     my_shifts: { icon: 'clock', tone: 'success' },
-    shift_board: { icon: 'grid', tone: 'violet' },
     hygiene_check: { icon: 'alert-triangle', tone: 'danger' },
     user: { icon: 'user', tone: 'warning' },
   };

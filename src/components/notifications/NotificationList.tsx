@@ -4,18 +4,13 @@ import { Button } from '@/components/ui/Button';
 import { QueryList } from '@/components/ui/QueryList';
 import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { useCurrentUser } from '@/contexts/SessionContext';
 import { useNotifications } from '@/hooks/notifications/useNotifications';
 import type { Selection } from '@/navigation/ListDetail';
-import { useAppNavigation } from '@/navigation/types';
-import type { Schemas } from '@/services/api/types';
 import { NotificationCard } from './NotificationCard';
 import { getSubjectKey } from './subjectKey';
 
 export function NotificationList({ selectedId, onSelect }: Selection) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const { role } = useCurrentUser();
   const [openedId, setOpenedId] = useState<string>();
   const [showsOnlyUnread, setShowsOnlyUnread] = useState(false);
   const { query, notifications, unreadCount, markRead, markAllRead } =
@@ -27,14 +22,6 @@ export function NotificationList({ selectedId, onSelect }: Selection) {
     unreadCount > 0
       ? t('notifications.unreadWithCount', { count: unreadCount })
       : t('notifications.unread');
-
-  function openSubject(notification: Schemas['Notification']) {
-    // The board needs the whole window. A demoted manager has no route to it, and gets their own shifts.
-    if (notification.subjectType === 'shift_board' && role !== 'staff')
-      return navigation.navigate('ShiftBoard', { shiftMonthId: notification.subjectId });
-    setOpenedId(notification.id);
-    onSelect(getSubjectKey(notification));
-  }
 
   return (
     <Screen
@@ -81,7 +68,8 @@ export function NotificationList({ selectedId, onSelect }: Selection) {
             isSelected={notification === selected}
             onPress={() => {
               if (notification.isUnread) void markRead(notification);
-              openSubject(notification);
+              setOpenedId(notification.id);
+              onSelect(getSubjectKey(notification));
             }}
           />
         )}

@@ -24,7 +24,6 @@ function renderSubject({ id: key, onSelect, onClose }: DetailProps) {
     case 'shift_preference':
       return <PreferenceDetail id={id} />;
     case 'my_shifts':
-    case 'shift_board':
       return <MyShifts />;
     case 'hygiene_check':
       return <CheckDetail id={id} />;

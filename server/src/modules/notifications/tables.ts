@@ -9,7 +9,6 @@ export const subjectTypeEnum = pgEnum('notification_subject_type', [
   'period',
   'shift_preference',
   'my_shifts',
-  'shift_board',
   'hygiene_check',
   'user',
 ]);

@@ -11,8 +11,8 @@ type Item = Schemas['HygieneItem'];
 const MAX_ITEM_COUNT = 60;
 
 export const templateFormSchema = z.object({
-  /** The version that editing started from. */
-  baseVersion: z.number(),
+  /** The id of the version that editing started from. Null for a store's first template. */
+  baseId: z.string().nullable(),
   cutoffTime: z.string(),
   closedWeekdays: z.array(z.number()),
   items: z

@@ -1,3 +1,4 @@
+import type { SaveTemplateInput } from '../../src/modules/hygiene/schemas.js';
 import type { HygieneItem } from '../../src/modules/hygiene/tables.js';
 import { createTestCompany, type TestCompany, type TestUser } from '../support/test-company.js';
 import type { TestServer } from '../support/test-server.js';
@@ -10,7 +11,7 @@ export const ITEM_ID = '00000000-0000-4000-8000-000000000001';
 export function saveTemplate(
   { admin, store }: TestCompany,
   item: Partial<HygieneItem> = {},
-  options: { cutoffTime?: string; closedWeekdays?: number[]; expectedVersion?: number } = {},
+  options: Partial<SaveTemplateInput> = {},
 ) {
   return admin.api.put(`/stores/${store.id}/hygiene-template`, {
     items: [{ id: ITEM_ID, label: 'Toilets', ...item }],

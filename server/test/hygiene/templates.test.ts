@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 import { insertStore } from '../../dev/factories/organization.js';
 import { createTestCompany } from '../support/test-company.js';
@@ -53,11 +54,28 @@ it('keeps the cutoff when a save omits it', async () => {
 
 it('accepts one of two concurrent saves of the same version', async () => {
   const testCompany = await createTestCompany(server);
-  const save = () => saveTemplate(testCompany, {}, { expectedVersion: 0 });
+  const save = () => saveTemplate(testCompany, {}, { expectedId: null });
 
   const responses = await Promise.all([save(), save()]);
 
   expect(responses.map(({ status }) => status).sort()).toEqual([200, 409]);
+});
+
+it('accepts a save that builds on an accepted save', async () => {
+  const testCompany = await createTestCompany(server);
+  const id = randomUUID();
+  await saveTemplate(testCompany, {}, { id, expectedId: null });
+
+  expect((await saveTemplate(testCompany, {}, { expectedId: id })).status).toBe(200);
+});
+
+it('refuses a save that builds on a refused save', async () => {
+  const testCompany = await createTestCompany(server);
+  await saveTemplate(testCompany);
+  const id = randomUUID();
+  await saveTemplate(testCompany, {}, { id, expectedId: null });
+
+  expect((await saveTemplate(testCompany, {}, { expectedId: id })).status).toBe(409);
 });
 
 it('copies the items to another store, which keeps its own cutoff', async () => {

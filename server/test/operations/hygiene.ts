@@ -42,7 +42,7 @@ export const cases: OperationCases = {
         items: [{ label: 'Fridge', temperature: { bound: 'max', limit: 5, unit: 'C' } }],
         cutoffTime: '04:00',
         closedWeekdays: [1],
-        expectedVersion: 0,
+        expectedId: null,
       },
     }),
   },

@@ -25,11 +25,7 @@ export function TemplateEditor({ storeId }: { storeId: string }) {
     <QueryScreen title={t('hygiene.templates.editorTitle')} query={useTemplate(storeId)}>
       {(template) => (
         // Without a draft, the form follows the saved version.
-        <TemplateForm
-          key={draft?.baseVersion ?? template.version}
-          template={template}
-          draft={draft}
-        />
+        <TemplateForm key={draft ? draft.baseId : template.id} template={template} draft={draft} />
       )}
     </QueryScreen>
   );
@@ -44,13 +40,13 @@ function TemplateForm({ template, draft }: TemplateFormProps) {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const { drafts } = useSession();
-  const { storeId, version, cutoffTime, closedWeekdays, items } = template;
+  const { id, storeId, cutoffTime, closedWeekdays, items } = template;
   const draftKey = getTemplateKey(storeId);
   const isPending = useIsPending(draftKey);
   const { saveTemplate, isSending } = useTemplateWrites(template);
   const hasOtherStores = useStoreStatuses().statuses.some((status) => status.storeId !== storeId);
   const [isCopying, setIsCopying] = useState(false);
-  const savedValues = { baseVersion: version, cutoffTime, closedWeekdays, items };
+  const savedValues = { baseId: id, cutoffTime, closedWeekdays, items };
   const form = useDraftForm({ draftKey, schema: templateFormSchema, defaultValues: savedValues });
 
   async function confirmAndDiscard() {
@@ -87,7 +83,7 @@ function TemplateForm({ template, draft }: TemplateFormProps) {
             />
           </>
         ) : (
-          version > 0 &&
+          id !== null &&
           hasOtherStores && (
             <Button
               variant="tinted"
@@ -100,7 +96,7 @@ function TemplateForm({ template, draft }: TemplateFormProps) {
         )
       }
     >
-      {draft && draft.baseVersion !== version && !isPending && (
+      {draft && draft.baseId !== id && !isPending && (
         <Banner
           tone="warning"
           title={t('hygiene.templates.changedTitle')}

@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
 import type { TemplateFormValues } from '@/forms/hygieneTemplateForm';
 import { useApiQuery } from '@/hooks/api/useApiQuery';
@@ -20,7 +21,7 @@ export function useTemplate(storeId: string) {
 
   const data: Template = {
     ...query.data,
-    version: (pendingBody.expectedVersion ?? query.data.version) + 1,
+    id: pendingBody.id ?? query.data.id,
     cutoffTime: pendingBody.cutoffTime ?? query.data.cutoffTime,
     closedWeekdays: pendingBody.closedWeekdays ?? query.data.closedWeekdays,
     items: pendingBody.items.flatMap(({ id, ...item }) => (id ? { id, ...item } : [])),
@@ -28,7 +29,7 @@ export function useTemplate(storeId: string) {
   return { ...query, data };
 }
 
-export function useTemplateWrites({ storeId, storeName, version }: Template) {
+export function useTemplateWrites({ id: expectedId, storeId, storeName }: Template) {
   const { t } = useTranslation();
   const { send, isSending } = useWrite();
   const path = { id: storeId };
@@ -39,7 +40,7 @@ export function useTemplateWrites({ storeId, storeName, version }: Template) {
     saveTemplate: ({ items, cutoffTime, closedWeekdays }: TemplateFormValues) =>
       send(
         'PUT /stores/{id}/hygiene-template',
-        { path, body: { items, cutoffTime, closedWeekdays, expectedVersion: version } },
+        { path, body: { id: randomUUID(), expectedId, items, cutoffTime, closedWeekdays } },
         {
           recordKey,
           draftKey: recordKey,

@@ -256,7 +256,7 @@ describe('the template editor', () => {
     await pressButton('Save');
 
     await expectBodies(server, SAVE_ENDPOINT, [
-      { items: [freezerItem, toiletsItem], cutoffTime: '03:00', expectedVersion: 1 },
+      { items: [freezerItem, toiletsItem], cutoffTime: '03:00', expectedId: 'template-1' },
     ]);
   });
 
@@ -296,9 +296,11 @@ describe('the template editor', () => {
     await setOnline(true);
 
     await expectBodies(server, SAVE_ENDPOINT, [
-      { expectedVersion: 1 },
-      { expectedVersion: 2, items: [freezerItem, toiletsItem] },
+      { id: expect.any(String), expectedId: 'template-1' },
+      { items: [freezerItem, toiletsItem] },
     ]);
+    const [first, second] = server.getRequests(SAVE_ENDPOINT).map(({ body }) => body);
+    expect(second).toMatchObject({ expectedId: (first as { id: string }).id });
   });
 
   it('keeps the changes when someone else saved first', async () => {
@@ -307,7 +309,9 @@ describe('the template editor', () => {
     await moveFreezerUp();
     server
       .on(SAVE_ENDPOINT, { status: 409, error: { code: 'hygiene_template_changed' } })
-      .on('GET /stores/{id}/hygiene-template', { body: buildTemplate({ version: 2 }) });
+      .on('GET /stores/{id}/hygiene-template', {
+        body: buildTemplate({ id: 'template-2', version: 2 }),
+      });
 
     await pressButton('Save');
 

@@ -76,7 +76,7 @@ const periodProgressSchema = z
 const overviewSchema = z
   .object({
     periods: z.array(periodProgressSchema),
-    /** The stores that have a checklist, and those that have submitted today's. */
+    /** The stores that have a checklist and are not closed today, and those that have submitted it. */
     hygiene: z.object({ storeCount: z.int(), submittedCount: z.int(), flagCount: z.int() }),
   })
   .openapi('HomeOverview');

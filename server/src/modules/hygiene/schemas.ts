@@ -9,7 +9,6 @@ import {
   instantSchema,
   monthSchema,
   timeSchema,
-  versionSchema,
 } from '../../http/schemas.js';
 import { photoPathSchema } from '../media/schemas.js';
 import { followUpActionEnum } from './tables.js';
@@ -64,7 +63,10 @@ export const saveTemplateSchema = z.object({
     .max(MAX_ITEM_COUNT),
   cutoffTime: timeSchema.optional(),
   closedWeekdays: closedWeekdaysSchema.optional(),
-  expectedVersion: versionSchema.optional(),
+  /** The id of the new version, which a second queued save names as its `expectedId`. */
+  id: idSchema.optional(),
+  /** The id of the version that this save replaces, or null for the first. Two authors could count to one number. */
+  expectedId: idSchema.nullable().optional(),
 });
 
 export const copyTemplateSchema = z.object({ storeIds: z.array(idSchema).min(1).max(1000) });

@@ -70,11 +70,11 @@ export async function saveTemplate(
   requireRole(actor, 'admin');
   await lockTemplates(context);
   const current = await getTemplate(context, storeId);
-  if (input.expectedVersion !== undefined && input.expectedVersion !== current.version) {
+  if (input.expectedId !== undefined && input.expectedId !== current.id) {
     throw new DomainError(
       'conflict',
       'hygiene_template_changed',
-      `The template is at version=${current.version}, received expectedVersion=${input.expectedVersion}`,
+      `The current template has id=${current.id}, received expectedId=${input.expectedId}`,
     );
   }
 
@@ -92,7 +92,7 @@ export async function saveTemplate(
   const { id } = getOnlyRow(
     await db
       .insert(hygieneTemplates)
-      .values({ ...values, companyId: actor.companyId, storeId, createdAt: now })
+      .values({ ...values, id: input.id, companyId: actor.companyId, storeId, createdAt: now })
       .returning({ id: hygieneTemplates.id }),
   );
   return { ...current, ...values, id };

@@ -20,9 +20,7 @@ const WORKER_SOURCE = `
  * Parses in a thread with its own heap limit. The parser pads a sheet to a full rectangle, so one stray value
  * in a far cell of a tiny file would otherwise exhaust the memory of the whole process.
  */
-export async function parseWorkbook(bytes: Buffer): Promise<Sheet[]> {
-  // Decompressed entries are buffers, which the heap limit does not cover.
-  await checkWorkbookSize(bytes);
+async function parseInWorker(bytes: Buffer): Promise<Sheet[]> {
   const worker = new Worker(WORKER_SOURCE, {
     eval: true,
     execArgv: [],
@@ -45,4 +43,19 @@ export async function parseWorkbook(bytes: Buffer): Promise<Sheet[]> {
   } finally {
     await worker.terminate();
   }
+}
+
+/** Settles when the last queued parse has ended, and holds neither its sheets nor its error. */
+let queueTail: Promise<void> = Promise.resolve();
+
+/** Parses one workbook at a time per process, because a large one takes about 300 MB. */
+export async function parseWorkbook(bytes: Buffer): Promise<Sheet[]> {
+  // Decompressed entries are buffers, which the heap limit does not cover.
+  await checkWorkbookSize(bytes);
+  const sheets = queueTail.then(() => parseInWorker(bytes));
+  queueTail = sheets.then(
+    () => undefined,
+    () => undefined,
+  );
+  return sheets;
 }

@@ -6,8 +6,13 @@ import { createTableError, hasValues, type RawRow, type TableColumns } from './t
 /** Spreadsheets show 15 significant digits; the rest is floating-point error. */
 const SIGNIFICANT_DIGITS = 15;
 
+/** Spreadsheets show "###" for a number that is formatted as a date and is out of range. */
+function formatDateCell(date: Date): string {
+  return Number.isNaN(date.getTime()) ? '###' : date.toISOString().slice(0, 10);
+}
+
 function formatCell(value: Row[number]): string {
-  if (value instanceof Date) return value.toISOString().slice(0, 10);
+  if (value instanceof Date) return formatDateCell(value);
   if (typeof value === 'number') return String(Number(value.toPrecision(SIGNIFICANT_DIGITS)));
   return String(value ?? '');
 }

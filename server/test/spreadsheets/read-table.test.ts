@@ -58,6 +58,15 @@ it('reads a workbook whose table is on its second sheet, below a title', async (
   expect(await readCells(workbook)).toEqual(expectedCells);
 });
 
+it('reads a workbook with a phone number in a cell that is formatted as a date', async () => {
+  const workbook = await writeXlsxFile([
+    ['E-mail', 'Phone'],
+    ['a@example.com', { value: 9012345678, type: Number, format: 'yyyy-mm-dd' }],
+  ]).toBuffer();
+
+  expect(await readCells(workbook)).toEqual([{ email: 'a@example.com', name: '' }]);
+});
+
 it('numbers rows as a spreadsheet does', async () => {
   const text = 'Title\n\nE-mail,Name\na@example.com,"Two\nlines"\n,\nb@example.com,B';
 

@@ -84,6 +84,20 @@ it('matches grades and courses by name', async () => {
   ]);
 });
 
+it('tells apart two stores whose names differ only in character width', async () => {
+  const testCompany = await createTestCompany(server);
+  for (const name of ['渋谷1号店', '渋谷１号店']) {
+    await insertStore(server.db, testCompany.company, { name });
+  }
+
+  await importFile(testCompany, 'Email,Store\na@example.com,渋谷1号店\nb@example.com,渋谷１号店');
+
+  expect(await listInvites(testCompany)).toMatchObject([
+    { storeName: '渋谷1号店' },
+    { storeName: '渋谷１号店' },
+  ]);
+});
+
 it('creates nothing in a dry run', async () => {
   const testCompany = await createCompanyWithStores();
 

@@ -47,8 +47,12 @@ const formerStatuses = [
   'left',
 ];
 
+/** By normalized and by exact name. Two names can normalize alike, so the exact one takes precedence. */
 function indexUnits(units: Unit[]): Map<string, Unit> {
-  return new Map(units.map((unit) => [normalizeName(unit.name), unit]));
+  return new Map([
+    ...units.map((unit) => [normalizeName(unit.name), unit] as const),
+    ...units.map((unit) => [unit.name, unit] as const),
+  ]);
 }
 
 function createRowError(code: string, message: string, value = ''): RowError {
@@ -66,7 +70,7 @@ function resolveAssignment(cells: PersonRow['cells'], units: UnitIndexes, option
   const errors: RowError[] = [];
   const resolveUnit = (kind: UnitKind) => {
     const name = cells[kind];
-    const unit = units[kind].get(normalizeName(name));
+    const unit = units[kind].get(name) ?? units[kind].get(normalizeName(name));
     if (name && !unit)
       errors.push(createRowError(`import_${kind}_unknown`, `Unknown ${kind}`, name));
     if (unit?.isArchived)

@@ -52,6 +52,16 @@ describe('search', () => {
 
     expect(names).toEqual(['ana xu', 'bo xu', 'bo xu', 'émile xu', 'eve xu']);
   });
+
+  it('continues after a name whose folded form starts with a space', async () => {
+    const { admin, addUser } = await createTestCompany(server);
+    for (const displayName of ['´Zed Xu', 'Ana Xu']) await addUser({ displayName });
+    const names = await listNames(admin, { search: 'xu' });
+
+    const { nextCursor } = (await admin.api.get('/users?search=xu&limit=1')).body;
+
+    expect(await listNames(admin, { search: 'xu', cursor: nextCursor })).toEqual(names.slice(1));
+  });
 });
 
 describe('filters', () => {

@@ -4,14 +4,15 @@ import type { ActorContext } from '../../context.js';
 import { addDays } from '../../dates.js';
 import { matchSearch } from '../../db/queries.js';
 import { buildPage, buildSinglePage, parseCursor, type Page } from '../../http/pagination.js';
-import { createTextSchema, idSchema } from '../../http/schemas.js';
+import { idSchema, storableTextCheck } from '../../http/schemas.js';
 import { canManageStore, requireRole } from '../auth/actor.js';
 import { EXPIRY_WARNING_DAYS, getExpiry } from './expiry.js';
 import type { UserFields, UserFilter, UserQuery, UserSummary } from './schemas.js';
 import { users } from './tables.js';
 import { selectUserTimeZone } from './time-zone.js';
 
-const cursorSchema = z.tuple([createTextSchema(2000), idSchema]);
+/** Not trimmed, because folding turns a spacing accent such as ´ into a space. */
+const cursorSchema = z.tuple([z.string().check(storableTextCheck), idSchema]);
 
 /**
  * Planned for one page, a search walks the name order and expects its matches early, although every Zoe is at the

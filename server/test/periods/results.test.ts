@@ -80,6 +80,22 @@ describe('bulk finalization', () => {
     expect(body.items).toMatchObject([{ userName: staff.displayName, firstScore: 4, rating: 'A' }]);
   });
 
+  it('drops the final comment of a result that was sent back', async () => {
+    const { admin, staff, periodPath, addEvaluation, buildFinalStage } =
+      await createPeriodCompany(server);
+    const { id } = await addEvaluation(staff, {
+      ...buildFinalStage(4),
+      comments: { first: 'Reliable', final: 'Lowered to C' },
+    });
+
+    await admin.api.post(`${periodPath}/finalization`, {
+      evaluations: [{ id, expectedVersion: 1 }],
+    });
+
+    const { body } = await staff.api.get(`/evaluations/${id}`);
+    expect(body.comments).toEqual({ first: 'Reliable' });
+  });
+
   it('gives a result for each evaluation', async () => {
     const { periodPath, addUser, addEvaluation, buildFinalStage } =
       await createPeriodCompany(server);

@@ -56,7 +56,8 @@ export async function finalizeEvaluations(
       update evaluations
       set stage = 'done', version = version + 1, updated_at = ${now}, return_reason = null,
         final_scores = first_scores, final_weighted_score = first_weighted_score,
-        default_rating = item.rating, final_rating = item.rating, rating_note = null
+        default_rating = item.rating, final_rating = item.rating, rating_note = null,
+        comments = comments - 'final'
       from json_to_recordset(${JSON.stringify(ratings)}::json) as item(id uuid, rating rating)
       where evaluations.id = item.id
       returning evaluations.id)

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import { afterEach, expect, it, vi } from 'vitest';
 import { startServerProcess, type ServerProcess } from '../../dev/server-process.js';
 import { startSmtpReceiver } from '../../dev/smtp-receiver.js';
@@ -49,7 +49,7 @@ async function arrangeScenario() {
   }));
 
   /** Resolves with undefined when no response arrives. */
-  function sendInvite({ url }: ServerProcess, { key, email }: (typeof writes)[number]) {
+  function sendInvite({ url }: { url: string }, { key, email }: (typeof writes)[number]) {
     return createApiClient(url, admin.api.token)
       .post('/invites', { email, role: 'staff', storeId: store.id }, { 'Idempotency-Key': key })
       .catch(() => undefined);
@@ -73,8 +73,8 @@ async function arrangeScenario() {
     startProcess,
     sendInvite,
     sendAllWithFault,
-    sendAll: (process: ServerProcess) =>
-      Promise.all(writes.map((write) => sendInvite(process, write))),
+    sendAll: (target: { url: string }) =>
+      Promise.all(writes.map((write) => sendInvite(target, write))),
     listInviteIds: async () =>
       (await server.db.select().from(invites).where(eq(invites.companyId, company.id))).map(
         ({ id }) => id,
@@ -88,6 +88,21 @@ async function makeJobsDue() {
   await server.runScheduledJob(unlockAbandonedJobs);
   await server.db.execute(
     sql`select graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), now())`,
+  );
+}
+
+/** `pg_terminate_backend` only sends a signal, so this also waits until each backend has exited. */
+async function terminateConnections() {
+  const { rows } = await server.db.execute<{ pid: number }>(sql`
+    select pid, pg_terminate_backend(pid) from pg_stat_activity
+    where datname = current_database() and application_name = 'noren_under_test'`);
+  const isTerminatedBackend = inArray(
+    sql`pid`,
+    rows.map(({ pid }) => pid),
+  );
+  await vi.waitUntil(
+    async () => (await server.db.$count(sql`pg_stat_activity`, isTerminatedBackend)) === 0,
+    waitOptions,
   );
 }
 
@@ -121,11 +136,7 @@ it('keeps each write exactly once, and its job, when the process is killed mid-s
 it('recovers without a restart when its database connections are cut mid-stream', async () => {
   const scenario = await arrangeScenario();
   const process = await scenario.startProcess();
-  const responses = await scenario.sendAllWithFault(process, () =>
-    server.db.execute(sql`
-      select pg_terminate_backend(pid) from pg_stat_activity
-      where datname = current_database() and application_name = 'noren_under_test'`),
-  );
+  const responses = await scenario.sendAllWithFault(process, terminateConnections);
 
   const retryIds = listAcknowledgedIds(await scenario.sendAll(process));
 
@@ -141,7 +152,8 @@ it('recovers without a restart when its database connections are cut mid-stream'
 
 it('keeps running jobs after losing the connection that records a finished one', async () => {
   const scenario = await arrangeScenario();
-  const process = await scenario.startProcess();
+  // Written beforehand, because the pool can hand the lost connection to a waiting request, which then gets 503.
+  await scenario.sendAll(server);
   // A sequence, because the terminated transaction rolls back any other record of the fault.
   await server.db.execute(sql`
     create sequence deletion_count;
@@ -152,23 +164,27 @@ it('keeps running jobs after losing the connection that records a finished one',
     create trigger terminate_first_deletion before delete on graphile_worker._private_jobs
       for each row execute function terminate_first_deletion()`);
 
-  await scenario.sendAll(process);
+  const process = await scenario.startProcess();
 
   await waitForMails(scenario.smtpReceiver, scenario.writes);
   expect(await process.stop()).toBe(0);
 });
 
-it('accepts writes while SMTP is stopped and mails them once it is back', async () => {
+it('accepts writes while SMTP is unavailable and mails them once it is back', async () => {
   const scenario = await arrangeScenario();
   const process = await scenario.startProcess();
-  await scenario.smtpReceiver.stop();
+  scenario.smtpReceiver.setAvailable(false);
 
   const ids = listAcknowledgedIds(await scenario.sendAll(process));
-  const restartedReceiver = await startSmtpReceiver(scenario.smtpReceiver.port);
-  cleanups.push(restartedReceiver.stop);
+  await vi.waitUntil(
+    () =>
+      server.db.$count(invites, and(inArray(invites.id, ids), eq(invites.mailStatus, 'retrying'))),
+    waitOptions,
+  );
+  scenario.smtpReceiver.setAvailable(true);
 
   expect(ids).toHaveLength(scenario.writes.length);
-  await waitForMails(restartedReceiver, scenario.writes);
+  await waitForMails(scenario.smtpReceiver, scenario.writes);
 });
 
 it('applies and mails a write once when two processes both receive it', async () => {

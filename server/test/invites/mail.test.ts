@@ -62,12 +62,13 @@ describe('over SMTP', () => {
   }
 
   async function inviteWhileSmtpIsDown() {
-    const { port, stop } = await startSmtpReceiver();
-    await stop();
-    routeMailToPort(port);
-    const invite = await inviteStaff(testCompany);
+    const receiver = await startSmtpReceiver();
+    onTestFinished(receiver.stop);
+    receiver.setAvailable(false);
+    routeMailToPort(receiver.port);
+    const { id, email } = await inviteStaff(testCompany);
     await server.runJobs();
-    return { ...invite, port };
+    return { id, email, receiver };
   }
 
   it('lists the invite as mail_failed while the server is down', async () => {
@@ -77,9 +78,8 @@ describe('over SMTP', () => {
   });
 
   it('delivers a working link once the server is back', async () => {
-    const { id, email, port } = await inviteWhileSmtpIsDown();
-    const receiver = await startSmtpReceiver(port);
-    onTestFinished(receiver.stop);
+    const { id, email, receiver } = await inviteWhileSmtpIsDown();
+    receiver.setAvailable(true);
 
     await server.runJobs();
 
@@ -103,12 +103,12 @@ describe('over SMTP', () => {
     await once(smtpServer.listen(0, '127.0.0.1'), 'listening');
     onTestFinished(() => smtpServer.close());
     routeMailToPort((smtpServer.server.address() as AddressInfo).port);
-    const { id } = await inviteStaff(testCompany);
+    const { id, email } = await inviteStaff(testCompany);
 
     await server.runJobs();
     await server.runJobs();
 
     expect(await getInvite(id)).toMatchObject({ status: 'mail_failed', isAddressRejected: true });
-    expect(onRcptTo).toHaveBeenCalledOnce();
+    expect(onRcptTo.mock.calls.filter(([{ address }]) => address === email)).toHaveLength(1);
   });
 });

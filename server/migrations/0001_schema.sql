@@ -614,6 +614,7 @@ CREATE INDEX "qualifications_company_id_expires_index" ON "qualifications" USING
 CREATE INDEX "users_grade_id_index" ON "users" USING btree ("grade_id");--> statement-breakpoint
 CREATE INDEX "users_course_id_index" ON "users" USING btree ("course_id");--> statement-breakpoint
 CREATE INDEX "users_company_id_role_index" ON "users" USING btree ("company_id","role");--> statement-breakpoint
+CREATE INDEX "users_company_id_status_id_index" ON "users" USING btree ("company_id","status","id");--> statement-breakpoint
 CREATE INDEX "users_company_id_display_name_id_index" ON "users" USING btree ("company_id","display_name","id");--> statement-breakpoint
 CREATE INDEX "users_company_id_search_text_id_index" ON "users" USING btree ("company_id","search_text","id");--> statement-breakpoint
 CREATE INDEX "users_store_id_search_text_id_index" ON "users" USING btree ("store_id","search_text","id");--> statement-breakpoint

@@ -1,12 +1,11 @@
-import { and, desc, eq, inArray, or, sql, type Column } from 'drizzle-orm';
+import { and, desc, eq, or, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 import type { ActorContext } from '../../context.js';
-import { findSparseIds, matchAnyId } from '../../db/queries.js';
+import { findSparseIds, matchAnyId, matchSearch } from '../../db/queries.js';
 import { buildPage, parseCursor } from '../../http/pagination.js';
 import { instantSchema } from '../../http/schemas.js';
 import { requireRole } from '../auth/actor.js';
-import { matchUserFilter } from '../users/search.js';
 import { users } from '../users/tables.js';
 import type { AccessEventQuery } from './schemas.js';
 import { accessEvents } from './tables.js';
@@ -15,16 +14,15 @@ const cursorSchema = z.tuple([instantSchema, z.int()]);
 
 const actors = alias(users, 'actors');
 
-/** Finds the people first, so that an event that does not match costs no join. */
-async function matchUserOrActor(context: ActorContext, search: string) {
-  const matches = context.db
-    .select({ id: users.id })
-    .from(users)
-    .where(matchUserFilter(context, { search }));
-  const userIds = await findSparseIds(context.db, matches);
-  const matchPerson = (column: Column) =>
-    userIds ? matchAnyId(column, userIds) : inArray(column, matches);
-  return or(matchPerson(accessEvents.userId), matchPerson(accessEvents.actorId));
+async function matchUserOrActor({ db, actor }: ActorContext, search: string) {
+  const isMatch = matchSearch(users.searchText, search);
+  const userIds = await findSparseIds(
+    db,
+    sql`select id from ${users} where ${users.companyId} = ${actor.companyId} and ${isMatch}`,
+  );
+  return userIds
+    ? or(matchAnyId(accessEvents.userId, userIds), matchAnyId(accessEvents.actorId, userIds))
+    : or(isMatch, matchSearch(actors.searchText, search));
 }
 
 /** Newest first. */

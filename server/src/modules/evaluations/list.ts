@@ -2,12 +2,11 @@ import { and, count, desc, eq, isNotNull, not, sql, type SQL } from 'drizzle-orm
 import { z } from 'zod';
 import type { ActorContext } from '../../context.js';
 import { getGroupedPage } from '../../db/grouped-page.js';
-import { findSparseIds, getOnlyRow, matchAnyId } from '../../db/queries.js';
+import { findSparseIds, getOnlyRow, matchAnyId, matchSearch } from '../../db/queries.js';
 import { parseCursor } from '../../http/pagination.js';
 import { createTextSchema, idSchema } from '../../http/schemas.js';
 import type { Actor } from '../auth/actor.js';
 import { periods } from '../periods/tables.js';
-import { matchUserSearch } from '../users/search.js';
 import { users } from '../users/tables.js';
 import { matchActorTurn, matchOverdue } from './conditions.js';
 import { buildSummary, selectEvaluationRecords } from './records.js';
@@ -30,7 +29,7 @@ function matchFilters(context: ActorContext, query: EvaluationQuery): SQL | unde
     query.storeId ? eq(users.storeId, query.storeId) : undefined,
     query.evaluatorId ? eq(evaluations.evaluatorId, query.evaluatorId) : undefined,
     query.stage && eq(evaluations.stage, query.stage),
-    query.search ? matchUserSearch(query.search) : undefined,
+    query.search ? matchSearch(users.searchText, query.search) : undefined,
     matchFlag(matchOverdue(context), query.overdue),
     matchFlag(isNotNull(evaluations.cancelledAt), query.cancelled),
     matchFlag(eq(evaluations.userId, context.actor.id), query.own),

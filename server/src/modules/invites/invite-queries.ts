@@ -111,15 +111,11 @@ export async function listInvites(context: ActorContext, query: InviteQuery) {
       lt(invites.createdAt, new Date(cursor[0])),
       and(eq(invites.createdAt, new Date(cursor[0])), gt(users.email, cursor[1])),
     );
-  const rows = await selectInvites(
-    context,
-    and(matchInviteFilter(context, query), isAfterCursor),
-    query.limit + 1,
-  );
-  return {
-    ...buildPage(rows, query.limit, (row) => [row.createdAt, row.email]),
-    counts: await countInvitesByStatus(context, query),
-  };
+  const [rows, counts] = await Promise.all([
+    selectInvites(context, and(matchInviteFilter(context, query), isAfterCursor), query.limit + 1),
+    countInvitesByStatus(context, query),
+  ]);
+  return { ...buildPage(rows, query.limit, (row) => [row.createdAt, row.email]), counts };
 }
 
 export async function getInvite(context: ActorContext, id: string) {

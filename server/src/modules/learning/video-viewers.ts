@@ -1,7 +1,6 @@
-import { and, count, eq, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
 import type { ActorContext } from '../../context.js';
 import type { Database } from '../../db/client.js';
-import { getOnlyRow } from '../../db/queries.js';
 import { buildPage } from '../../http/pagination.js';
 import { requireRole, type Actor } from '../auth/actor.js';
 import { stores } from '../organization/tables.js';
@@ -52,15 +51,6 @@ async function getViewerPage(
   return buildPage(rows, limit, (row) => [row.displayName, row.userId]);
 }
 
-async function countViewers(db: Database, videoId: string, isInScope: SQL | undefined) {
-  const rows = await db
-    .select({ userCount: count(), completedCount: count(videoProgress.userId) })
-    .from(users)
-    .leftJoin(videoProgress, and(matchUserProgress(videoId), isNotNull(completedAt)))
-    .where(isInScope);
-  return getOnlyRow(rows);
-}
-
 /** Active people by name, with their progress: the manager's store, or the whole company for an admin. */
 export async function listVideoViewers(context: ActorContext, videoId: string, query: ViewerQuery) {
   const { db, actor } = context;
@@ -71,10 +61,12 @@ export async function listVideoViewers(context: ActorContext, videoId: string, q
     matchManagedUsers(actor),
     query.storeId ? eq(users.storeId, query.storeId) : undefined,
   );
-  const [page, counts] = await Promise.all([
+  const hasCompleted = sql`exists (select from ${videoProgress} where ${matchUserProgress(videoId)} and ${isNotNull(completedAt)})`;
+  const [page, userCount, completedCount] = await Promise.all([
     getViewerPage(db, videoId, isInScope, query),
-    countViewers(db, videoId, isInScope),
+    db.$count(users, isInScope),
+    db.$count(users, and(isInScope, hasCompleted)),
     getVideo(context, videoId),
   ]);
-  return { ...page, ...counts };
+  return { ...page, userCount, completedCount };
 }

@@ -5,13 +5,12 @@ import { z } from 'zod';
 import type { ActorContext } from '../../context.js';
 import { addMonths, getLastDateOfMonth, getLocalDate, getMonth } from '../../dates.js';
 import { getGroupedPage } from '../../db/grouped-page.js';
-import { matchAnyId } from '../../db/queries.js';
+import { matchAnyId, matchSearch } from '../../db/queries.js';
 import { parseCursor } from '../../http/pagination.js';
 import { createTextSchema, idSchema } from '../../http/schemas.js';
 import { requireRole, type Actor } from '../auth/actor.js';
 import { criteriaVersions } from '../criteria/tables.js';
 import { courses, grades, stores } from '../organization/tables.js';
-import { matchUserSearch } from '../users/search.js';
 import { users } from '../users/tables.js';
 import { selectUserTimeZone } from '../users/time-zone.js';
 import { matchEvaluablePeople } from './access.js';
@@ -118,7 +117,7 @@ export async function getRoster(context: ActorContext, query: RosterQuery): Prom
     matchEvaluablePeople(actor),
     storeId ? eq(users.storeId, storeId) : undefined,
     userId ? eq(users.id, userId) : undefined,
-    search ? matchUserSearch(search) : undefined,
+    search ? matchSearch(users.searchText, search) : undefined,
   );
   const { toDo, done, noCriteria } = buildGroups(actor, month);
 

@@ -2,14 +2,13 @@
 import { and, eq, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { ActorContext } from '../../context.js';
-import { getOnlyRow } from '../../db/queries.js';
+import { getOnlyRow, matchSearch } from '../../db/queries.js';
 import { buildPage, type Page } from '../../http/pagination.js';
 import { requireRole } from '../auth/actor.js';
 import { matchOverdue, stageDueDate } from '../evaluations/conditions.js';
 import { evaluations } from '../evaluations/tables.js';
 import { stores } from '../organization/tables.js';
 import { matchAfterPerson } from '../users/person-cursor.js';
-import { matchUserSearch } from '../users/search.js';
 import { users } from '../users/tables.js';
 import { isUnfinished } from './assignments.js';
 import { getPeriod } from './period-lookup.js';
@@ -96,7 +95,7 @@ export async function listParticipants(
     storeId ? matchStore(storeId) : undefined,
     evaluatorId ? eq(evaluations.evaluatorId, evaluatorId) : undefined,
     stage ? eq(evaluations.stage, stage) : undefined,
-    search ? matchUserSearch(search) : undefined,
+    search ? matchSearch(users.searchText, search) : undefined,
     matchAfterPerson(cursor),
   );
   const rows = await loadParticipants(context, condition, limit + 1);

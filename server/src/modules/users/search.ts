@@ -2,7 +2,7 @@ import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { ActorContext } from '../../context.js';
 import { addDays } from '../../dates.js';
-import { matchSearch } from '../../db/queries.js';
+import { findSparseIds, matchAnyId, matchSearch } from '../../db/queries.js';
 import { buildPage, buildSinglePage, parseCursor, type Page } from '../../http/pagination.js';
 import { idSchema, storableTextCheck } from '../../http/schemas.js';
 import { canManageStore, requireRole } from '../auth/actor.js';
@@ -22,28 +22,31 @@ const SEARCH_PLAN_ROW_COUNT = 500;
 
 type UserRow = UserFields & { searchText: string; daysLeft: number | null };
 
-/** The last date with a warning in UTC, moved by `dayOffset`. No store's date differs from UTC's by more than a day. */
-function getWarningBound(now: Date, dayOffset: 1 | -1): string {
-  return addDays(now.toISOString().slice(0, 10), EXPIRY_WARNING_DAYS + dayOffset);
+/** Keeps every qualification that may have a warning in some store: no zone is more than a day ahead of UTC. */
+function matchNearExpiry(now: Date): SQL {
+  return sql`qualifications.expires <= ${addDays(now.toISOString().slice(0, 10), EXPIRY_WARNING_DAYS + 1)}`;
 }
 
-/** Days until `qualifications` expires, in the zone of the store of `users`. */
+/** Days until the first near expiry of a qualification of `users`, in their store's zone. A leaver has none. */
 function selectDaysLeft({ actor, now }: ActorContext): SQL {
-  return sql`expires - (${now}::timestamptz at time zone ${selectUserTimeZone(actor)})::date`;
+  return sql`(
+    select expires - (${now}::timestamptz at time zone ${selectUserTimeZone(actor)})::date
+    from qualifications
+    where user_id = users.id and users.status <> 'disabled' and ${matchNearExpiry(now)}
+    order by expires limit 1)`;
 }
 
-/** The qualifications of `users` that have a warning. A leaver has none. Only dates near the bound need the zone. */
-function selectExpiringQualifications(context: ActorContext): SQL {
-  const { actor, now } = context;
-  return sql`qualifications
-    where company_id = ${actor.companyId} and user_id = users.id and users.status <> 'disabled'
-      and expires <= ${getWarningBound(now, 1)}
-      and case when expires <= ${getWarningBound(now, -1)} then true
-        else ${selectDaysLeft(context)} <= ${EXPIRY_WARNING_DAYS} end`;
+/** A redundant condition that spares a walk through every name when few qualifications are near expiry. */
+async function matchExpiryCandidates({ db, actor, now }: ActorContext): Promise<SQL | undefined> {
+  const userIds = await findSparseIds(
+    db,
+    sql`select user_id as id from qualifications where company_id = ${actor.companyId} and ${matchNearExpiry(now)}`,
+  );
+  return userIds && matchAnyId(users.id, userIds);
 }
 
 /** A search too short for the trigram index gets a redundant condition that the character index can serve. */
-export function matchUserSearch(search: string): SQL | undefined {
+function matchSearchText(search: string): SQL | undefined {
   const hasEachCharacter = sql`string_to_array(users.search_text, null) @> string_to_array(fold_for_search(${search}), null)`;
   const hasTrigram = /[\p{L}\p{N}]{3}/u.test(search);
   return and(matchSearch(users.searchText, search), hasTrigram ? undefined : hasEachCharacter);
@@ -53,15 +56,13 @@ export function matchUserSearch(search: string): SQL | undefined {
 export function matchUserFilter(context: ActorContext, filter: UserFilter): SQL | undefined {
   return and(
     eq(users.companyId, context.actor.companyId),
-    filter.search ? matchUserSearch(filter.search) : undefined,
+    filter.search ? matchSearchText(filter.search) : undefined,
     filter.storeId ? eq(users.storeId, filter.storeId) : undefined,
     filter.gradeId ? eq(users.gradeId, filter.gradeId) : undefined,
     filter.courseId ? eq(users.courseId, filter.courseId) : undefined,
     filter.role && eq(users.role, filter.role),
     filter.status && eq(users.status, filter.status),
-    filter.expiring
-      ? sql`exists (select from ${selectExpiringQualifications(context)})`
-      : undefined,
+    filter.expiring ? sql`${selectDaysLeft(context)} <= ${EXPIRY_WARNING_DAYS}` : undefined,
   );
 }
 
@@ -69,17 +70,17 @@ export function matchUserFilter(context: ActorContext, filter: UserFilter): SQL 
 async function selectUserRows(context: ActorContext, query: UserQuery): Promise<UserRow[]> {
   const cursor = parseCursor(query.cursor, cursorSchema);
   const isAfterCursor = cursor && sql`(search_text, id) > (${cursor[0]}, ${cursor[1]})`;
+  const isCandidate = query.expiring ? await matchExpiryCandidates(context) : undefined;
   const { rows } = await context.db.execute<UserRow>(sql`
     with matches as materialized (
       select id, email, display_name, role, status, store_id, grade_id, course_id, search_text
       from users
-      where ${and(matchUserFilter(context, query), isAfterCursor)}
+      where ${and(matchUserFilter(context, query), isCandidate, isAfterCursor)}
       order by search_text, id
       limit ${query.search ? SEARCH_PLAN_ROW_COUNT : query.limit + 1}
     )
     select id, email, display_name as "displayName", role, status, store_id as "storeId", grade_id as "gradeId",
-      course_id as "courseId", search_text as "searchText",
-      (select ${selectDaysLeft(context)} from ${selectExpiringQualifications(context)} order by expires limit 1) as "daysLeft"
+      course_id as "courseId", search_text as "searchText", ${selectDaysLeft(context)} as "daysLeft"
     from (select * from matches limit ${query.limit + 1}) as users
     order by search_text, id`);
   return rows;

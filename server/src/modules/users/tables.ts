@@ -54,6 +54,7 @@ export const users = pgTable(
     index().on(table.gradeId),
     index().on(table.courseId),
     index().on(table.companyId, table.role),
+    index().on(table.companyId, table.status, table.id),
     // Gives the order of evaluations, the monthly roster, a period's participants and a video's viewers.
     index().on(table.companyId, table.displayName, table.id),
     // Two indexes give the list's order, and two find a rare name without scanning the company.

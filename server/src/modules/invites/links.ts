@@ -18,14 +18,12 @@ export async function createInviteUrl(
   shownToId?: string,
 ): Promise<string> {
   const token = generateToken();
-  await db
-    .insert(inviteTokens)
-    .values({
-      tokenHash: hashToken(token),
-      companyId: invite.companyId,
-      inviteId: invite.id,
-      shownToId,
-    });
+  await db.insert(inviteTokens).values({
+    tokenHash: hashToken(token),
+    companyId: invite.companyId,
+    inviteId: invite.id,
+    shownToId,
+  });
   return `${dependencies.config.PUBLIC_URL}/invite#token=${token}`;
 }
 
